@@ -1,0 +1,91 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+const SOURCE = ["*.ts", "{app,components,constants,hooks,lib,types}/**"];
+const NO_NETWORK = "Nothing leaves the phone.";
+const NETWORK_GLOBALS = [
+  "fetch",
+  "XMLHttpRequest",
+  "WebSocket",
+  "WebTransport",
+  "EventSource",
+  "RTCPeerConnection",
+];
+const NETWORK_METHODS = [
+  ...NETWORK_GLOBALS,
+  "sendBeacon",
+  "openURL",
+  "downloadFileAsync",
+  "createDownloadTask",
+  "createUploadTask",
+  "upload",
+  "getExpoPushTokenAsync",
+  "getDevicePushTokenAsync",
+  "subscribeToTopicAsync",
+];
+const MISSING_IN_HERMES = ["toSorted", "groupBy", "randomUUID"];
+
+const restrictedImports = (...patterns) => [
+  "error",
+  {
+    patterns: [
+      { group: ["expo/fetch", "axios"], message: NO_NETWORK },
+      {
+        group: ["expo-*"],
+        importNames: NETWORK_METHODS,
+        allowTypeImports: true,
+        message: NO_NETWORK,
+      },
+      { regex: "^@expo/vector-icons$", message: "It bundles every icon font." },
+      ...patterns,
+    ],
+  },
+];
+
+module.exports = defineConfig([
+  { ignores: ["dist", "build", "android", "ios", ".expo", "test-results"] },
+  expoConfig,
+  {
+    files: SOURCE,
+    rules: {
+      "no-console": "error",
+      "no-restricted-globals": [
+        "error",
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NO_NETWORK })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...NETWORK_METHODS.map((property) => ({
+          property,
+          message: NO_NETWORK,
+        })),
+        ...MISSING_IN_HERMES.map((property) => ({
+          property,
+          message: "Hermes lacks it.",
+        })),
+      ],
+      "no-restricted-imports": restrictedImports(),
+    },
+  },
+  {
+    files: ["lib/engine/**"],
+    rules: {
+      "no-restricted-imports": restrictedImports({
+        regex: "^(react|expo|zustand|@/(app|components|hooks|lib)/)",
+        message: "The engine is pure.",
+      }),
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.name='dayjs'], MemberExpression[object.name='Date'][property.name='now']",
+          message: "The engine is given the day.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["*.config.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+]);

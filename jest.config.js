@@ -1,0 +1,45 @@
+const shared = { moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" } };
+
+const PUBLISHED_AS_SOURCE = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@?expo",
+  "@shopify",
+  "@gorhom",
+  "victory-native",
+  "standard-navigation",
+  "d3-",
+  "internmap",
+];
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/phone/*.test.ts?(x)"],
+  resolver: "react-native-worklets/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/phone/native-modules.tsx"],
+  transform: { "\\.mjs$": "babel-jest" },
+  transformIgnorePatterns: [
+    `node_modules/(?!${PUBLISHED_AS_SOURCE.join("|")})`,
+  ],
+});
+
+module.exports = {
+  // The first render compiles React Native, which is slow on a cold cache.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: "node",
+      testMatch: [
+        "<rootDir>/tests/{cases,engine,storage,backup,release}/*.test.ts",
+      ],
+      setupFiles: ["<rootDir>/tests/support/seed.ts"],
+    },
+    phone("android"),
+    phone("ios"),
+  ],
+};
