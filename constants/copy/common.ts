@@ -1,0 +1,63 @@
+import { groupDigits } from "@/lib/format/won";
+import type { Method, PerCategory } from "@/types";
+
+export const counted = (count: number, noun: string): string =>
+  `${groupDigits(count)} ${noun}${count === 1 ? "" : "s"}`;
+
+export const commonCopy = {
+  appName: "Paycheck Cycle Budget",
+  tabs: { Today: "Today", Calendar: "Calendar", Flow: "Flow" },
+  categories: {
+    food: "Food",
+    living: "Living",
+    transport: "Transport",
+    shopping: "Shopping",
+    culture: "Culture",
+    other: "Other",
+  } satisfies PerCategory<string>,
+  methods: {
+    check: "Check card",
+    credit: "Credit card",
+    cash: "Cash",
+  } satisfies Record<Method, string>,
+
+  back: "Back",
+  close: "Close",
+  cancel: "Cancel",
+  save: "Save",
+  retry: "Try again",
+  loading: "Loading",
+  hiddenAmount: "••••",
+  noAmount: "—",
+  limit: "Limit",
+  spent: "Spent",
+  left: "Left",
+  savingsGoal: "Savings goal",
+  nextIncomeDate: "Next income date",
+  daysWithinLimit: "Days within the limit",
+  noSpendDays: "No-spend days",
+
+  overBy: (amount: string) => `Over by ${amount}`,
+  days: (count: number) => counted(count, "day"),
+  daysAway: (date: string, count: number) =>
+    `${date}, ${counted(count, "day")} from today`,
+  outOf: (part: number, whole: number) => `${part} of ${whole}`,
+  percent: (percent: number) => `${percent}%`,
+  showMore: (count: number) => `Show more (${groupDigits(count)})`,
+  less: (label: string) => `Less: ${label}`,
+  more: (label: string) => `More: ${label}`,
+  typeToConfirm: (word: string) => `Type ${word} to confirm`,
+
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  previousYear: "Previous year",
+  nextYear: "Next year",
+  chooseMonth: (month: string) => `${month}. Choose another month`,
+
+  discard: {
+    title: "Discard what you entered?",
+    body: "It has not been saved.",
+    yes: "Discard",
+    isDestructive: true,
+  },
+};

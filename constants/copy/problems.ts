@@ -1,0 +1,84 @@
+import {
+  MAX_EXPENSES_PER_PERIOD,
+  MAX_MEMO_LENGTH,
+  MAX_POSTPONEMENTS,
+  MAX_TRANSFERS_PER_PERIOD,
+  MAX_WEIGHT,
+} from "@/constants/bounds";
+import type { Field, Problem } from "@/lib/engine/refusal";
+import { fullDate, shortDate } from "@/lib/format/dates";
+import { won } from "@/lib/format/won";
+
+import { commonCopy, counted } from "./common";
+
+export const SAVE_FAILED =
+  "Couldn't save. Nothing was changed. Check that the phone has free space, then try again.";
+
+const FIELD_NAMES: Record<Exclude<Field, "form">, string> = {
+  amount: "the amount",
+  date: "the date",
+  memo: "the memo",
+  target: "the two categories",
+  startBalance: "the balance",
+  nextIncomeDate: "the next income date",
+  expectedIncome: "the expected income",
+  savingsGoal: "the savings goal",
+  weekdayWeight: "the weekday weight",
+  weekendWeight: "the weekend weight",
+  shares: "the shares",
+};
+
+export const pointTo = (field: Exclude<Field, "form">): string =>
+  `Check ${FIELD_NAMES[field]}.`;
+
+export function explain(problem: Problem): string {
+  switch (problem.kind) {
+    case "amountMissing":
+      return "Enter an amount.";
+    case "amountHasDecimal":
+      return "Use whole won, with no decimal point.";
+    case "amountHasSign":
+      return "Leave out the plus or minus sign.";
+    case "amountHasLetters":
+      return "Use digits only, with no letters or symbols.";
+    case "amountBadlyGrouped":
+      return "A comma or space must be followed by three digits, as in 12,500.";
+    case "amountTooSmall":
+      return `Enter at least ${won(problem.min)}.`;
+    case "amountTooLarge":
+      return `The most you can enter is ${won(problem.max)}.`;
+    case "moreThanSourceHas":
+      return problem.max === 0
+        ? "That category has nothing left to move. Choose another."
+        : `The most you can move is ${won(problem.max)}.`;
+    case "dateOutOfRange":
+      return `Choose a date from ${fullDate(problem.first)} to ${fullDate(problem.last)}.`;
+    case "strandsExpense": {
+      const { memo, category, amount, date } = problem.expense;
+      const name = memo ?? commonCopy.categories[category];
+      return `“${name}” (${won(amount)} on ${shortDate(date)}) would fall outside the period. Choose a later date, or change that expense first.`;
+    }
+    case "sharesTotal":
+      return `The shares add up to ${problem.total}%. They must total 100%.`;
+    case "memoTooLong":
+      return `A memo holds at most ${MAX_MEMO_LENGTH} characters.`;
+    case "tooManyExpenses":
+      return `A period holds at most ${counted(MAX_EXPENSES_PER_PERIOD, "expense")}.`;
+    case "tooManyTransfers":
+      return `A period holds at most ${counted(MAX_TRANSFERS_PER_PERIOD, "transfer")}.`;
+    case "sameCategory":
+      return "Choose two different categories.";
+    case "nothingToSpend":
+      return "That leaves nothing to spend. The savings goal must be less than the balance.";
+    case "badWeight":
+      return `Enter a weight from 0 to ${MAX_WEIGHT}, in steps of 0.1.`;
+    case "bothWeightsZero":
+      return "The two weights cannot both be 0.";
+    case "noPostponementsLeft":
+      return `The income has been put off ${MAX_POSTPONEMENTS} times. Close the period, with ₩0 if need be.`;
+    case "notInOpenPeriod":
+      return "This was deleted, or its period has been closed.";
+    case "changedElsewhere":
+      return "Your data was changed elsewhere, so nothing was saved.";
+  }
+}

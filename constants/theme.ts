@@ -1,0 +1,85 @@
+import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { DarkTheme, type Theme } from "@react-navigation/native";
+import { MD3DarkTheme, type MD3Theme } from "react-native-paper";
+
+import type { Method, PerCategory } from "@/types";
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export const palette = {
+  background: "#191414",
+  surface: "#282828",
+  raised: "#3E3E3E",
+  card: "#252424",
+  hairline: "#FFFFFF1A",
+  outline: "#808080",
+  scrim: "#000000A6",
+  text: "#FFFFFF",
+  muted: "#B3B3B3",
+  green: "#1DB954",
+  blue: "#03ABF4",
+  orange: "#FF6B3C",
+  peach: "#FFA07A",
+  violet: "#B388FF",
+  red: "#FF8A80",
+} as const;
+
+export const tint = (accent: string): string => `${accent}26`;
+export const tintBorder = (accent: string): string => `${accent}4D`;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { control: 12, card: 16, sheet: 24 } as const;
+
+export const TOUCH_SIZE = 48;
+/** The web build is centred at this width. */
+export const MAX_APP_WIDTH = 480;
+/** Room under a list, so that the add button never covers its last row. */
+export const ADD_BUTTON_CLEARANCE = 88;
+export const MOTION_MS = 300;
+
+export const categoryLook: PerCategory<{ icon: IconName; color: string }> = {
+  food: { icon: "silverware-fork-knife", color: palette.orange },
+  living: { icon: "home", color: palette.blue },
+  transport: { icon: "bus", color: palette.green },
+  shopping: { icon: "shopping", color: palette.violet },
+  culture: { icon: "ticket", color: palette.peach },
+  other: { icon: "dots-horizontal-circle", color: palette.muted },
+};
+
+export const methodIcons: Record<Method, IconName> = {
+  check: "credit-card-check-outline",
+  credit: "credit-card-clock-outline",
+  cash: "cash",
+};
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: palette.green,
+    onPrimary: palette.background,
+    primaryContainer: palette.green,
+    onPrimaryContainer: palette.background,
+    background: palette.background,
+    onBackground: palette.text,
+    surface: palette.surface,
+    surfaceVariant: palette.raised,
+    onSurface: palette.text,
+    onSurfaceVariant: palette.muted,
+    outline: palette.outline,
+    outlineVariant: palette.hairline,
+    error: palette.red,
+    backdrop: palette.scrim,
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: palette.surface },
+  },
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: palette.green,
+    background: palette.background,
+    card: palette.surface,
+  },
+};

@@ -1,0 +1,40 @@
+import type { Day, Expense, Ledger, Period } from "@/types";
+
+import { addDays, daysBetween, later, type DayRange } from "./days";
+import { totalOf } from "./money";
+
+type Funds = Pick<Period, "startBalance" | "savingsGoal">;
+
+/** S: what the period may spend in all. */
+export const spendable = (period: Funds): number =>
+  period.startBalance - period.savingsGoal;
+
+/** R: what is left of S. Negative once the savings are being spent. */
+export const remaining = (ledger: Ledger): number =>
+  spendable(ledger.period) - totalOf(ledger.expenses);
+
+/** The days that have a limit: the start to the day before the income. */
+export const plannedRange = (period: Period): DayRange => ({
+  first: period.startDate,
+  last: addDays(period.nextIncomeDate, -1),
+});
+
+/** A clock that is before the period's start reads as its first day. */
+export const todayIn = (period: Period, clockDay: Day): Day =>
+  later(clockDay, period.startDate);
+
+export const isIncomeDue = (period: Period, today: Day): boolean =>
+  today >= period.nextIncomeDate;
+
+export const daysUntilIncome = (period: Period, today: Day): number =>
+  Math.max(0, daysBetween(today, period.nextIncomeDate));
+
+/** Bills come off the period's money at once and never off a day's limit. */
+export const isBill = (expense: Expense, today: Day): boolean =>
+  expense.fixed === true || expense.date > today;
+
+export const billsIn = (expenses: readonly Expense[], today: Day): Expense[] =>
+  expenses.filter((expense) => isBill(expense, today));
+
+export const lastExpenseDay = (expenses: readonly Expense[], from: Day): Day =>
+  expenses.reduce((last, expense) => later(last, expense.date), from);

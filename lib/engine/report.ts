@@ -1,0 +1,32 @@
+import { CATEGORIES } from "@/constants/categories";
+import type { Ledger, Period, PeriodReport } from "@/types";
+
+import { standings, type Outcome } from "./categories";
+import { perCategory, totalOf } from "./money";
+import { remaining, spendable } from "./period";
+
+export function buildReport(ledger: Ledger): PeriodReport {
+  const all = standings(ledger);
+  const savedVsPlan = remaining(ledger);
+  return {
+    periodId: ledger.period.id,
+    plannedSpend: spendable(ledger.period),
+    actualSpend: totalOf(ledger.expenses),
+    perCategory: perCategory((name) => ({
+      limit: all[name].limit,
+      spent: all[name].spent,
+    })),
+    savedVsPlan,
+    goalMet: savedVsPlan >= 0,
+  };
+}
+
+/** How much of its savings goal a period still had at its close. */
+export const savingsKept = (period: Period, savedVsPlan: number): number =>
+  Math.max(0, Math.min(period.savingsGoal, savedVsPlan + period.savingsGoal));
+
+export const reportOutcomes = (report: PeriodReport): Outcome[] =>
+  CATEGORIES.map((category) => {
+    const { limit, spent } = report.perCategory[category];
+    return { category, limit, spent, left: limit - spent };
+  });

@@ -1,0 +1,105 @@
+import type { Budget, Day } from "@/types";
+
+import { isOver, planDays, planToday, type PlannedDay } from "./daily-limits";
+import { addDays, listDays, weekOf } from "./days";
+import { sumBy, totalOf } from "./money";
+import { billsIn, daysUntilIncome, remaining, spendable } from "./period";
+import { TENTHS } from "./weights";
+
+export interface WeekDay {
+  date: Day;
+  /** Missing for a day outside the period. */
+  plan?: { limit: number; spent: number; cut: number; isOver: boolean };
+}
+
+export interface TodayFigures {
+  /** Missing once the income is due. */
+  day?: { limit: number; spent: number; left: number; isOver: boolean };
+  /** Tomorrow's limit if nothing more is spent. Missing on the last day. */
+  tomorrow?: number;
+  periodLeft: number;
+  daysLeft: number;
+  week: WeekDay[];
+  weekLeft: number;
+  /** What this week's overspend takes from its later days. */
+  weekCut: number;
+}
+
+export function todayFigures(budget: Budget, today: Day): TodayFigures {
+  const planned = new Map(planDays(budget, today).map((d) => [d.date, d]));
+  const day = planned.get(today);
+  const week = listDays(weekOf(today)).map((date) => ({
+    date,
+    plan: weekPlan(planned.get(date)),
+  }));
+  const ahead = week.flatMap(({ date, plan }) =>
+    plan && date >= today ? [plan] : []
+  );
+  return {
+    day: day && {
+      limit: day.limit,
+      spent: day.spent,
+      left: day.limit - day.spent,
+      isOver: isOver(day),
+    },
+    tomorrow: planToday(budget, addDays(today, 1))?.limit,
+    periodLeft: remaining(budget.open),
+    daysLeft: daysUntilIncome(budget.open.period, today),
+    week,
+    weekLeft: sumBy(ahead, ({ limit, spent }) => Math.max(0, limit - spent)),
+    weekCut: sumBy(ahead.slice(1), ({ cut }) => cut),
+  };
+}
+
+function weekPlan(day: PlannedDay | undefined): WeekDay["plan"] {
+  if (!day) return undefined;
+  const { limit, spent, base } = day;
+  return { limit, spent, cut: base - limit, isOver: isOver(day) };
+}
+
+/**
+ * startBalance − savingsGoal − bills − spentBefore = moneyLeft
+ * floor(max(0, moneyLeft + debt) × weight / weightToEnd) = base
+ * base − cut − shortfall = limit
+ */
+export interface LimitTerms {
+  startBalance: number;
+  savingsGoal: number;
+  bills: number;
+  spentBefore: number;
+  moneyLeft: number;
+  debt: number;
+  toShare: number;
+  daysLeft: number;
+  weight: number;
+  weightToEnd: number;
+  base: number;
+  cut: number;
+  /** What is taken off because the period has no more than this. */
+  shortfall: number;
+  limit: number;
+}
+
+export function limitTerms(budget: Budget, today: Day): LimitTerms | undefined {
+  const day = planToday(budget, today);
+  if (!day) return undefined;
+  const { period, expenses } = budget.open;
+  const bills = totalOf(billsIn(expenses, today));
+  const cut = Math.min(day.cut, day.base);
+  return {
+    startBalance: period.startBalance,
+    savingsGoal: period.savingsGoal,
+    bills,
+    spentBefore: spendable(period) - bills - day.left,
+    moneyLeft: day.left,
+    debt: day.debt,
+    toShare: day.left + day.debt,
+    daysLeft: daysUntilIncome(period, today),
+    weight: day.weight / TENTHS,
+    weightToEnd: day.weightToEnd / TENTHS,
+    base: day.base,
+    cut,
+    shortfall: day.base - cut - day.limit,
+    limit: day.limit,
+  };
+}
