@@ -1,0 +1,2 @@
+/** Its message is the cause, in words for the user. */
+export class InvalidBackup extends Error {}
