@@ -1,0 +1,73 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { useFonts } from "expo-font";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { CrashBoundary } from "@/components/recovery/crash-boundary";
+import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { Coverable } from "@/components/ui/coverable";
+import { ToastBar } from "@/components/ui/toast-bar";
+import { MAX_APP_WIDTH, palette, paperTheme } from "@/constants/theme";
+import { useStayCurrent } from "@/hooks/use-stay-current";
+import { usePaycheck } from "@/lib/store";
+
+import { RootStack } from "./navigation/root-stack";
+import { RecoveryScreen } from "./screens/recovery-screen";
+
+void preventAutoHideAsync();
+
+export function PaycheckApp(): ReactElement {
+  useStayCurrent();
+  const [hasIcons, iconError] = useFonts(MaterialCommunityIcons.font);
+  const fault = usePaycheck((state) => state.fault);
+  const question = usePaycheck((state) => state.question);
+  const generation = usePaycheck((state) => state.generation);
+  const isLoaded = usePaycheck((state) => state.budget !== undefined);
+  const hasBudget = usePaycheck((state) => Boolean(state.budget));
+  const isReady =
+    (hasIcons || iconError !== null) && (isLoaded || fault !== undefined);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={styles.page}>
+      <StatusBar style="light" />
+      <View style={styles.phone}>
+        <SafeAreaProvider>
+          <PaperProvider theme={paperTheme}>
+            <Coverable isCovered={question !== undefined}>
+              {isReady && (
+                <CrashBoundary key={`${generation} ${hasBudget}`}>
+                  {fault ? (
+                    <RecoveryScreen fault={fault} />
+                  ) : (
+                    <RootStack hasBudget={hasBudget} />
+                  )}
+                </CrashBoundary>
+              )}
+            </Coverable>
+            <ToastBar />
+            {question && <ConfirmDialog question={question} />}
+          </PaperProvider>
+        </SafeAreaProvider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: "center", backgroundColor: palette.background },
+  phone: {
+    flex: 1,
+    width: "100%",
+    maxWidth: MAX_APP_WIDTH,
+    overflow: "hidden",
+  },
+});

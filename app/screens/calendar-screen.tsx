@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DayCard } from "@/components/calendar/day-card";
+import { MARKS } from "@/components/calendar/day-marks";
+import { MonthGrid } from "@/components/calendar/month-grid";
+import { ChartKey } from "@/components/charts/chart-key";
+import { ExpenseList } from "@/components/expenses/expense-list";
+import { HistoryPending } from "@/components/recovery/history-pending";
+import { Label } from "@/components/ui/label";
+import { MonthSwitcher } from "@/components/ui/month-switcher";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { space } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
+import { useSelectedMonth } from "@/hooks/use-selected-month";
+import { calendarDays } from "@/lib/engine/calendar";
+import { expensesOn } from "@/lib/engine/expense-groups";
+import { monthsWithPlans } from "@/lib/engine/history";
+import { monthRange } from "@/lib/engine/months";
+import type { Day } from "@/types";
+
+export function CalendarScreen(): ReactElement {
+  const { budget, today } = useBudget();
+  const span = monthsWithPlans(budget, today);
+  const [wanted, selectMonth] = useSelectedMonth(span, today);
+  const { month, ledgers, failure } = useMonthLedgers(wanted, monthRange);
+  const [picked, setPicked] = useState<Day>();
+  const days =
+    ledgers && calendarDays(budget, ledgers, monthRange(month), today);
+  const day =
+    days?.find(({ date }) => date === picked) ??
+    days?.find(({ date }) => date === today);
+
+  return (
+    <ScreenFrame isTab title={copy.tabs.Calendar}>
+      <ExpenseList
+        expenses={
+          ledgers && day ? expensesOn([...ledgers, budget.open], day.date) : []
+        }
+      >
+        <View style={styles.month}>
+          <MonthSwitcher
+            name="calendar"
+            month={month}
+            span={span}
+            onChange={selectMonth}
+          />
+          {days && (
+            <MonthGrid
+              days={days}
+              today={today}
+              selected={day?.date}
+              onSelect={setPicked}
+            />
+          )}
+        </View>
+        {!days && <HistoryPending failure={failure} />}
+        <View style={styles.key}>
+          <ChartKey items={Object.values(MARKS)} />
+          <Label kind="caption">{copy.calendar.cellKey}</Label>
+        </View>
+        {day && <DayCard day={day} />}
+      </ExpenseList>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven columns need all the width there is.
+  month: { marginHorizontal: -space.sm, marginTop: -space.sm },
+  key: { gap: space.xs },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { LimitOriginCard } from "@/components/categories/limit-origin-card";
+import { MoveSheet } from "@/components/categories/move-sheet";
+import { StandingCard } from "@/components/categories/standing-card";
+import { TransfersCard } from "@/components/categories/transfers-card";
+import {
+  AddExpenseButton,
+  NoExpensesYet,
+} from "@/components/expenses/add-expense";
+import { ExpenseList } from "@/components/expenses/expense-list";
+import { Coverable } from "@/components/ui/coverable";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { pacedStandings } from "@/lib/engine/categories";
+import { findExpenses } from "@/lib/engine/expense-groups";
+import { daysUntilIncome } from "@/lib/engine/period";
+
+export function CategoryScreen({
+  route,
+  navigation,
+}: ScreenProps<"Category">): ReactElement {
+  const { category, isMoving = false } = route.params;
+  const { budget, today } = useBudget();
+  const { open } = budget;
+  const standing = pacedStandings(budget, today)[category];
+  return (
+    <>
+      <Coverable isCovered={isMoving}>
+        <ScreenFrame
+          title={copy.categories[category]}
+          onBack={navigation.goBack}
+        >
+          <ExpenseList
+            expenses={findExpenses([open], { category })}
+            empty={<NoExpensesYet category={category} />}
+          >
+            <StandingCard
+              standing={standing}
+              daysLeft={daysUntilIncome(open.period, today)}
+              onMove={() => navigation.setParams({ isMoving: true })}
+            />
+            <LimitOriginCard standing={standing} period={open.period} />
+            <TransfersCard ledger={open} category={category} />
+          </ExpenseList>
+          <AddExpenseButton category={category} testID="category-add" />
+        </ScreenFrame>
+      </Coverable>
+      {isMoving && (
+        <MoveSheet
+          category={category}
+          onClose={() => navigation.setParams({ isMoving: false })}
+        />
+      )}
+    </>
+  );
+}

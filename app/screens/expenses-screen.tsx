@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from "react";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import {
+  AddExpenseButton,
+  NoExpensesYet,
+} from "@/components/expenses/add-expense";
+import { ExpenseFilters } from "@/components/expenses/expense-filters";
+import { ExpenseList } from "@/components/expenses/expense-list";
+import { HistoryPending } from "@/components/recovery/history-pending";
+import { ActionButton } from "@/components/ui/action-button";
+import { EmptyList } from "@/components/ui/empty-list";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
+import { useMoney } from "@/hooks/use-money";
+import { findExpenses, type ExpenseFilter } from "@/lib/engine/expense-groups";
+import { closedWithin } from "@/lib/engine/history";
+import { totalOf } from "@/lib/engine/money";
+import { monthRange } from "@/lib/engine/months";
+import { monthAndYear } from "@/lib/format/dates";
+
+const text = copy.expense;
+
+export function ExpensesScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<"Expenses">): ReactElement {
+  const money = useMoney();
+  const { open, history } = useBudget().budget;
+  const range = params && monthRange(params.month);
+  const { ledgers, failure } = useClosedLedgers(
+    range ? closedWithin(history, range) : []
+  );
+  const [filter, setFilter] = useState<ExpenseFilter>({
+    category: params?.category,
+  });
+  const sources = ledgers ? [...ledgers, open] : [];
+  const expenses = findExpenses(sources, { ...filter, range });
+
+  let empty = <NoExpensesYet />;
+  if (!ledgers) empty = <HistoryPending failure={failure} />;
+  else if (findExpenses(sources, { range }).length > 0) {
+    empty = (
+      <EmptyList icon="filter-off-outline" title={text.noMatch}>
+        <ActionButton
+          look="outlined"
+          title={text.clearFilters}
+          onPress={() => setFilter({})}
+        />
+      </EmptyList>
+    );
+  }
+
+  return (
+    <ScreenFrame
+      title={params ? monthAndYear(params.month) : text.listTitle}
+      onBack={navigation.goBack}
+    >
+      <ExpenseList expenses={expenses} empty={empty}>
+        <ExpenseFilters filter={filter} onChange={setFilter} />
+        {expenses.length > 0 && (
+          <ValueRow
+            isTotal
+            label={text.total(
+              filter.category && copy.categories[filter.category]
+            )}
+            value={money.won(totalOf(expenses))}
+            testID="list-total"
+          />
+        )}
+      </ExpenseList>
+      {!params && (
+        <AddExpenseButton category={filter.category} testID="list-add" />
+      )}
+    </ScreenFrame>
+  );
+}

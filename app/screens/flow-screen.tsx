@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { BalanceCard } from "@/components/flow/balance-card";
+import { MethodsCard } from "@/components/flow/methods-card";
+import { MonthlySummary } from "@/components/flow/monthly-summary";
+import { CardStack } from "@/components/ui/card-stack";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+
+export function FlowScreen(): ReactElement {
+  return (
+    <ScreenFrame isTab title={copy.tabs.Flow}>
+      <CardStack>
+        <BalanceCard />
+        <MethodsCard />
+        <MonthlySummary />
+      </CardStack>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { AmountField } from "@/components/form/amount-field";
+import { FormFooter } from "@/components/form/form-footer";
+import { IncomeDateField } from "@/components/form/income-date-field";
+import { TextField } from "@/components/form/text-field";
+import { PlanPreviewCard } from "@/components/settings/plan-preview-card";
+import { ActionButton } from "@/components/ui/action-button";
+import { TitledCard } from "@/components/ui/card";
+import { CardStack } from "@/components/ui/card-stack";
+import { Label } from "@/components/ui/label";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { usePlanForm } from "@/hooks/use-plan-form";
+
+const text = copy.settings;
+
+export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
+  const { today, draft, form, limitsNow, limitsAfter, save } = usePlanForm();
+  const { values } = draft;
+  return (
+    <ScreenFrame
+      title={text.changePlan}
+      onBack={navigation.goBack}
+      footer={
+        <FormFooter error={form.formError}>
+          <ActionButton
+            grows
+            title={copy.save}
+            isBusy={form.isBusy}
+            onPress={save}
+            testID="plan-save"
+          />
+        </FormFooter>
+      }
+    >
+      <CardStack>
+        <PlanPreviewCard now={limitsNow} after={limitsAfter} />
+        <TitledCard icon="scale-balance" title={text.weights}>
+          {(["weekdayWeight", "weekendWeight"] as const).map((name) => (
+            <TextField
+              key={name}
+              label={text[name]}
+              keyboardType="decimal-pad"
+              value={values[name]}
+              onChangeText={(weight) => draft.set({ [name]: weight })}
+              error={form.errorFor(name)}
+              testID={`plan-${name}`}
+            />
+          ))}
+          <Label kind="caption">{text.weightsHint}</Label>
+        </TitledCard>
+        <TitledCard icon="piggy-bank" title={text.thisPeriod}>
+          <AmountField
+            label={copy.savingsGoal}
+            value={values.savingsGoal}
+            onChangeText={(savingsGoal) => draft.set({ savingsGoal })}
+            error={form.errorFor("savingsGoal")}
+            testID="plan-goal"
+          />
+          <IncomeDateField
+            today={today}
+            value={values.nextIncomeDate}
+            onChange={(nextIncomeDate) => draft.set({ nextIncomeDate })}
+            error={form.errorFor("nextIncomeDate")}
+            testID="plan-income-date"
+          />
+        </TitledCard>
+      </CardStack>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import { FormFooter } from "@/components/form/form-footer";
+import { ReportCards } from "@/components/periods/report-cards";
+import { HistoryPending } from "@/components/recovery/history-pending";
+import { ActionButton } from "@/components/ui/action-button";
+import { CardStack } from "@/components/ui/card-stack";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
+
+export function ReportScreen({
+  route,
+  navigation,
+}: ScreenProps<"Report">): ReactElement {
+  const { periodId, isFresh } = route.params;
+  const { history } = useBudget().budget;
+  const { ledgers, failure } = useClosedLedgers(
+    history.filter(({ period }) => period.id === periodId)
+  );
+  const ledger = ledgers?.[0];
+  return (
+    <ScreenFrame
+      title={copy.period.report}
+      onBack={navigation.goBack}
+      footer={
+        isFresh && (
+          <FormFooter>
+            <ActionButton
+              grows
+              title={copy.period.continue}
+              onPress={() => navigation.popTo("Tabs", { screen: "Today" })}
+              testID="report-continue"
+            />
+          </FormFooter>
+        )
+      }
+    >
+      <CardStack>
+        {ledger ? (
+          <ReportCards ledger={ledger} />
+        ) : (
+          <HistoryPending failure={failure} />
+        )}
+      </CardStack>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+
+import type { ScreenProps } from "@/app/navigation/routes";
+import {
+  DeleteAllButton,
+  ExportButton,
+  ImportButton,
+} from "@/components/settings/data-buttons";
+import { PlanCard } from "@/components/settings/plan-card";
+import { ReminderCard } from "@/components/settings/reminder-card";
+import { TitledCard } from "@/components/ui/card";
+import { CardStack } from "@/components/ui/card-stack";
+import { Label } from "@/components/ui/label";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { actions } from "@/lib/store";
+
+const text = copy.settings;
+
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<"Settings">): ReactElement {
+  return (
+    <ScreenFrame title={text.title} onBack={navigation.goBack}>
+      <CardStack>
+        <PlanCard />
+        <ReminderCard />
+        <TitledCard icon="content-save" title={copy.backup.title}>
+          <Label color={palette.muted}>{copy.backup.about}</Label>
+          <ExportButton
+            title={copy.backup.export}
+            write={actions.exportBackup}
+            testID="backup-export"
+          />
+          <ImportButton />
+        </TitledCard>
+        <TitledCard icon="shield-lock" title={text.privacy}>
+          <Label color={palette.muted}>{text.privacyBody}</Label>
+          <DeleteAllButton title={text.deleteAll} />
+        </TitledCard>
+      </CardStack>
+    </ScreenFrame>
+  );
+}

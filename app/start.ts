@@ -1,0 +1,7 @@
+import { registerRootComponent } from "expo";
+
+import { PaycheckApp } from "./root";
+
+export function startApp(): void {
+  registerRootComponent(PaycheckApp);
+}

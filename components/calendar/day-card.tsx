@@ -1,0 +1,82 @@
+import { Fragment, type ReactElement } from "react";
+
+import { ChartKey } from "@/components/charts/chart-key";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import type { CalendarDay, DayPart } from "@/lib/engine/calendar";
+import { periodDates, weekdayAndDate } from "@/lib/format/dates";
+
+import { marksOf } from "./day-marks";
+
+const text = copy.calendar;
+
+interface DayCardProps {
+  day: CalendarDay;
+}
+
+export function DayCard({ day }: DayCardProps): ReactElement {
+  const { date, parts } = day;
+  const marks = marksOf(day);
+  return (
+    <TitledCard
+      icon="calendar-today"
+      title={weekdayAndDate(date)}
+      testID="day-card"
+    >
+      {marks.length > 0 && <ChartKey items={marks} />}
+      {parts.length === 0 && (
+        <Label color={palette.muted}>{text.outside}</Label>
+      )}
+      {parts.map((part) => (
+        <Fragment key={part.period.id}>
+          {parts.length > 1 && (
+            <Label kind="strong">{periodDates(part.period)}</Label>
+          )}
+          <PartRows part={part} isAhead={day.verdict === "projected"} />
+        </Fragment>
+      ))}
+    </TitledCard>
+  );
+}
+
+interface PartRowsProps {
+  part: DayPart;
+  isAhead: boolean;
+}
+
+function PartRows({ part, isAhead }: PartRowsProps): ReactElement {
+  const money = useMoney();
+  const { limit, spent, left, bills } = part;
+  return (
+    <>
+      <ValueRow
+        label={isAhead ? text.projectedLimit : copy.limit}
+        value={limit === undefined ? text.noLimit : money.won(limit)}
+        testID="day-limit"
+      />
+      {!isAhead && (
+        <ValueRow
+          label={copy.spent}
+          value={money.won(spent)}
+          testID="day-spent"
+        />
+      )}
+      {!isAhead && left !== undefined && (
+        <ValueRow
+          isTotal
+          label={text.difference}
+          value={
+            left < 0 ? money.leftOrOver(left) : text.underBy(money.won(left))
+          }
+          color={left < 0 ? palette.red : palette.green}
+          testID="day-difference"
+        />
+      )}
+      {bills > 0 && <ValueRow label={text.bills} value={money.won(bills)} />}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SHRINK_TO_FIT } from "@/components/ui/figure";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { copy } from "@/constants/copy";
+import { palette, space, tint } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import type { CalendarDay } from "@/lib/engine/calendar";
+import { dayOfMonth } from "@/lib/engine/days";
+import { weekdayAndDate } from "@/lib/format/dates";
+import type { Day } from "@/types";
+
+import { MARKS, marksOf, verdictMark } from "./day-marks";
+
+interface DayCellProps {
+  day: CalendarDay;
+  today: Day;
+  isSelected: boolean;
+  onSelect(date: Day): void;
+}
+
+export function DayCell({
+  day,
+  today,
+  isSelected,
+  onSelect,
+}: DayCellProps): ReactElement {
+  const money = useMoney();
+  const { date, spent, limit, isNoSpend } = day;
+  const verdict = verdictMark(day);
+  const hasHappened = day.parts.length > 0 && date <= today;
+  const limitName = date > today ? copy.calendar.projectedLimit : copy.limit;
+  const label = [
+    weekdayAndDate(date),
+    hasHappened && `${copy.spent} ${money.won(spent)}`,
+    limit !== undefined && `${limitName} ${money.won(limit)}`,
+    ...marksOf(day).map(({ text }) => text),
+  ];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={label.filter(Boolean).join(", ")}
+      onPress={() => onSelect(date)}
+      style={[
+        styles.cell,
+        day.parts.length > 0 && styles.inPeriod,
+        verdict && { backgroundColor: tint(verdict.color) },
+        isSelected && styles.selected,
+      ]}
+      testID={`calendar-day-${date}`}
+    >
+      <Row wraps style={styles.top}>
+        <Label
+          kind="caption"
+          color={day.parts.length > 0 ? palette.text : undefined}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.number, date === today && styles.today]}
+        >
+          {dayOfMonth(date)}
+        </Label>
+        {verdict && !isNoSpend && (
+          <Icon name={verdict.icon} color={verdict.color} size={10} />
+        )}
+        {day.bills > 0 && (
+          <Icon name={MARKS.bill.icon} color={MARKS.bill.color} size={10} />
+        )}
+      </Row>
+      <View style={styles.middle}>
+        {isNoSpend && (
+          <View testID={`no-spend-${date}`}>
+            <Icon name={MARKS.noSpend.icon} size={14} />
+          </View>
+        )}
+        {hasHappened && !isNoSpend && (
+          <Label
+            {...SHRINK_TO_FIT}
+            color={verdict?.color}
+            style={[styles.amount, styles.spent]}
+          >
+            {money.short(spent)}
+          </Label>
+        )}
+      </View>
+      {limit !== undefined && (
+        <Label {...SHRINK_TO_FIT} kind="caption" style={styles.amount}>
+          {money.short(limit)}
+        </Label>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: "flex-start",
+    paddingVertical: 2,
+    borderRadius: space.sm,
+    borderWidth: 1,
+    borderColor: "transparent",
+  },
+  inPeriod: { backgroundColor: palette.card },
+  selected: { borderColor: palette.text },
+  top: { justifyContent: "center", columnGap: 1 },
+  number: { letterSpacing: 0 },
+  today: { fontWeight: "700", textDecorationLine: "underline" },
+  middle: { minHeight: 16, alignItems: "center", justifyContent: "center" },
+  amount: {
+    maxWidth: "100%",
+    fontSize: 10,
+    lineHeight: 14,
+    letterSpacing: -0.2,
+    textAlign: "center",
+  },
+  spent: { fontWeight: "700" },
+});

@@ -1,0 +1,95 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LimitBar } from "@/components/charts/limit-bar";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { copy } from "@/constants/copy";
+import { categoryLook, palette, space } from "@/constants/theme";
+import type { MoneyText } from "@/hooks/use-money";
+import type { Outcome, PacedStanding } from "@/lib/engine/categories";
+
+const text = copy.category;
+
+/** A closed period's categories have no pace, and their transfers are over. */
+type Progress = Outcome & Partial<PacedStanding>;
+
+/** Everything that the bar shows, in words. */
+export function describeStanding(standing: Progress, money: MoneyText): string {
+  const { category, spent, limit, left, movedIn, movedOut, pace } = standing;
+  return [
+    copy.categories[category],
+    text.spentOf(money.won(spent), money.won(limit)),
+    left < 0 ? money.leftOrOver(left) : text.leftAmount(money.won(left)),
+    movedIn && text.movedInAmount(money.won(movedIn)),
+    movedOut && text.movedOutAmount(money.won(movedOut)),
+    pace !== undefined && text.paceAt(money.won(pace)),
+  ]
+    .filter(Boolean)
+    .join(", ");
+}
+
+interface CategoryProgressProps {
+  standing: Progress;
+  money: MoneyText;
+  /** The start of its test ids. */
+  name: string;
+  /** The control around it then gives the description. */
+  isInControl?: boolean;
+}
+
+export function CategoryProgress({
+  standing,
+  money,
+  name,
+  isInControl,
+}: CategoryProgressProps): ReactElement {
+  const { category, spent, limit, left, allotted, pace, aheadOfPace } =
+    standing;
+  const { icon, color } = categoryLook[category];
+  const isOver = left < 0;
+  return (
+    <View style={styles.progress}>
+      <Row spread wraps>
+        <Row>
+          <Icon name={icon} color={color} size={18} />
+          <Label kind="strong">{copy.categories[category]}</Label>
+        </Row>
+        <Row wraps style={styles.left}>
+          <Label
+            kind="strong"
+            color={isOver ? palette.red : undefined}
+            testID={`${name}-left-${category}`}
+          >
+            {money.leftOrOver(left)}
+          </Label>
+          {!isOver && <Label kind="caption">{text.leftWord}</Label>}
+        </Row>
+      </Row>
+      <LimitBar
+        limit={limit}
+        spent={spent}
+        allotted={allotted}
+        pace={pace}
+        label={isInControl ? undefined : describeStanding(standing, money)}
+        testID={`${name}-bar-${category}`}
+      />
+      <Row spread wraps>
+        <Label kind="caption">
+          {text.spentOfLimit(money.won(spent), money.won(limit))}
+        </Label>
+        {!isOver && Boolean(aheadOfPace) && (
+          <Label kind="caption" color={palette.peach}>
+            {text.aheadShort}
+          </Label>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingVertical: space.sm },
+  left: { columnGap: space.xs, alignItems: "baseline" },
+});

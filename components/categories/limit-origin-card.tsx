@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { TitledCard } from "@/components/ui/card";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { useMoney } from "@/hooks/use-money";
+import type { Standing } from "@/lib/engine/categories";
+import { spendable } from "@/lib/engine/period";
+import type { Period } from "@/types";
+
+const text = copy.category;
+
+interface LimitOriginCardProps {
+  standing: Standing;
+  period: Period;
+}
+
+export function LimitOriginCard({
+  standing,
+  period,
+}: LimitOriginCardProps): ReactElement {
+  const money = useMoney();
+  return (
+    <TitledCard icon="calculator-variant" title={text.howTitle}>
+      <ValueRow
+        label={text.share(standing.percent, money.won(spendable(period)))}
+        value={money.won(standing.allotted)}
+      />
+      <ValueRow label={text.movedIn} value={money.signed(standing.movedIn)} />
+      <ValueRow label={text.movedOut} value={money.won(-standing.movedOut)} />
+      <ValueRow isTotal label={copy.limit} value={money.won(standing.limit)} />
+    </TitledCard>
+  );
+}

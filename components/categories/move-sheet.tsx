@@ -1,0 +1,109 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AmountField } from "@/components/form/amount-field";
+import { ChoiceChips } from "@/components/form/choice-chips";
+import { categoryChoices } from "@/components/form/common-choices";
+import { FormFooter } from "@/components/form/form-footer";
+import { ActionButton } from "@/components/ui/action-button";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
+import { copy } from "@/constants/copy";
+import { space } from "@/constants/theme";
+import { shownMoney } from "@/hooks/use-money";
+import { useMoveForm } from "@/hooks/use-move-form";
+import type { Category } from "@/types";
+
+import { CategoryProgress } from "./category-progress";
+
+const text = copy.category;
+
+interface MoveSheetProps {
+  category: Category;
+  onClose(): void;
+}
+
+export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
+  const { draft, form, now, afterMove, shortcuts, save } = useMoveForm(
+    category,
+    onClose
+  );
+  const { fromCategory, toCategory, amount } = draft.values;
+  const choices = (idPrefix: string) =>
+    categoryChoices(idPrefix).map((choice) => ({
+      ...choice,
+      detail: shownMoney.won(now[choice.value].left),
+    }));
+  const shortcut = (title: string, won: number, testID: string) =>
+    won > 0 && (
+      <ActionButton
+        look="outlined"
+        grows
+        title={title}
+        onPress={() => draft.set({ amount: String(won) })}
+        testID={testID}
+      />
+    );
+
+  return (
+    <Sheet
+      title={text.move}
+      height={720}
+      onClose={onClose}
+      footer={
+        <FormFooter error={form.formError}>
+          <ActionButton
+            grows
+            title={text.moveNow(
+              copy.categories[fromCategory],
+              copy.categories[toCategory]
+            )}
+            isBusy={form.isBusy}
+            onPress={save}
+            testID="transfer-save"
+          />
+        </FormFooter>
+      }
+    >
+      <AmountField
+        isInSheet
+        label={text.amount}
+        value={amount}
+        onChangeText={(typed) => draft.set({ amount: typed })}
+        error={form.errorFor("amount")}
+        testID="transfer-amount"
+      />
+      <Row wraps style={{ rowGap: space.sm }}>
+        {shortcut(text.cover, shortcuts.cover, "transfer-cover")}
+        {shortcut(text.allThatIsLeft, shortcuts.allThatIsLeft, "transfer-all")}
+      </Row>
+      <View>
+        <CategoryProgress
+          standing={afterMove[fromCategory]}
+          money={shownMoney}
+          name="source"
+        />
+        <CategoryProgress
+          standing={afterMove[toCategory]}
+          money={shownMoney}
+          name="target"
+        />
+      </View>
+      <ChoiceChips
+        label={text.from}
+        columns={3}
+        choices={choices("transfer-from")}
+        value={fromCategory}
+        onChange={(chosen) => draft.set({ fromCategory: chosen })}
+      />
+      <ChoiceChips
+        label={text.to}
+        columns={3}
+        choices={choices("transfer-to")}
+        value={toCategory}
+        onChange={(chosen) => draft.set({ toCategory: chosen })}
+        error={form.errorFor("target")}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { TitledCard } from "@/components/ui/card";
+import { FoldedList } from "@/components/ui/folded-list";
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { Row } from "@/components/ui/row";
+import { copy } from "@/constants/copy";
+import { useMoney } from "@/hooks/use-money";
+import { useSubmit } from "@/hooks/use-submit";
+import { localDayOf } from "@/lib/clock";
+import { transfersOf, undoOverrun } from "@/lib/engine/transfers";
+import { shortDate } from "@/lib/format/dates";
+import { actions } from "@/lib/store";
+import type { Category, Ledger, Transfer } from "@/types";
+
+const text = copy.category;
+
+interface TransfersCardProps {
+  ledger: Ledger;
+  category: Category;
+}
+
+export function TransfersCard({
+  ledger,
+  category,
+}: TransfersCardProps): ReactElement | null {
+  const money = useMoney();
+  const { submit, formError } = useSubmit();
+  const transfers = transfersOf(ledger, category);
+  if (transfers.length === 0) return null;
+
+  const undo = (transfer: Transfer) =>
+    submit(async () => {
+      const overrun = undoOverrun(ledger, transfer);
+      const question = {
+        title: text.undoTitle,
+        body: text.undoBody(
+          copy.categories[transfer.toCategory],
+          money.won(overrun)
+        ),
+        yes: text.undo,
+      };
+      if (overrun > 0 && !(await actions.confirm(question))) return;
+      await actions.undoTransfer(transfer.id);
+      actions.showToast({ message: text.undone });
+    });
+
+  const renderTransfer = (transfer: Transfer) => {
+    const from = copy.categories[transfer.fromCategory];
+    const to = copy.categories[transfer.toCategory];
+    const amount = money.won(transfer.amount);
+    return (
+      <Row key={transfer.id} spread wraps>
+        <View style={styles.transfer}>
+          <Label kind="strong">{amount}</Label>
+          <Label kind="caption">
+            {text.route(from, to, shortDate(localDayOf(transfer.createdAt)))}
+          </Label>
+        </View>
+        <ActionButton
+          look="outlined"
+          icon="undo"
+          title={text.undo}
+          label={text.undoLabel(amount, from, to)}
+          onPress={() => undo(transfer)}
+          testID="transfer-undo"
+        />
+      </Row>
+    );
+  };
+
+  return (
+    <TitledCard icon="swap-horizontal" title={text.transfers}>
+      <Notice tone="error" text={formError} />
+      <FoldedList items={transfers} renderItem={renderTransfer} />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  transfer: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { space, type IconName } from "@/constants/theme";
+
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+
+interface ChartKeyProps {
+  items: { icon: IconName; color: string; text: string }[];
+}
+
+/** Says what the marks of a drawing mean. */
+export function ChartKey({ items }: ChartKeyProps): ReactElement {
+  return (
+    <Row wraps style={styles.key}>
+      {items.map(({ icon, color, text }) => (
+        <Row key={text} style={styles.item}>
+          <Icon name={icon} color={color} size={14} />
+          <Label kind="caption">{text}</Label>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { columnGap: space.md, rowGap: space.xs },
+  item: { columnGap: space.xs },
+});

@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { ADD_BUTTON_CLEARANCE, palette, space } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import { groupByDay, type DayGroup } from "@/lib/engine/expense-groups";
+import { weekdayAndDate } from "@/lib/format/dates";
+import type { Expense } from "@/types";
+
+import { ExpenseRow } from "./expense-row";
+
+type Item = DayGroup | Expense;
+
+const isHeading = (item: Item): item is DayGroup => "expenses" in item;
+const keyOf = (item: Item) =>
+  isHeading(item) ? `day ${item.date}` : `id ${item.id}`;
+const typeOf = (item: Item) => (isHeading(item) ? "heading" : "expense");
+const renderItem = ({ item }: { item: Item }) =>
+  isHeading(item) ? <DayHeading group={item} /> : <ExpenseRow expense={item} />;
+
+interface ExpenseListProps {
+  expenses: Expense[];
+  /** Cards that scroll away above the list. */
+  children: ReactNode;
+  empty?: ReactElement;
+}
+
+/** Grouped by day, newest first. */
+export function ExpenseList({
+  expenses,
+  children,
+  empty,
+}: ExpenseListProps): ReactElement {
+  const items = groupByDay(expenses).flatMap<Item>((group) => [
+    group,
+    ...group.expenses,
+  ]);
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      ListEmptyComponent={empty}
+      // Or a new expense would be added above the top of the screen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+function DayHeading({ group }: { group: DayGroup }): ReactElement {
+  const money = useMoney();
+  return (
+    <Row spread wraps style={styles.heading}>
+      <Label
+        kind="strong"
+        color={palette.muted}
+        role="heading"
+        aria-level={2}
+        testID="day-heading"
+      >
+        {weekdayAndDate(group.date)}
+      </Label>
+      <Label color={palette.muted}>{money.won(group.total)}</Label>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { padding: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
+  header: { gap: space.md, paddingBottom: space.sm },
+  heading: { paddingVertical: space.sm, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { cardFrame, TitledCard } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figure";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { methodIcons, palette, space } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { useMoney } from "@/hooks/use-money";
+import { totalsByMethod } from "@/lib/engine/method-totals";
+
+const text = copy.flow;
+
+export function MethodsCard(): ReactElement {
+  const money = useMoney();
+  const { open, history } = useBudget().budget;
+  const totals = totalsByMethod(open.expenses);
+  const last = history.at(-1);
+  return (
+    <TitledCard icon="credit-card-multiple" title={text.methods}>
+      <View style={[cardFrame(palette.orange), styles.bill]}>
+        <Row>
+          <Icon name={methodIcons.credit} color={palette.orange} size={20} />
+          <Label kind="strong">{text.cardBill}</Label>
+        </Row>
+        <Figure size={28} color={palette.orange} testID="method-total-credit">
+          {money.won(totals.credit)}
+        </Figure>
+        {last && (
+          <Label kind="caption">
+            {text.lastCardBill(money.won(last.creditTotal))}
+          </Label>
+        )}
+        <Label kind="caption">{text.cardBillHint}</Label>
+      </View>
+      {(["check", "cash"] as const).map((method) => (
+        <ValueRow
+          key={method}
+          icon={methodIcons[method]}
+          label={copy.methods[method]}
+          value={money.won(totals[method])}
+          testID={`method-total-${method}`}
+        />
+      ))}
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  bill: { padding: space.md, gap: space.xs },
+});

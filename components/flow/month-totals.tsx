@@ -1,0 +1,85 @@
+import type { ReactElement } from "react";
+
+import { FigureTiles } from "@/components/ui/figure-tiles";
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useMoney, type MoneyText } from "@/hooks/use-money";
+import type { MonthSummary } from "@/lib/engine/month-summary";
+import { shortDate } from "@/lib/format/dates";
+
+const text = copy.flow;
+
+/** What the bare figures of this month would mislead about. */
+function notesOn(summary: MonthSummary, money: MoneyText): string[] {
+  const { stage, pays, nextPay, trackedFrom } = summary;
+  const notes: string[] = [];
+  if (stage === "upcoming") notes.push(text.notes.upcoming);
+  if (trackedFrom) notes.push(text.notes.partial(shortDate(trackedFrom)));
+  if (pays.length > 1) {
+    const dates = pays.map(({ date }) => shortDate(date)).join(", ");
+    notes.push(text.notes.severalPays(pays.length, dates));
+  }
+  if (pays.length === 0) {
+    const amount = nextPay?.amount ? money.won(nextPay.amount) : undefined;
+    notes.push(
+      nextPay
+        ? text.notes.payToCome(amount, shortDate(nextPay.date))
+        : text.notes.noIncome
+    );
+  }
+  return notes;
+}
+
+interface MonthTotalsProps {
+  summary: MonthSummary;
+}
+
+export function MonthTotals({ summary }: MonthTotalsProps): ReactElement {
+  const money = useMoney();
+  const { stage, pays, saved, savedPercent } = summary;
+  const isBeforePay = stage !== "over" && pays.length === 0;
+  let savedLabel = stage === "over" ? text.saved : text.savedSoFar;
+  if (isBeforePay) savedLabel = text.beforePay;
+
+  return (
+    <>
+      <FigureTiles
+        tiles={[
+          {
+            icon: "arrow-down",
+            title: text.income,
+            value: money.won(summary.income),
+            accent: palette.green,
+            testID: "month-income",
+          },
+          {
+            icon: "arrow-up",
+            title: copy.spent,
+            value: money.won(summary.spent),
+            accent: palette.orange,
+            testID: "month-spent",
+          },
+        ]}
+      />
+      {/* Never red: a month below zero has broken no limit. */}
+      <ValueRow
+        isTotal={!isBeforePay}
+        label={savedLabel}
+        value={money.won(saved)}
+        color={saved > 0 ? palette.green : palette.muted}
+        testID="month-saved"
+      />
+      {savedPercent !== undefined && (
+        <Label kind="caption" testID="month-saved-share">
+          {text.savedShare(savedPercent)}
+        </Label>
+      )}
+      {notesOn(summary, money).map((note) => (
+        <Notice key={note} text={note} testID="month-note" />
+      ))}
+    </>
+  );
+}

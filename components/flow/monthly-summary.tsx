@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+
+import { DayCountRows } from "@/components/periods/day-count-rows";
+import { HistoryPending } from "@/components/recovery/history-pending";
+import { TitledCard } from "@/components/ui/card";
+import { MonthSwitcher } from "@/components/ui/month-switcher";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
+import { useMoney } from "@/hooks/use-money";
+import { useSelectedMonth } from "@/hooks/use-selected-month";
+import { monthsWithData } from "@/lib/engine/history";
+import { summariseMonth, summaryRange } from "@/lib/engine/month-summary";
+import { monthOf } from "@/lib/engine/months";
+import { monthAndYear } from "@/lib/format/dates";
+
+import { MonthChangeCard } from "./month-change-card";
+import { MonthPeriodsCard } from "./month-periods-card";
+import { MonthTotals } from "./month-totals";
+import { SpendingCard } from "./spending-card";
+import { TrendCard } from "./trend-card";
+
+const text = copy.flow;
+
+export function MonthlySummary(): ReactElement {
+  const money = useMoney();
+  const { budget, today } = useBudget();
+  const span = monthsWithData(budget, today);
+  const [wanted, select] = useSelectedMonth(span, today);
+  const { month, ledgers, failure } = useMonthLedgers(wanted, summaryRange);
+  const summary = ledgers && summariseMonth(budget, ledgers, month, today);
+  const name = monthAndYear(month);
+
+  return (
+    <>
+      <TitledCard icon="calendar-month" title={text.summary}>
+        <MonthSwitcher
+          name="month"
+          month={month}
+          title={month === monthOf(today) ? text.soFar(name) : name}
+          span={span}
+          onChange={select}
+        />
+        {summary ? (
+          <MonthTotals summary={summary} />
+        ) : (
+          <HistoryPending failure={failure} />
+        )}
+      </TitledCard>
+      {summary && <SpendingCard summary={summary} />}
+      <TrendCard selected={month} onSelect={select} />
+      {summary && (
+        <>
+          <MonthChangeCard change={summary.change} />
+          <TitledCard icon="calendar-check" title={text.habits}>
+            <ValueRow
+              label={text.bills}
+              value={money.won(summary.bills)}
+              testID="month-bills"
+            />
+            <ValueRow
+              label={text.dayToDay}
+              value={money.won(summary.dayToDay)}
+              testID="month-day-to-day"
+            />
+            <ValueRow
+              label={text.dailyAverage}
+              value={money.won(summary.dailyAverage)}
+              testID="month-average"
+            />
+            <DayCountRows counts={summary.days} name="month" />
+          </TitledCard>
+          <MonthPeriodsCard summary={summary} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CategoryDonut } from "@/components/charts/category-donut";
+import { TitledCard } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { ValueRow } from "@/components/ui/value-row";
+import { CATEGORIES } from "@/constants/categories";
+import { copy } from "@/constants/copy";
+import { categoryLook, palette, space } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import { useCardWidth } from "@/hooks/use-width";
+import type { MonthSummary } from "@/lib/engine/month-summary";
+
+const text = copy.flow;
+const DONUT_SIZE = 140;
+const LEGEND_WIDTH = 136;
+
+interface SpendingCardProps {
+  summary: MonthSummary;
+}
+
+export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const room = useCardWidth() - LEGEND_WIDTH - space.lg;
+  const { month, spent, perCategory, percents } = summary;
+
+  if (spent === 0) {
+    return (
+      <TitledCard icon="chart-pie" title={text.byCategory}>
+        <Label color={palette.muted}>
+          {summary.stage === "over" ? text.empty : text.emptySoFar}
+        </Label>
+      </TitledCard>
+    );
+  }
+  return (
+    <TitledCard
+      icon="chart-pie"
+      title={text.byCategory}
+      accent={palette.orange}
+    >
+      <Row wraps style={styles.chart}>
+        <CategoryDonut
+          amounts={perCategory}
+          size={Math.min(DONUT_SIZE, room)}
+        />
+        <View style={styles.legend}>
+          {CATEGORIES.filter((name) => perCategory[name] > 0).map(
+            (category) => {
+              const name = copy.categories[category];
+              const amount = money.won(perCategory[category]);
+              const percent = copy.percent(percents[category]);
+              return (
+                <Touchable
+                  key={category}
+                  label={`${name}, ${amount}, ${percent}`}
+                  onPress={() =>
+                    navigation.navigate("Expenses", { month, category })
+                  }
+                  testID={`month-category-${category}`}
+                >
+                  <Row>
+                    <Icon
+                      name={categoryLook[category].icon}
+                      color={categoryLook[category].color}
+                      size={18}
+                    />
+                    <View style={styles.entry}>
+                      <Label>{name}</Label>
+                      <Label kind="caption">{amount}</Label>
+                    </View>
+                    <Label
+                      kind="strong"
+                      style={styles.percent}
+                      testID="month-percent"
+                    >
+                      {percent}
+                    </Label>
+                  </Row>
+                </Touchable>
+              );
+            }
+          )}
+        </View>
+      </Row>
+      <ValueRow
+        isTotal
+        label={text.total}
+        value={money.won(spent)}
+        color={palette.orange}
+      />
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { justifyContent: "center", columnGap: space.lg, rowGap: space.sm },
+  legend: { flexGrow: 1, maxWidth: "100%" },
+  entry: { flexGrow: 1, flexShrink: 1 },
+  percent: { flexShrink: 0 },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from "react";
+
+import { ChartKey } from "@/components/charts/chart-key";
+import { TrendBars } from "@/components/charts/trend-bars";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { RangeSwitch } from "@/components/ui/range-switch";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { useMoney } from "@/hooks/use-money";
+import { monthTrend } from "@/lib/engine/month-trend";
+import { monthAndYear } from "@/lib/format/dates";
+import type { Month } from "@/types";
+
+const text = copy.flow;
+const LENGTHS = [6, 12];
+
+interface TrendCardProps {
+  selected: Month;
+  onSelect(month: Month): void;
+}
+
+export function TrendCard({
+  selected,
+  onSelect,
+}: TrendCardProps): ReactElement {
+  const money = useMoney();
+  const { budget, today } = useBudget();
+  const [length, setLength] = useState(6);
+  const months = monthTrend(budget, selected, length, today);
+  const chosen = months.find(({ month }) => month === selected);
+  return (
+    <TitledCard
+      icon="chart-bar"
+      title={text.trend}
+      accent={palette.green}
+      action={
+        <RangeSwitch
+          label={text.trendRange}
+          value={length}
+          onChange={setLength}
+          options={LENGTHS.map((value) => ({
+            value,
+            title: text.trendLength(value),
+            label: text.trendLengthLabel(value),
+          }))}
+        />
+      }
+    >
+      <TrendBars months={months} selected={selected} onSelect={onSelect} />
+      <ChartKey
+        items={[
+          { icon: "square-rounded", color: palette.green, text: text.income },
+          { icon: "square-rounded", color: palette.orange, text: copy.spent },
+        ]}
+      />
+      {chosen && (
+        <Label>
+          {text.trendMonth(
+            monthAndYear(selected),
+            money.won(chosen.income),
+            money.won(chosen.spent)
+          )}
+        </Label>
+      )}
+    </TitledCard>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
+
+export interface FieldProps {
+  label: string;
+  /** Where the card's title already says it; screen readers still get it. */
+  hidesLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+export const inputBox = (hasError: boolean) =>
+  ({
+    minHeight: TOUCH_SIZE,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: hasError ? palette.red : palette.outline,
+    backgroundColor: palette.background,
+  }) satisfies ViewStyle;
+
+/** A control with its label above, and its error or hint beneath. */
+export function FieldFrame({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.field}>
+      {!hidesLabel && <Label kind="caption">{label}</Label>}
+      {children}
+      <Notice tone="error" text={error} testID="field-error" />
+      {!error && hint && <Label kind="caption">{hint}</Label>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+});

@@ -1,0 +1,87 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import dayjs from "dayjs";
+import type { ReactElement } from "react";
+import { Platform, StyleSheet } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { palette, space } from "@/constants/theme";
+import { localDayOf, localInstant } from "@/lib/clock";
+import type { DayRange } from "@/lib/engine/days";
+import { weekdayAndDate } from "@/lib/format/dates";
+
+import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
+
+export interface PickerFieldProps extends FieldProps {
+  mode: "date" | "time";
+  /** `YYYY-MM-DD` or `HH:mm`. */
+  value: string;
+  range?: DayRange;
+  onChange(value: string): void;
+  testID?: string;
+}
+
+/** A day with no clock change, for the time picker to stand on. */
+const ANY_DAY = "2001-01-15";
+
+export function PickerField({
+  mode,
+  value,
+  range,
+  onChange,
+  testID,
+  ...field
+}: PickerFieldProps): ReactElement {
+  const isDate = mode === "date";
+  const picker = {
+    mode,
+    value: isDate ? localInstant(value, "12:00") : localInstant(ANY_DAY, value),
+    minimumDate: range && localInstant(range.first, "00:00"),
+    maximumDate: range && localInstant(range.last, "23:59:59"),
+    onValueChange: (_event: unknown, picked: Date) =>
+      onChange(isDate ? localDayOf(picked) : dayjs(picked).format("HH:mm")),
+  };
+  const shown = isDate ? weekdayAndDate(value) : value;
+  const box = [inputBox(field.error !== undefined), styles.box];
+  const icon = (
+    <Icon name={isDate ? "calendar" : "clock-outline"} color={palette.muted} />
+  );
+
+  return (
+    <FieldFrame {...field}>
+      {Platform.OS === "android" ? (
+        <Touchable
+          label={`${field.label}, ${shown}`}
+          onPress={() => DateTimePickerAndroid.open(picker)}
+          style={box}
+          testID={testID}
+        >
+          <Row>
+            {icon}
+            <Label kind="heading">{shown}</Label>
+          </Row>
+        </Touchable>
+      ) : (
+        <Row style={box}>
+          {icon}
+          <DateTimePicker
+            {...picker}
+            display="compact"
+            themeVariant="dark"
+            accentColor={palette.green}
+            accessibilityLabel={field.label}
+            testID={testID}
+          />
+        </Row>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: space.md },
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
+
+import { Coverable } from "@/components/ui/coverable";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { palette } from "@/constants/theme";
+
+interface SwitchRowProps {
+  label: string;
+  hint: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  disabled?: boolean;
+  testID: string;
+}
+
+/** The whole line is the switch, which makes it easy to hit. */
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  ...rest
+}: SwitchRowProps): ReactElement {
+  return (
+    <View>
+      <Touchable
+        {...rest}
+        role="switch"
+        label={label}
+        aria-checked={value}
+        onPress={() => onChange(!value)}
+      >
+        <Row>
+          <Label kind="strong" style={styles.label}>
+            {label}
+          </Label>
+          <View style={styles.thumb}>
+            <Coverable isCovered>
+              <Switch
+                value={value}
+                color={palette.green}
+                style={styles.switch}
+              />
+            </Coverable>
+          </View>
+        </Row>
+      </Touchable>
+      <Label kind="caption">{hint}</Label>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+  thumb: { height: 32, pointerEvents: "none" },
+  switch: { marginVertical: "auto" },
+});

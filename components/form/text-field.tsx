@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { palette, space, TOUCH_SIZE } from "@/constants/theme";
+
+import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
+import { SheetInput } from "./sheet-input";
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  prefix?: string;
+  /** The input as it was understood, shown at the end of the box. */
+  echo?: string;
+  isInSheet?: boolean;
+}
+
+export function TextField({
+  label,
+  hidesLabel,
+  hint,
+  error,
+  prefix,
+  echo,
+  isInSheet,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
+  const [isFocused, setFocused] = useState(false);
+  const Input = isInSheet ? SheetInput : TextInput;
+  return (
+    <FieldFrame label={label} hidesLabel={hidesLabel} hint={hint} error={error}>
+      <Row
+        wraps
+        style={[
+          inputBox(error !== undefined),
+          styles.box,
+          isFocused && !error && styles.focused,
+        ]}
+      >
+        {prefix && (
+          <Label
+            kind="heading"
+            color={palette.muted}
+            aria-hidden
+            style={styles.prefix}
+          >
+            {prefix}
+          </Label>
+        )}
+        <Input
+          aria-label={label}
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          selectionColor={palette.green}
+          placeholderTextColor={palette.outline}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, style]}
+          {...input}
+        />
+        {echo && <Label kind="caption">{echo}</Label>}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: space.md },
+  focused: { borderColor: palette.green },
+  prefix: { flexShrink: 0 },
+  input: {
+    flexGrow: 1,
+    flexBasis: "55%",
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    padding: 0,
+    color: palette.text,
+    fontSize: 16,
+    // The box around it shows the focus.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

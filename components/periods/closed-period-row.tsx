@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import { periodDates } from "@/lib/format/dates";
+import type { PeriodDigest } from "@/types";
+
+interface ClosedPeriodRowProps {
+  digest: PeriodDigest;
+  isBare?: boolean;
+}
+
+/** Opens the period's report. */
+export function ClosedPeriodRow({
+  digest: { period, savedVsPlan },
+  isBare,
+}: ClosedPeriodRowProps): ReactElement {
+  const navigation = useNavigation();
+  const margin = useMoney().won(Math.abs(savedVsPlan));
+  const isMet = savedVsPlan >= 0;
+  return (
+    <ListRow
+      icon={isMet ? "check" : "alert-circle-outline"}
+      color={isMet ? palette.green : palette.red}
+      title={periodDates(period)}
+      detail={isMet ? copy.period.metBy(margin) : copy.period.missedBy(margin)}
+      isBare={isBare}
+      onPress={() => navigation.navigate("Report", { periodId: period.id })}
+      testID={isBare ? "month-period" : "history-row"}
+    />
+  );
+}

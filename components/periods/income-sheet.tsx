@@ -1,0 +1,116 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { AmountField } from "@/components/form/amount-field";
+import { FormFooter } from "@/components/form/form-footer";
+import { IncomeDateField } from "@/components/form/income-date-field";
+import { PickerField } from "@/components/form/picker-field";
+import { ActionButton } from "@/components/ui/action-button";
+import { Label } from "@/components/ui/label";
+import { Sheet } from "@/components/ui/sheet";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useIncomeForm } from "@/hooks/use-income-form";
+import { postponementsLeft } from "@/lib/engine/payday";
+import { isIncomeDue } from "@/lib/engine/period";
+import { won } from "@/lib/format/won";
+import { actions } from "@/lib/store";
+
+import { MovingExpenses } from "./moving-expenses";
+import { NewPeriodCard } from "./new-period-card";
+
+const text = copy.period;
+
+export function IncomeSheet(): ReactElement {
+  const navigation = useNavigation();
+  const { budget, today } = useBudget();
+  const sheet = useIncomeForm();
+  const { income, plan, form, outlook, goalParts, opening } = sheet;
+  const isDue = isIncomeDue(budget.open.period, today);
+  const notYets = postponementsLeft(budget.open.period);
+
+  return (
+    <Sheet
+      title={isDue ? text.dueTitle : copy.today.incomeArrived}
+      height={900}
+      onClose={isDue ? undefined : () => actions.showSheet(undefined)}
+      footer={
+        <FormFooter
+          error={sheet.error}
+          note={
+            isDue && <Label kind="caption">{text.notYetLeft(notYets)}</Label>
+          }
+        >
+          {isDue && notYets > 0 && (
+            <ActionButton
+              look="outlined"
+              grows
+              title={text.notYet}
+              onPress={sheet.postpone}
+              testID="income-not-yet"
+            />
+          )}
+          <ActionButton
+            grows
+            title={text.confirm}
+            isBusy={form.isBusy}
+            onPress={sheet.close}
+            testID="income-confirm"
+          />
+        </FormFooter>
+      }
+    >
+      <AmountField
+        isInSheet
+        label={text.amount}
+        value={income.values.amount}
+        onChangeText={(amount) => income.set({ amount })}
+        error={form.errorFor("amount")}
+        testID="income-amount"
+      />
+      <PickerField
+        mode="date"
+        label={text.arrivedOn}
+        value={income.values.arrivedOn}
+        range={sheet.arrivalRange}
+        onChange={(arrivedOn) => income.set({ arrivedOn })}
+        error={form.errorFor("date")}
+        testID="income-arrived-on"
+      />
+      <MovingExpenses expenses={outlook.moving} />
+      <IncomeDateField
+        today={today}
+        value={plan.values.nextIncomeDate}
+        range={outlook.nextDateRange}
+        onChange={(nextIncomeDate) => plan.set({ nextIncomeDate })}
+        error={form.errorFor("nextIncomeDate")}
+        testID="income-next-date"
+      />
+      <AmountField
+        isInSheet
+        label={text.newGoal}
+        hint={
+          goalParts &&
+          text.goalParts(won(goalParts.soFar), won(goalParts.thisPeriod))
+        }
+        value={plan.values.savingsGoal}
+        onChangeText={(savingsGoal) => plan.set({ savingsGoal })}
+        error={form.errorFor("savingsGoal")}
+        testID="income-goal"
+      />
+      {opening && (
+        <NewPeriodCard
+          opening={opening}
+          onLowerGoal={(goal) => plan.set({ savingsGoal: String(goal) })}
+        />
+      )}
+      <ActionButton
+        look="outlined"
+        icon="plus"
+        title={text.addMissing}
+        onPress={() => navigation.navigate("Expenses")}
+        testID="income-add-missing"
+      />
+    </Sheet>
+  );
+}

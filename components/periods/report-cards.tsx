@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { CategoryProgress } from "@/components/categories/category-progress";
+import { TitledCard } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figure";
+import { FigureTiles } from "@/components/ui/figure-tiles";
+import { Label } from "@/components/ui/label";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import { countClosedDays } from "@/lib/engine/calendar";
+import { reportOutcomes, savingsKept } from "@/lib/engine/report";
+import { periodDates, shortDate } from "@/lib/format/dates";
+import type { ClosedLedger } from "@/types";
+
+import { DayCountRows } from "./day-count-rows";
+
+const text = copy.period;
+
+interface ReportCardsProps {
+  ledger: ClosedLedger;
+}
+
+export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
+  const money = useMoney();
+  const { period, report } = ledger;
+  const { goalMet, savedVsPlan } = report;
+  const accent = goalMet ? palette.green : palette.red;
+  const goal = money.won(period.savingsGoal);
+  return (
+    <>
+      <Label kind="heading">{periodDates(period)}</Label>
+      <TitledCard
+        icon={goalMet ? "check-decagram" : "alert-circle"}
+        title={goalMet ? text.goalMet : text.goalMissed}
+        accent={accent}
+      >
+        <View>
+          <Figure size={36} color={accent} testID="report-margin">
+            {money.won(Math.abs(savedVsPlan))}
+          </Figure>
+          <Label color={palette.muted}>
+            {goalMet ? text.underPlanBy(goal) : text.overPlanBy(goal)}
+          </Label>
+        </View>
+      </TitledCard>
+      <FigureTiles
+        tiles={[
+          {
+            icon: "bullseye-arrow",
+            title: text.planned,
+            value: money.won(report.plannedSpend),
+            accent: palette.blue,
+            testID: "report-planned",
+          },
+          {
+            icon: "cart",
+            title: text.actual,
+            value: money.won(report.actualSpend),
+            accent: palette.orange,
+            testID: "report-actual",
+          },
+        ]}
+      />
+      <TitledCard icon="shape" title={text.byCategory}>
+        <View>
+          {reportOutcomes(report).map((outcome) => (
+            <CategoryProgress
+              key={outcome.category}
+              standing={outcome}
+              money={money}
+              name="report"
+            />
+          ))}
+        </View>
+      </TitledCard>
+      <TitledCard icon="calendar-check" title={text.inShort}>
+        <DayCountRows counts={countClosedDays(ledger)} name="report" />
+        <ValueRow
+          label={text.kept}
+          value={money.won(savingsKept(period, savedVsPlan))}
+        />
+        <ValueRow
+          label={text.incomeOn(shortDate(period.nextIncomeDate))}
+          value={money.won(period.actualIncome ?? 0)}
+        />
+      </TitledCard>
+    </>
+  );
+}

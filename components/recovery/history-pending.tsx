@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native-paper";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { Notice } from "@/components/ui/notice";
+import { copy } from "@/constants/copy";
+import { actions } from "@/lib/store";
+
+interface HistoryPendingProps {
+  failure: unknown;
+}
+
+/** Stands in for figures whose closed periods are being read, or cannot be. */
+export function HistoryPending({ failure }: HistoryPendingProps): ReactElement {
+  if (failure === undefined)
+    return <ActivityIndicator aria-label={copy.loading} />;
+  return (
+    <>
+      <Notice tone="error" text={copy.recovery.historyUnreadable} />
+      <ActionButton
+        look="outlined"
+        title={copy.recovery.open}
+        onPress={() => actions.enterRecovery(failure)}
+        testID="open-recovery"
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { Notice } from "@/components/ui/notice";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useImport } from "@/hooks/use-import";
+import { useSubmit } from "@/hooks/use-submit";
+import { actions } from "@/lib/store";
+
+// The ways to take all data out, put it in, or erase it. Settings, setup and
+// recovery share them, and each shows its own failure beneath it.
+
+export function ImportButton(): ReactElement {
+  const { start, isBusy, error } = useImport();
+  return (
+    <>
+      <ActionButton
+        look="outlined"
+        icon="import"
+        title={copy.backup.import}
+        isBusy={isBusy}
+        onPress={start}
+        testID="backup-import"
+      />
+      <Notice tone="error" text={error} testID="backup-error" />
+    </>
+  );
+}
+
+interface ExportButtonProps {
+  title: string;
+  write(): Promise<void>;
+  testID: string;
+}
+
+export function ExportButton({
+  write,
+  ...button
+}: ExportButtonProps): ReactElement {
+  const { submit, isBusy, formError } = useSubmit(
+    undefined,
+    () => copy.backup.exportFailed
+  );
+  return (
+    <>
+      <ActionButton
+        {...button}
+        look="outlined"
+        icon="export"
+        isBusy={isBusy}
+        onPress={() => submit(write)}
+      />
+      <Notice tone="error" text={formError} />
+    </>
+  );
+}
+
+interface DeleteAllButtonProps {
+  title: string;
+}
+
+export function DeleteAllButton({ title }: DeleteAllButtonProps): ReactElement {
+  const { submit, formError } = useSubmit();
+  const deleteAll = async () => {
+    if (await actions.confirm(copy.settings.deleteQuestion))
+      await actions.deleteAll();
+  };
+  return (
+    <>
+      <ActionButton
+        look="outlined"
+        accent={palette.red}
+        icon="delete-forever"
+        title={title}
+        onPress={() => submit(deleteAll)}
+        testID="delete-all"
+      />
+      <Notice tone="error" text={formError} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { ActionButton } from "@/components/ui/action-button";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useMoney } from "@/hooks/use-money";
+import { weekdayAndDate } from "@/lib/format/dates";
+
+const text = copy.settings;
+
+export function PlanCard(): ReactElement {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { settings, open } = useBudget().budget;
+  return (
+    <TitledCard icon="tune" title={text.plan}>
+      <ValueRow
+        label={text.weekdayWeight}
+        value={String(settings.weekdayWeight)}
+      />
+      <ValueRow
+        label={text.weekendWeight}
+        value={String(settings.weekendWeight)}
+      />
+      <ValueRow
+        label={copy.savingsGoal}
+        value={money.won(open.period.savingsGoal)}
+      />
+      <ValueRow
+        label={copy.nextIncomeDate}
+        value={weekdayAndDate(open.period.nextIncomeDate)}
+      />
+      <ActionButton
+        icon="pencil"
+        title={text.changePlan}
+        onPress={() => navigation.navigate("Plan")}
+        testID="open-plan"
+      />
+      <ActionButton
+        look="outlined"
+        icon="chat-question"
+        title={text.replayCoach}
+        onPress={() => navigation.navigate("Coach")}
+        testID="replay-coach"
+      />
+      <Label kind="caption">{text.replayHint}</Label>
+    </TitledCard>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import type { SampleLimits } from "@/lib/engine/plan";
+import { won } from "@/lib/format/won";
+
+const text = copy.settings;
+const SAMPLES = ["today", "weekday", "weekend"] as const;
+
+const show = (limit?: number) =>
+  limit === undefined ? copy.noAmount : won(limit);
+
+interface PlanPreviewCardProps {
+  now: SampleLimits;
+  /** Missing while the form cannot be saved. */
+  after?: SampleLimits;
+}
+
+export function PlanPreviewCard({
+  now,
+  after,
+}: PlanPreviewCardProps): ReactElement {
+  return (
+    <TitledCard icon="wallet" title={text.preview} accent={palette.green}>
+      {SAMPLES.map((name) => {
+        const isChanged = after !== undefined && after[name] !== now[name];
+        return (
+          <ValueRow
+            key={name}
+            label={text.samples[name]}
+            value={
+              isChanged
+                ? text.becomes(show(now[name]), show(after[name]))
+                : show(now[name])
+            }
+            color={isChanged ? palette.green : undefined}
+            testID={`plan-preview-${name}`}
+          />
+        );
+      })}
+      <Label kind="caption">{text.pastStays}</Label>
+    </TitledCard>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+
+import { AmountField } from "@/components/form/amount-field";
+import { IncomeDateField } from "@/components/form/income-date-field";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import type { SetupForm } from "@/hooks/use-setup-form";
+import { spendable } from "@/lib/engine/period";
+import { fullDate } from "@/lib/format/dates";
+import { won } from "@/lib/format/won";
+import type { Day } from "@/types";
+
+const text = copy.setup;
+
+export interface StepProps {
+  setup: SetupForm;
+  today: Day;
+  /** The open period's first day, in a replay. */
+  startedOn?: Day;
+}
+
+export function BalanceStep({ setup, startedOn }: StepProps): ReactElement {
+  const { draft, form } = setup;
+  return (
+    <TitledCard
+      icon="wallet"
+      title={startedOn ? text.replayBalanceTitle : text.balanceTitle}
+    >
+      <AmountField
+        label={startedOn ? text.balanceOn(fullDate(startedOn)) : text.balance}
+        hint={startedOn ? text.replayBalanceHint : text.balanceHint}
+        allowsMinus={startedOn !== undefined}
+        value={draft.values.balance}
+        onChangeText={(balance) => draft.set({ balance })}
+        onSubmitEditing={setup.next}
+        error={form.errorFor("startBalance")}
+        testID="setup-balance"
+      />
+    </TitledCard>
+  );
+}
+
+export function DateStep({ setup, today }: StepProps): ReactElement {
+  const { draft, form } = setup;
+  return (
+    <TitledCard icon="calendar-clock" title={text.dateTitle}>
+      <IncomeDateField
+        today={today}
+        value={draft.values.date}
+        onChange={(date) => draft.set({ date })}
+        error={form.errorFor("nextIncomeDate")}
+        testID="setup-income-date"
+      />
+      <Label kind="caption">{text.dateHint}</Label>
+    </TitledCard>
+  );
+}
+
+export function IncomeStep({ setup }: StepProps): ReactElement {
+  const { draft, form } = setup;
+  return (
+    <TitledCard icon="cash-plus" title={text.incomeTitle}>
+      <AmountField
+        autoFocus
+        label={text.income}
+        hint={text.incomeHint}
+        value={draft.values.income}
+        onChangeText={(income) => draft.set({ income })}
+        onSubmitEditing={setup.next}
+        error={form.errorFor("expectedIncome")}
+        testID="setup-expected-income"
+      />
+    </TitledCard>
+  );
+}
+
+export function GoalStep({ setup }: StepProps): ReactElement {
+  const { draft, form, planned } = setup;
+  return (
+    <TitledCard icon="piggy-bank" title={text.goalTitle}>
+      <AmountField
+        autoFocus
+        label={copy.savingsGoal}
+        hint={text.goalHint}
+        value={draft.values.goal}
+        onChangeText={(goal) => draft.set({ goal })}
+        onSubmitEditing={setup.next}
+        error={form.errorFor("savingsGoal")}
+        testID="setup-goal"
+      />
+      {planned && (
+        <ValueRow
+          isTotal
+          label={text.toSpend}
+          value={won(spendable(planned.open.period))}
+        />
+      )}
+    </TitledCard>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+
+import { ChoiceChips } from "@/components/form/choice-chips";
+import { Stepper } from "@/components/form/stepper";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { MAX_MEALS_OUT, MAX_MEETUPS } from "@/constants/bounds";
+import {
+  CULTURE_ANSWERS,
+  SHOPPING_ANSWERS,
+  TRANSPORT_ANSWERS,
+} from "@/constants/categories";
+import { copy } from "@/constants/copy";
+import type { Answers } from "@/lib/engine/coach";
+
+import type { StepProps } from "./amount-steps";
+
+const text = copy.setup;
+
+export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
+  const { answers } = draft.values;
+  const answer = (name: keyof Answers, value: string | number) =>
+    draft.set({ answers: { ...answers, [name]: value } });
+
+  const count = (name: "mealsOut" | "meetups", max: number) => (
+    <Stepper
+      label={text[name]}
+      value={answers[name]}
+      max={max}
+      onChange={(value) => answer(name, value)}
+      testID={`coach-${name}`}
+    >
+      <Label>{text[name]}</Label>
+    </Stepper>
+  );
+  const choice = <Name extends "transport" | "shopping" | "culture">(
+    name: Name,
+    options: readonly Answers[Name][]
+  ) => (
+    <ChoiceChips
+      label={text[name]}
+      columns={3}
+      value={answers[name]}
+      onChange={(value) => answer(name, value)}
+      choices={options.map((value) => ({
+        value,
+        title: text.answers[value],
+        testID: `coach-${name}-${value}`,
+      }))}
+    />
+  );
+
+  return (
+    <TitledCard icon="chat-question" title={text.questionsTitle}>
+      <Label kind="caption">{text.questionsHint}</Label>
+      {count("mealsOut", MAX_MEALS_OUT)}
+      {choice("transport", TRANSPORT_ANSWERS)}
+      {count("meetups", MAX_MEETUPS)}
+      {choice("shopping", SHOPPING_ANSWERS)}
+      {choice("culture", CULTURE_ANSWERS)}
+    </TitledCard>
+  );
+}

@@ -1,0 +1,111 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FormFooter } from "@/components/form/form-footer";
+import { ActionButton } from "@/components/ui/action-button";
+import { CardStack } from "@/components/ui/card-stack";
+import { Label } from "@/components/ui/label";
+import { Row } from "@/components/ui/row";
+import { ScreenFrame } from "@/components/ui/screen-frame";
+import { copy } from "@/constants/copy";
+import { palette, space } from "@/constants/theme";
+import { useAndroidBack } from "@/hooks/use-android-back";
+import { STEP_COUNT } from "@/hooks/use-setup-form";
+
+import {
+  BalanceStep,
+  DateStep,
+  GoalStep,
+  IncomeStep,
+  type StepProps,
+} from "./amount-steps";
+import { QuestionsStep } from "./questions-step";
+import { SharesStep } from "./shares-step";
+
+const text = copy.setup;
+
+const STEP_CARDS = {
+  balance: BalanceStep,
+  date: DateStep,
+  income: IncomeStep,
+  goal: GoalStep,
+  questions: QuestionsStep,
+  shares: SharesStep,
+};
+
+interface SetupStepsProps extends StepProps {
+  /** Where Back leads from the first step. */
+  onLeave?: () => void;
+  /** Shown above and below the first step. */
+  introduction?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SetupSteps({
+  onLeave,
+  introduction,
+  children,
+  ...stepProps
+}: SetupStepsProps): ReactElement {
+  const { step, index, form, next, skip, back } = stepProps.setup;
+  const isReplay = stepProps.startedOn !== undefined;
+  const isLast = step === "shares";
+  const finish = isReplay ? copy.save : text.start;
+  const StepCard = STEP_CARDS[step];
+  useAndroidBack(back);
+
+  return (
+    <ScreenFrame
+      title={isReplay ? text.replayTitle : copy.appName}
+      onBack={back ?? onLeave}
+      footer={
+        <FormFooter error={form.formError}>
+          {step === "questions" && (
+            <ActionButton
+              look="outlined"
+              grows
+              title={isReplay ? text.keepShares : text.skip}
+              onPress={skip}
+              testID="setup-skip"
+            />
+          )}
+          <ActionButton
+            grows
+            title={isLast ? finish : text.next}
+            isBusy={isLast && form.isBusy}
+            onPress={next}
+            testID={isLast ? "setup-start" : "setup-next"}
+          />
+        </FormFooter>
+      }
+    >
+      <CardStack key={step}>
+        {index === 0 && introduction}
+        {!isLast && (
+          <Row style={styles.progress}>
+            <Label kind="caption">{text.step(index + 1, STEP_COUNT)}</Label>
+            {Array.from({ length: STEP_COUNT }, (_, each) => (
+              <View
+                key={each}
+                style={[styles.segment, each <= index && styles.done]}
+              />
+            ))}
+          </Row>
+        )}
+        <StepCard {...stepProps} />
+        {index === 0 && children}
+      </CardStack>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { columnGap: space.sm },
+  segment: {
+    flex: 1,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: palette.raised,
+  },
+  done: { backgroundColor: palette.green },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Stepper } from "@/components/form/stepper";
+import { TitledCard } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figure";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { Row } from "@/components/ui/row";
+import { ValueRow } from "@/components/ui/value-row";
+import { CATEGORIES } from "@/constants/categories";
+import { copy } from "@/constants/copy";
+import { categoryLook, palette } from "@/constants/theme";
+import { planToday } from "@/lib/engine/daily-limits";
+import { sumOfCategories } from "@/lib/engine/money";
+import { spendable } from "@/lib/engine/period";
+import { allot } from "@/lib/engine/shares";
+import { won } from "@/lib/format/won";
+
+import type { StepProps } from "./amount-steps";
+
+const text = copy.setup;
+
+export function SharesStep({ setup, today }: StepProps): ReactElement {
+  const { draft, form, planned } = setup;
+  const { shares } = draft.values;
+  const day = planned && planToday(planned, today);
+  const amounts = planned && allot(spendable(planned.open.period), shares);
+  const error = form.errorFor("shares");
+  return (
+    <>
+      {day && (
+        <TitledCard
+          icon="wallet"
+          title={copy.today.limit}
+          accent={palette.green}
+        >
+          <Figure size={36} color={palette.green} testID="setup-first-limit">
+            {won(day.limit)}
+          </Figure>
+        </TitledCard>
+      )}
+      <TitledCard icon="chart-donut" title={text.sharesTitle}>
+        {CATEGORIES.map((name) => (
+          <Stepper
+            key={name}
+            label={text.shareOf(copy.categories[name])}
+            value={shares[name]}
+            max={100}
+            onChange={(share) =>
+              draft.set({ shares: { ...shares, [name]: share } })
+            }
+            testID={`setup-share-${name}`}
+          >
+            <Row>
+              <Icon
+                name={categoryLook[name].icon}
+                color={categoryLook[name].color}
+                size={20}
+              />
+              <View style={styles.name}>
+                <Label kind="strong">{copy.categories[name]}</Label>
+                {amounts && <Label kind="caption">{won(amounts[name])}</Label>}
+              </View>
+            </Row>
+          </Stepper>
+        ))}
+        <ValueRow
+          isTotal
+          label={text.sharesTotal}
+          value={copy.percent(sumOfCategories(shares))}
+          color={error ? palette.red : palette.green}
+        />
+        <Notice tone="error" text={error} testID="field-error" />
+      </TitledCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import {
+  CategoryProgress,
+  describeStanding,
+} from "@/components/categories/category-progress";
+import { BarKey } from "@/components/categories/bar-key";
+import { TitledCard } from "@/components/ui/card";
+import { Touchable } from "@/components/ui/touchable";
+import { CATEGORIES } from "@/constants/categories";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { useMoney } from "@/hooks/use-money";
+import { pacedStandings } from "@/lib/engine/categories";
+
+export function CategoriesCard(): ReactElement {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { budget, today } = useBudget();
+  const standings = pacedStandings(budget, today);
+  return (
+    <TitledCard icon="shape" title={copy.today.categories}>
+      <View>
+        {CATEGORIES.map((category) => (
+          <Touchable
+            key={category}
+            label={describeStanding(standings[category], money)}
+            onPress={() => navigation.navigate("Category", { category })}
+            testID={`category-row-${category}`}
+          >
+            <CategoryProgress
+              standing={standings[category]}
+              money={money}
+              name="category"
+              isInControl
+            />
+          </Touchable>
+        ))}
+      </View>
+      <BarKey standings={Object.values(standings)} />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { IconAction } from "@/components/ui/icon-action";
+import { copy } from "@/constants/copy";
+import { useBudget } from "@/hooks/use-budget";
+import { toastFailure } from "@/hooks/use-submit";
+import { actions } from "@/lib/store";
+
+interface EyeButtonProps {
+  color: string;
+}
+
+export function EyeButton({ color }: EyeButtonProps): ReactElement {
+  const { amountsHidden } = useBudget().budget.settings;
+  return (
+    <IconAction
+      icon={amountsHidden ? "eye-off" : "eye"}
+      label={amountsHidden ? copy.today.show : copy.today.hide}
+      color={color}
+      onPress={() =>
+        actions
+          .setPreferences({ amountsHidden: !amountsHidden })
+          .catch(toastFailure)
+      }
+      testID="toggle-amounts"
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LimitBar } from "@/components/charts/limit-bar";
+import { TitledCard } from "@/components/ui/card";
+import { Figure } from "@/components/ui/figure";
+import { Icon } from "@/components/ui/icon";
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { copy } from "@/constants/copy";
+import { palette, space } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import type { TodayFigures } from "@/lib/engine/today";
+import { actions } from "@/lib/store";
+
+import { EyeButton } from "./eye-button";
+
+const text = copy.today;
+
+interface LimitCardProps {
+  figures: TodayFigures;
+}
+
+export function LimitCard({ figures }: LimitCardProps): ReactElement {
+  const money = useMoney();
+  const { day, tomorrow, periodLeft } = figures;
+  const isOverdrawn = periodLeft < 0;
+  const accent = day?.isOver || isOverdrawn ? palette.red : palette.green;
+  const limit = day ? money.won(day.limit) : copy.noAmount;
+  const spent = day ? money.won(day.spent) : copy.noAmount;
+
+  let outlook = text.incomeDue;
+  if (tomorrow !== undefined) outlook = text.tomorrow(money.won(tomorrow));
+  else if (day) outlook = text.lastDay;
+
+  return (
+    <TitledCard
+      icon="wallet"
+      title={text.leftToday}
+      accent={accent}
+      action={<EyeButton color={accent} />}
+    >
+      <Figure size={46} color={accent} testID="today-left">
+        {day ? money.leftOrOver(day.left) : copy.noAmount}
+      </Figure>
+      {day && (
+        <LimitBar
+          limit={day.limit}
+          spent={day.spent}
+          label={text.barLabel(spent, limit)}
+          testID="today-bar"
+        />
+      )}
+      <Row spread wraps>
+        <View style={styles.half}>
+          <Label kind="caption">{text.spent}</Label>
+          <Figure testID="today-spent">{spent}</Figure>
+        </View>
+        <Touchable
+          label={`${text.limit}, ${limit}. ${text.why}`}
+          disabled={!day}
+          onPress={() => actions.showSheet("why")}
+          style={[styles.half, styles.limit]}
+        >
+          <Row style={styles.why}>
+            <Label kind="caption">{text.limit}</Label>
+            <Icon name="help-circle-outline" size={16} color={accent} />
+          </Row>
+          <Figure
+            color={day?.isOver ? palette.red : undefined}
+            testID="today-limit"
+          >
+            {limit}
+          </Figure>
+        </Touchable>
+      </Row>
+      {isOverdrawn ? (
+        <Notice tone="warning" text={text.overdrawn(money.won(-periodLeft))} />
+      ) : (
+        <Notice icon="weather-sunset-up" text={outlook} testID="tomorrow" />
+      )}
+    </TitledCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { maxWidth: "100%" },
+  limit: { marginLeft: "auto", alignItems: "flex-end" },
+  why: { columnGap: space.xs },
+});

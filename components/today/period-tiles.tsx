@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { FigureTiles } from "@/components/ui/figure-tiles";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useMoney } from "@/hooks/use-money";
+import type { TodayFigures } from "@/lib/engine/today";
+import { weekdayAndDate } from "@/lib/format/dates";
+import type { Period } from "@/types";
+
+const text = copy.today;
+
+interface PeriodTilesProps {
+  period: Period;
+  figures: TodayFigures;
+}
+
+export function PeriodTiles({
+  period,
+  figures,
+}: PeriodTilesProps): ReactElement {
+  const money = useMoney();
+  const { daysLeft, periodLeft } = figures;
+  const { savingsGoal, nextIncomeDate } = period;
+  return (
+    <FigureTiles
+      tiles={[
+        {
+          icon: "calendar-clock",
+          title: text.untilIncome,
+          value: daysLeft > 0 ? copy.days(daysLeft) : text.due,
+          note: weekdayAndDate(nextIncomeDate),
+          accent: palette.blue,
+          testID: "days-left",
+        },
+        {
+          icon: "cash-multiple",
+          title: text.periodLeft,
+          value: money.leftOrOver(periodLeft),
+          note:
+            savingsGoal > 0
+              ? text.afterGoal(money.won(savingsGoal))
+              : text.noGoal,
+          accent: periodLeft < 0 ? palette.red : palette.orange,
+          testID: "period-left",
+        },
+      ]}
+    />
+  );
+}

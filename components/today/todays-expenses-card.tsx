@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { ExpenseRow } from "@/components/expenses/expense-row";
+import { ActionButton } from "@/components/ui/action-button";
+import { TitledCard } from "@/components/ui/card";
+import { Label } from "@/components/ui/label";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { expensesOn } from "@/lib/engine/expense-groups";
+
+const MOST_ROWS = 10;
+const text = copy.today;
+
+export function TodaysExpensesCard(): ReactElement {
+  const navigation = useNavigation();
+  const { budget, today } = useBudget();
+  const expenses = expensesOn([budget.open], today);
+  const unlisted = expenses.length - MOST_ROWS;
+  return (
+    <TitledCard icon="receipt-text" title={text.expenses}>
+      {expenses.length === 0 && (
+        <Label color={palette.muted}>{text.noExpenses}</Label>
+      )}
+      {expenses.slice(0, MOST_ROWS).map((expense) => (
+        <ExpenseRow key={expense.id} expense={expense} isBare />
+      ))}
+      {unlisted > 0 && (
+        <Label kind="caption">{text.moreExpenses(unlisted)}</Label>
+      )}
+      <ActionButton
+        look="outlined"
+        icon="format-list-bulleted"
+        title={text.allExpenses}
+        onPress={() => navigation.navigate("Expenses")}
+        testID="open-expenses"
+      />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from "react";
+
+import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
+import { Sheet } from "@/components/ui/sheet";
+import { ValueRow } from "@/components/ui/value-row";
+import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { useMoney } from "@/hooks/use-money";
+import { limitTerms } from "@/lib/engine/today";
+import { actions } from "@/lib/store";
+
+const text = copy.today.terms;
+
+export function WhySheet(): ReactElement | null {
+  const money = useMoney();
+  const { budget, today } = useBudget();
+  const terms = limitTerms(budget, today);
+  if (!terms) return null;
+  const { debt, toShare, daysLeft, weight, weightToEnd } = terms;
+  const less = (label: string, amount: number, name: string) => (
+    <ValueRow label={label} value={money.won(-amount)} testID={`why-${name}`} />
+  );
+
+  return (
+    <Sheet
+      title={copy.today.why}
+      height={debt > 0 ? 620 : 490}
+      onClose={() => actions.showSheet(undefined)}
+    >
+      <ValueRow
+        label={text.startBalance}
+        value={money.won(terms.startBalance)}
+        testID="why-start"
+      />
+      {less(copy.savingsGoal, terms.savingsGoal, "goal")}
+      {less(text.bills, terms.bills, "bills")}
+      {less(text.spentBefore, terms.spentBefore, "spent")}
+      <ValueRow
+        isTotal
+        label={text.moneyLeft}
+        value={money.won(terms.moneyLeft)}
+        testID="why-left"
+      />
+      {debt > 0 && (
+        <>
+          <ValueRow
+            label={text.debt}
+            value={money.signed(debt)}
+            testID="why-debt"
+          />
+          <ValueRow isTotal label={text.toShare} value={money.won(toShare)} />
+        </>
+      )}
+      <Label color={palette.muted} testID="why-share">
+        {toShare > 0
+          ? text.share(daysLeft, weight, weightToEnd, money.won(toShare))
+          : text.nothingToShare}
+      </Label>
+      <ValueRow
+        label={text.base}
+        value={money.won(terms.base)}
+        testID="why-base"
+      />
+      {terms.cut > 0 && less(text.cut, terms.cut, "cut")}
+      {terms.shortfall > 0 &&
+        less(text.shortfall, terms.shortfall, "shortfall")}
+      <ValueRow
+        isTotal
+        label={copy.today.limit}
+        value={money.won(terms.limit)}
+        color={palette.green}
+        testID="why-limit"
+      />
+      <Notice text={text.steady} />
+    </Sheet>
+  );
+}

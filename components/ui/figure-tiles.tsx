@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { space, type IconName } from "@/constants/theme";
+
+import { cardFrame } from "./card";
+import { Figure } from "./figure";
+import { Icon } from "./icon";
+import { Label } from "./label";
+import { Row } from "./row";
+
+interface Tile {
+  icon: IconName;
+  title: string;
+  value: string;
+  accent: string;
+  note?: string;
+  testID?: string;
+}
+
+interface FigureTilesProps {
+  tiles: Tile[];
+}
+
+/** Small figure cards, two to a row where their amounts fit. */
+export function FigureTiles({ tiles }: FigureTilesProps): ReactElement {
+  return (
+    <View style={styles.tiles}>
+      {tiles.map(({ icon, title, value, accent, note, testID }) => (
+        <View key={title} style={styles.slot}>
+          <View style={[cardFrame(accent), styles.tile]}>
+            <Row>
+              <Icon name={icon} color={accent} size={18} />
+              <Label kind="caption">{title}</Label>
+            </Row>
+            <Figure color={accent} size={20} testID={testID}>
+              {value}
+            </Figure>
+            {note && <Label kind="caption">{note}</Label>}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const GUTTER = space.md / 2;
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", flexWrap: "wrap", margin: -GUTTER },
+  slot: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: GUTTER },
+  tile: { flexGrow: 1, padding: space.md, gap: space.xs },
+});

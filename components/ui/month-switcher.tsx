@@ -1,0 +1,115 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ChoiceChips } from "@/components/form/choice-chips";
+import { copy } from "@/constants/copy";
+import { palette, space } from "@/constants/theme";
+import type { MonthSpan } from "@/lib/engine/history";
+import { addMonths, listMonths } from "@/lib/engine/months";
+import { monthAndYear, shortMonth } from "@/lib/format/dates";
+import type { Month } from "@/types";
+
+import { Icon } from "./icon";
+import { IconAction } from "./icon-action";
+import { Label } from "./label";
+import { Row } from "./row";
+import { Touchable } from "./touchable";
+
+interface MonthSwitcherProps {
+  month: Month;
+  title?: string;
+  span: MonthSpan;
+  onChange(month: Month): void;
+  /** The start of its test ids. */
+  name: string;
+}
+
+/** Steps from month to month, or unfolds a year of them to jump to. */
+export function MonthSwitcher({
+  month,
+  title = monthAndYear(month),
+  span,
+  onChange,
+  name,
+}: MonthSwitcherProps): ReactElement {
+  const [openYear, setOpenYear] = useState<number>();
+  const yearOf = (of: Month) => Number(of.slice(0, 4));
+  const isOpen = openYear !== undefined;
+  const choose = (chosen: Month) => {
+    setOpenYear(undefined);
+    onChange(chosen);
+  };
+
+  return (
+    <View>
+      <Row spread style={styles.line}>
+        <IconAction
+          icon="chevron-left"
+          label={copy.previousMonth}
+          disabled={month <= span.first}
+          onPress={() => choose(addMonths(month, -1))}
+          testID={`${name}-previous`}
+        />
+        <Touchable
+          label={copy.chooseMonth(title)}
+          aria-expanded={isOpen}
+          onPress={() => setOpenYear(isOpen ? undefined : yearOf(month))}
+          style={styles.title}
+          testID={`${name}-title`}
+        >
+          <Label kind="heading" style={styles.centred}>
+            {title}
+          </Label>
+          <Icon name={isOpen ? "menu-up" : "menu-down"} color={palette.muted} />
+        </Touchable>
+        <IconAction
+          icon="chevron-right"
+          label={copy.nextMonth}
+          disabled={month >= span.last}
+          onPress={() => choose(addMonths(month, 1))}
+          testID={`${name}-next`}
+        />
+      </Row>
+      {isOpen && (
+        <View style={styles.year}>
+          <Row style={styles.yearLine}>
+            <IconAction
+              icon="chevron-double-left"
+              label={copy.previousYear}
+              disabled={openYear <= yearOf(span.first)}
+              onPress={() => setOpenYear(openYear - 1)}
+            />
+            <Label kind="strong">{openYear}</Label>
+            <IconAction
+              icon="chevron-double-right"
+              label={copy.nextYear}
+              disabled={openYear >= yearOf(span.last)}
+              onPress={() => setOpenYear(openYear + 1)}
+            />
+          </Row>
+          <ChoiceChips
+            label={String(openYear)}
+            hidesLabel
+            columns={4}
+            value={month}
+            onChange={choose}
+            choices={listMonths(`${openYear}-01`, 12).map((each) => ({
+              value: each,
+              title: shortMonth(each),
+              disabled: each < span.first || each > span.last,
+              testID: `${name}-pick-${each}`,
+            }))}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: 0 },
+  title: { flex: 1, flexDirection: "row", alignItems: "center" },
+  centred: { textAlign: "center" },
+  year: { paddingBottom: space.sm },
+  yearLine: { justifyContent: "center" },
+});

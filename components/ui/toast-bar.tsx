@@ -1,0 +1,83 @@
+import { useEffect, type ReactElement } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
+import { actions, usePaycheck } from "@/lib/store";
+
+import { ActionButton } from "./action-button";
+import { Label } from "./label";
+
+const PLAIN_MS = 3_000;
+const WITH_ACTION_MS = 8_000;
+/** Clear of the tab bar and the add button. */
+const LIFT = 148;
+
+/** Taps pass through it, so it never stands between the user and the app. */
+export function ToastBar(): ReactElement {
+  const toast = usePaycheck((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    // iOS has no live regions.
+    if (Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    }
+    const timer = setTimeout(
+      () => actions.showToast(undefined),
+      toast.action ? WITH_ACTION_MS : PLAIN_MS
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const action = toast?.action;
+  return (
+    <View aria-live="polite" style={[styles.place, { bottom: bottom + LIFT }]}>
+      {toast && (
+        <View style={styles.toast}>
+          <View style={styles.message}>
+            <Label testID="toast">{toast.message}</Label>
+          </View>
+          {action && (
+            <ActionButton
+              title={action.label}
+              testID="toast-action"
+              onPress={() => {
+                actions.showToast(undefined);
+                action.run();
+              }}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: "absolute",
+    left: space.lg,
+    right: space.lg,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    minHeight: TOUCH_SIZE,
+    padding: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: palette.raised,
+    boxShadow: "0 4px 16px #00000099",
+    pointerEvents: "box-none",
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: "45%",
+    padding: space.sm,
+    pointerEvents: "none",
+  },
+});

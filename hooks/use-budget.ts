@@ -1,0 +1,14 @@
+import { todayIn } from "@/lib/engine/period";
+import { usePaycheck } from "@/lib/store";
+import type { BudgetWithHistory, Day, Moment } from "@/types";
+
+/** For screens that are shown only once there is a budget. */
+export function useBudget(): { budget: BudgetWithHistory; today: Day } {
+  const budget = usePaycheck((state) => state.budget);
+  const clockDay = usePaycheck((state) => state.clockDay);
+  if (!budget) throw new Error("There is no budget yet");
+  return { budget, today: todayIn(budget.open.period, clockDay) };
+}
+
+/** For a change that is only previewed, whose stamps are never stored. */
+export const previewMoment = (today: Day): Moment => ({ today, now: today });

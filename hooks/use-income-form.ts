@@ -1,0 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+
+import { copy } from "@/constants/copy";
+import {
+  arrivalRange,
+  closeOutlook,
+  closePeriod,
+  goalParts,
+  lowerGoal,
+  suggestArrival,
+  type CloseInput,
+} from "@/lib/engine/closing";
+import { planToday } from "@/lib/engine/daily-limits";
+import { remaining } from "@/lib/engine/period";
+import { attempt } from "@/lib/engine/refusal";
+import { readAmount, readOptionalAmount } from "@/lib/input/read-amount";
+import { newId } from "@/lib/new-id";
+import { actions } from "@/lib/store";
+
+import { previewMoment, useBudget } from "./use-budget";
+import { useDraft } from "./use-draft";
+import { useSubmit } from "./use-submit";
+
+export function useIncomeForm() {
+  const navigation = useNavigation();
+  const { budget, today } = useBudget();
+  const { period } = budget.open;
+  const [newPeriodId] = useState(newId);
+
+  const income = useDraft({
+    amount: String(period.expectedIncome ?? ""),
+    arrivedOn: suggestArrival(period, today),
+  });
+  const { arrivedOn } = income.values;
+  const outlook =
+    attempt(() => closeOutlook(budget, arrivedOn, today)).value ??
+    closeOutlook(budget, suggestArrival(period, today), today);
+  // These two follow the arrival day until the user sets them.
+  const plan = useDraft({
+    nextIncomeDate: outlook.suggestedNextDate,
+    savingsGoal: String(outlook.suggestedGoal),
+  });
+
+  const readGoal = () =>
+    readOptionalAmount("savingsGoal", plan.values.savingsGoal) ?? 0;
+  const readInput = (): CloseInput => ({
+    periodId: period.id,
+    newPeriodId,
+    actualIncome: readAmount("amount", income.values.amount),
+    arrivedOn,
+    nextIncomeDate: plan.values.nextIncomeDate,
+    savingsGoal: readGoal(),
+  });
+  const preview = attempt(() => {
+    const input = readInput();
+    const next = closePeriod(budget, input, previewMoment(today));
+    const isEmpty = remaining(next.open) <= 0;
+    return {
+      oldGoal: period.savingsGoal,
+      leftOver: outlook.leftOver,
+      income: input.actualIncome,
+      startBalance: next.open.period.startBalance,
+      limit: planToday(next, today)?.limit ?? 0,
+      startsToday: arrivedOn === today,
+      isEmpty,
+      lowerGoal: isEmpty ? lowerGoal(next.open, outlook.savedSoFar) : undefined,
+    };
+  });
+  const form = useSubmit(preview.refusal);
+  const postponement = useSubmit();
+
+  const close = () =>
+    form.submit(async () => {
+      await actions.closePeriod(readInput());
+      actions.showSheet(undefined);
+      navigation.navigate("Report", { periodId: period.id, isFresh: true });
+    });
+
+  const postpone = () =>
+    postponement.submit(async () => {
+      await actions.postponeIncome();
+      actions.showSheet(undefined);
+      actions.showToast({ message: copy.period.postponed });
+    });
+
+  return {
+    income,
+    plan,
+    form,
+    error: postponement.formError ?? form.formError,
+    outlook,
+    arrivalRange: arrivalRange(period, today),
+    goalParts: attempt(() => goalParts(readGoal(), outlook.savedSoFar)).value,
+    opening: preview.value,
+    close,
+    postpone,
+  };
+}
+
+export type NewPeriodPreview = NonNullable<
+  ReturnType<typeof useIncomeForm>["opening"]
+>;

@@ -1,0 +1,22 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+
+import { copy } from "@/constants/copy";
+import { actions } from "@/lib/store";
+
+/** Asks before unsaved input is left. Returns the way out after a save. */
+export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (isSaved.current || (await actions.confirm(copy.discard))) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isSaved.current = true;
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}

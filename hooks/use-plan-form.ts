@@ -1,0 +1,53 @@
+import { copy } from "@/constants/copy";
+import { changePlan, sampleLimits, type PlanChange } from "@/lib/engine/plan";
+import { attempt } from "@/lib/engine/refusal";
+import { readOptionalAmount } from "@/lib/input/read-amount";
+import { readWeight } from "@/lib/input/read-weight";
+import { actions } from "@/lib/store";
+
+import { previewMoment, useBudget } from "./use-budget";
+import { useDraft } from "./use-draft";
+import { useLeaveGuard } from "./use-leave-guard";
+import { useSubmit } from "./use-submit";
+
+export function usePlanForm() {
+  const { budget, today } = useBudget();
+  const { settings, open } = budget;
+  const draft = useDraft({
+    weekdayWeight: String(settings.weekdayWeight),
+    weekendWeight: String(settings.weekendWeight),
+    savingsGoal: String(open.period.savingsGoal),
+    nextIncomeDate: open.period.nextIncomeDate,
+  });
+  const { values } = draft;
+
+  const readChange = (): PlanChange => ({
+    weights: {
+      weekdayWeight: readWeight("weekdayWeight", values.weekdayWeight),
+      weekendWeight: readWeight("weekendWeight", values.weekendWeight),
+    },
+    savingsGoal: readOptionalAmount("savingsGoal", values.savingsGoal) ?? 0,
+    nextIncomeDate: values.nextIncomeDate,
+  });
+  const preview = attempt(() =>
+    sampleLimits(changePlan(budget, readChange(), previewMoment(today)), today)
+  );
+  const form = useSubmit(preview.refusal);
+  const leave = useLeaveGuard(draft.isEdited);
+
+  const save = () =>
+    form.submit(async () => {
+      await actions.changePlan(readChange());
+      leave();
+      actions.showToast({ message: copy.settings.planSaved });
+    });
+
+  return {
+    today,
+    draft,
+    form,
+    limitsNow: sampleLimits(budget, today),
+    limitsAfter: preview.value,
+    save,
+  };
+}

@@ -1,0 +1,37 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { millisecondsToMidnight, readClock } from "@/lib/clock";
+import { onOutsideChange } from "@/lib/storage/this-device";
+import { actions, usePaycheck } from "@/lib/store";
+
+/** Catches a change of clock or time zone, which fires no event. */
+const LONGEST_WAIT_MS = 15_000;
+
+/** Launches, then follows midnight, the foreground and other browser tabs. */
+export function useStayCurrent(): void {
+  useEffect(() => {
+    // Unreadable data is tried again only when the user asks.
+    const refresh = () => {
+      if (!usePaycheck.getState().fault) void actions.refresh();
+    };
+    let timer: ReturnType<typeof setTimeout>;
+    const watchClock = () => {
+      if (readClock().today !== usePaycheck.getState().clockDay) refresh();
+      const wait = Math.min(millisecondsToMidnight(), LONGEST_WAIT_MS);
+      timer = setTimeout(watchClock, wait);
+    };
+
+    void actions.launch();
+    watchClock();
+    const stopListening = onOutsideChange(refresh);
+    const foreground = AppState.addEventListener("change", (state) => {
+      if (state === "active") refresh();
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+      foreground.remove();
+    };
+  }, []);
+}
