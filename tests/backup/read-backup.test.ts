@@ -1,0 +1,243 @@
+import { expect, test } from "@jest/globals";
+import fc from "fast-check";
+
+import { writeBackup } from "@/lib/backup/backup-format";
+import { InvalidBackup } from "@/lib/backup/invalid-backup";
+import { readBackup } from "@/lib/backup/read-backup";
+import { balanceFlow } from "@/lib/engine/balance-flow";
+import { todayIn } from "@/lib/engine/period";
+import { todayFigures } from "@/lib/engine/today";
+import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
+import { anyLifetime, live } from "@/tests/support/lifetimes";
+import { contentsOf, readText, storeOn } from "@/tests/support/stores";
+
+const clean = writeBackup(generateHistory({ periods: 3, perPeriod: 6 }));
+const rewritten = (replacer, indent) =>
+  JSON.stringify(JSON.parse(clean), replacer, indent);
+const eachObject = (change) =>
+  rewritten((_key, value) =>
+    value?.constructor === Object ? change(value) : value
+  );
+function edited(edit) {
+  const backup = JSON.parse(clean);
+  edit(backup);
+  return JSON.stringify(backup);
+}
+
+test("whatever the app exports, it imports with nothing lost", () =>
+  fc.assert(
+    fc.asyncProperty(anyLifetime, async (events) => {
+      const exported = writeBackup(live(events).budget);
+      expect(writeBackup(await readText(exported))).toBe(exported);
+    }),
+    { numRuns: 25 }
+  ));
+
+test.each([
+  ["a byte-order mark", `\ufeff${clean}`],
+  ["CRLF and tabs", rewritten(null, "\t").replaceAll("\n", "\r\n")],
+  ["other indentation", `\n${rewritten(null, 4)}\n`],
+  [
+    "keys in another order",
+    eachObject((o) => Object.fromEntries(Object.entries(o).reverse())),
+  ],
+  ["unknown keys", eachObject((o) => ({ ...o, note: [1] }))],
+  [
+    "null for what is optional",
+    eachObject((o) => ({
+      memo: null,
+      fixed: null,
+      closedAt: null,
+      coachAnswers: null,
+      ...o,
+    })),
+  ],
+  ["periods in another order", edited((b) => b.periods.reverse())],
+  ["no reports", edited((b) => (b.reports = []))],
+])("a backup with %s reads as the clean one", async (_name, text) => {
+  expect(writeBackup(await readText(text))).toBe(clean);
+});
+
+test("a file with only the required fields imports, and exports as it came", async () => {
+  const added = [
+    "fixed",
+    "base",
+    "payday",
+    "postponements",
+    "lastCategory",
+    "memo",
+  ];
+  const bare = rewritten((key, value) =>
+    added.includes(key) ? undefined : value
+  );
+  expect(writeBackup(await readText(bare))).toBe(bare);
+});
+
+test.each([
+  ["The file is not JSON", clean.slice(0, -20)],
+  ["The file is not JSON", ""],
+  ["not UTF-8", Buffer.from(`\ufeff${clean}`, "utf16le")],
+  ["no backup version", "[]"],
+  ["no backup version", '{"name":"x"}'],
+  ["It is version 2", edited((b) => (b.version = 2))],
+  ["“expenses” is missing", edited((b) => delete b.expenses)],
+  [
+    '“expenses #2 date” must be a real date from 1970 to 2199, but is "2027-02-30"',
+    edited((b) => (b.expenses[1].date = "2027-02-30")),
+  ],
+  [
+    "“periods #1 startDate” must be a real date",
+    edited((b) => (b.periods[0].startDate = "0001-01-01")),
+  ],
+  [
+    "createdAt” must be a real date",
+    edited((b) => (b.expenses[0].createdAt = "2027-02-30T00:00:00Z")),
+  ],
+  [
+    "amount” must be a whole number from 1 to 100,000,000, but is 12.5",
+    edited((b) => (b.expenses[0].amount = 12.5)),
+  ],
+  [
+    "startBalance” must be a whole number",
+    edited((b) => (b.periods[0].startBalance = 2 ** 53)),
+  ],
+  [
+    "category” must be one of food",
+    edited((b) => (b.expenses[0].category = "pets")),
+  ],
+  [
+    "must have a weight above 0",
+    edited((b) =>
+      Object.assign(b.settings, { weekdayWeight: 0, weekendWeight: 0 })
+    ),
+  ],
+  ["appears twice in expenses", edited((b) => b.expenses.push(b.expenses[0]))],
+  [
+    "appears twice in dayLimits",
+    edited((b) => b.dayLimits.push(b.dayLimits[0])),
+  ],
+  ["unknown period “x”", edited((b) => (b.expenses[0].periodId = "x"))],
+  ["0 open periods", edited((b) => (b.periods[2].status = "closed"))],
+  ["2 open periods", edited((b) => (b.periods[0].status = "open"))],
+  [
+    "not the latest",
+    edited(
+      (b) => ([b.periods[0].status, b.periods[2].status] = ["open", "closed"])
+    ),
+  ],
+  ["overlap", edited((b) => (b.periods[0].nextIncomeDate = "2026-11-26"))],
+  [
+    "ends before it starts",
+    edited((b) => (b.periods[2].nextIncomeDate = "2026-12-24")),
+  ],
+  ["add up to 100%", edited((b) => (b.categoryBudgets[0].share = 0.5))],
+  ["whole percent", edited((b) => (b.categoryBudgets[0].share = 0.335))],
+  ["outside its period", edited((b) => (b.expenses[0].date = "2026-11-26"))],
+  [
+    "outside its period",
+    edited((b) => (b.expenses.at(-1).date = "2026-12-24")),
+  ],
+  [
+    "more than 3,000 expenses",
+    edited((b) =>
+      b.expenses.push(
+        ...Array.from({ length: 3_000 }, (_, id) => ({
+          ...b.expenses[0],
+          id: `e${id}`,
+        }))
+      )
+    ),
+  ],
+])("is refused with the cause: %s", async (cause, content) => {
+  await expect(readText(content)).rejects.toThrow(cause);
+});
+
+test("a file over 25 MB is refused before it is read", async () => {
+  const file = {
+    size: 25 * 1024 * 1024 + 1,
+    bytes: () => Promise.reject(new Error("read")),
+  };
+  await expect(readBackup(file)).rejects.toThrow("larger than 25 MB");
+});
+
+const placesIn = (value) =>
+  Object.entries(value ?? {}).flatMap(([key, child]) => [
+    [value, key],
+    ...(typeof child === "object" ? placesIn(child) : []),
+  ]);
+
+test("a damaged backup is imported whole, or refused with its cause and nothing changed", async () => {
+  const anyValue = fc.oneof(
+    fc.jsonValue({ maxDepth: 1 }),
+    fc.constantFrom(
+      undefined,
+      0,
+      1,
+      -1,
+      0.5,
+      1e16,
+      "open",
+      "closed",
+      "2026-11-25",
+      "2027-02-30"
+    )
+  );
+  const anyDamage = fc.oneof(
+    fc.tuple(fc.nat(), anyValue).map(([pick, value]) =>
+      edited((backup) => {
+        const places = placesIn(backup);
+        const [holder, key] = places[pick % places.length];
+        holder[key] = value;
+      })
+    ),
+    fc
+      .tuple(fc.nat(clean.length), fc.nat(3), fc.string({ maxLength: 1 }))
+      .map(
+        ([at, length, text]) =>
+          clean.slice(0, at) + text + clean.slice(at + length)
+      )
+  );
+  const outcomes = new Set();
+
+  await fc.assert(
+    fc.asyncProperty(anyDamage, async (text) => {
+      const items = new Map();
+      const store = storeOn(items);
+      await store.importAll(await readText(clean));
+      const error = await readText(text)
+        .then((archive) => store.importAll(archive))
+        .then(
+          () => undefined,
+          (reason) => reason
+        );
+      const stored = await contentsOf(storeOn(items));
+      outcomes.add(error === undefined);
+
+      if (error) {
+        expect(error).toBeInstanceOf(InvalidBackup);
+        expect(error.message).toMatch(/\w+ .*\.$/s);
+        expect(stored).toBe(clean);
+        return;
+      }
+      const [given, kept] = [JSON.parse(text), JSON.parse(stored)];
+      for (const list of [
+        "periods",
+        "expenses",
+        "transfers",
+        "categoryBudgets",
+        "dayLimits",
+      ]) {
+        expect(kept[list]).toHaveLength(given[list].length);
+      }
+      expect(kept.expenses.map((e) => e.amount)).toEqual(
+        given.expenses.map((e) => e.amount)
+      );
+      const budget = await store.load();
+      const today = todayIn(budget.open.period, HISTORY_TODAY);
+      expect(todayFigures(budget, today).weekLeft).toBeGreaterThanOrEqual(0);
+      expect(Number.isSafeInteger(balanceFlow(budget, today).atEnd)).toBe(true);
+    }),
+    { numRuns: 400 }
+  );
+  expect(outcomes.size).toBe(2);
+});

@@ -1,0 +1,112 @@
+import { beforeEach, describe, expect, test } from "@jest/globals";
+import AsyncStorage from "@react-native-async-storage/async-storage/jest/async-storage-mock";
+
+import { writeBackup } from "@/lib/backup/backup-format";
+import { closePeriod } from "@/lib/engine/closing";
+import { Refusal } from "@/lib/engine/refusal";
+import { BudgetStore } from "@/lib/storage/budget-store";
+import { memoryValues } from "@/lib/storage/memory-values";
+import {
+  closeInput,
+  MONDAY,
+  on,
+  spend,
+  started,
+} from "@/tests/support/budgets";
+import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
+import { contentsOf } from "@/tests/support/stores";
+
+const history = generateHistory({ periods: 4, perPeriod: 10 });
+const amounts = ({ open }) => open.expenses.map(({ amount }) => amount);
+
+describe.each([
+  ["AsyncStorage", () => AsyncStorage.clear().then(() => AsyncStorage)],
+  ["memory", async () => memoryValues()],
+])("BudgetStore on %s", (_name, emptyValues) => {
+  let values, store;
+  const relaunched = () => new BudgetStore({ values });
+  beforeEach(async () => {
+    values = await emptyValues();
+    store = relaunched();
+  });
+
+  test("starts empty, and is set up only once", async () => {
+    expect(await store.load()).toBeNull();
+    await store.create(started());
+    await expect(relaunched().create(started())).rejects.toThrow(Refusal);
+  });
+
+  test("changes made at once all last, in order", async () => {
+    await store.create(started());
+    await Promise.all(
+      [1, 2, 3].map((won) => store.update((b) => spend(b, MONDAY, won)))
+    );
+    expect(amounts(await relaunched().load())).toEqual([1, 2, 3]);
+  });
+
+  test("a refused change leaves no trace, and does not hold up the next", async () => {
+    await store.create(started());
+    await expect(store.update((b) => spend(b, MONDAY, 0))).rejects.toThrow(
+      Refusal
+    );
+    expect(amounts(await store.update((b) => spend(b, MONDAY, 5)))).toEqual([
+      5,
+    ]);
+  });
+
+  test("a change builds on what another copy of the app has saved", async () => {
+    await store.create(started());
+    await relaunched().update((b) => spend(b, MONDAY, 1));
+    expect(amounts(await store.update((b) => spend(b, MONDAY, 2)))).toEqual([
+      1, 2,
+    ]);
+  });
+
+  test("a close adds to the history, which no change can alter", async () => {
+    await store.create(spend(started(), MONDAY, 7));
+    await store.update((b) =>
+      closePeriod(b, closeInput(b, MONDAY), on(MONDAY))
+    );
+    await store.update((b) => ({ ...b, history: [] }));
+    const [{ period }] = (await relaunched().load()).history;
+    const [ledger] = await relaunched().readClosed([period.id]);
+    expect(ledger.report.actualSpend).toBe(7);
+  });
+
+  test("an import replaces everything, and exports as it came", async () => {
+    await store.create(started());
+    await store.importAll(history);
+    expect(await contentsOf(relaunched())).toBe(writeBackup(history));
+    expect(await values.getAllKeys()).toHaveLength(3 + history.closed.length);
+  });
+
+  test("deleting leaves none of the user's data, and other apps' keys alone", async () => {
+    await values.setItem("other", "kept");
+    await store.importAll(history);
+    await store.deleteAll();
+    expect(await relaunched().load()).toBeNull();
+    const left = await Promise.all(
+      (await values.getAllKeys()).map((key) => values.getItem(key))
+    );
+    expect(left.sort()).toEqual(["kept", "none"]);
+  });
+
+  test("launching and saving read no closed period, and rewrite no history", async () => {
+    await store.importAll(history);
+    const texts = [];
+    const watched = new BudgetStore({
+      values: {
+        ...values,
+        getItem: async (key) =>
+          texts[texts.push(await values.getItem(key)) - 1],
+        multiSet: (entries) => {
+          expect(entries).toHaveLength(1);
+          return values.multiSet(entries);
+        },
+      },
+    });
+    await watched.update((b) => spend(b, HISTORY_TODAY, 1));
+    await watched.tidy();
+    expect(texts.filter((text) => text.includes('"report"'))).toEqual([]);
+  });
+});

@@ -1,0 +1,77 @@
+import fc from "fast-check";
+
+import { CATEGORIES } from "@/constants/categories";
+import { addDays } from "@/lib/engine/days";
+import { settle } from "@/lib/engine/settle";
+
+import { MONDAY, on, spend, started } from "./budgets";
+
+export const anyCategory = fc.constantFrom(...CATEGORIES);
+
+export const anyWeights = fc
+  .oneof(
+    fc.tuple(
+      fc.integer({ min: 1, max: 100 }),
+      fc.integer({ min: 0, max: 100 })
+    ),
+    fc.constantFrom([10, 15], [10, 0], [0, 10])
+  )
+  .map(([weekday, weekend]) => ({
+    weekdayWeight: weekday / 10,
+    weekendWeight: weekend / 10,
+  }));
+
+const anyDay = fc.record({
+  isOpened: fc.boolean(),
+  expenses: fc.array(
+    fc.record({
+      // In percent of an even day's money, so that days go both under and over.
+      size: fc.integer({ min: 1, max: 250 }),
+      category: anyCategory,
+      kind: fc.constantFrom("today", "today", "today", "late", "bill"),
+    }),
+    { maxLength: 2 }
+  ),
+});
+
+/** An open period lived up to this morning, with absences, bills and late entries. */
+export const anyMorning = fc
+  .record({
+    start: fc
+      .integer({ min: 0, max: 800 })
+      .map((days) => addDays(MONDAY, days)),
+    length: fc.integer({ min: 1, max: 62 }),
+    startBalance: fc.oneof(
+      fc.integer({ min: 1, max: 5_000_000 }),
+      fc.integer({ min: 1, max: 9_999_999_999 })
+    ),
+    weights: anyWeights,
+    days: fc.array(anyDay, { maxLength: 40 }),
+  })
+  .map(({ start, length, startBalance, weights, days }) => {
+    const nextIncomeDate = addDays(start, length);
+    let budget = started({
+      today: start,
+      nextIncomeDate,
+      startBalance,
+      weights,
+    });
+    let today = start;
+    for (const { isOpened, expenses } of days.slice(0, length - 1)) {
+      if (isOpened) budget = settle(budget, on(today));
+      for (const { size, category, kind } of isOpened ? expenses : []) {
+        const amount = Math.min(
+          100_000_000,
+          Math.ceil((startBalance * size) / 100 / length)
+        );
+        const dates = {
+          today,
+          late: today === start ? today : addDays(today, -1),
+          bill: addDays(nextIncomeDate, -1),
+        };
+        budget = spend(budget, dates[kind], amount, { today, category });
+      }
+      today = addDays(today, 1);
+    }
+    return { budget: settle(budget, on(today)), today };
+  });

@@ -1,0 +1,4 @@
+import { attempt } from "@/lib/engine/refusal";
+
+/** What a change was refused for; undefined if it was allowed. */
+export const problemOf = (change) => attempt(change).refusal?.problem;
