@@ -18,6 +18,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/phone/*.test.ts?(x)"],
+  testPathIgnorePatterns: platform === "ios" ? [".android.test"] : [],
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/phone/native-modules.tsx"],

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SHRINK_TO_FIT } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
@@ -16,11 +17,8 @@ const TABS = [
 ] as const;
 
 /** Grows with the text size, which the navigator's own bar does not. */
-export function TabBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {

@@ -1,0 +1,164 @@
+import { expect } from "@playwright/test";
+import { readFile } from "node:fs/promises";
+
+import { writeBackup } from "@/lib/backup/backup-format";
+
+export const inSeoul = (day, time = "12:00") =>
+  new Date(`${day}T${time}+09:00`);
+
+/** Uses the web build as a person would, through its test ids. */
+export class AppDriver {
+  constructor(page, url) {
+    this.page = page;
+    this.url = url;
+  }
+
+  id(testId) {
+    return this.page.getByTestId(testId);
+  }
+
+  text(words) {
+    return this.page.getByText(words).filter({ visible: true }).last();
+  }
+
+  async tap(...testIds) {
+    for (const testId of testIds) await this.id(testId).last().click();
+  }
+
+  async fill(fields) {
+    for (const [testId, value] of Object.entries(fields)) {
+      await this.id(testId).fill(String(value));
+    }
+  }
+
+  async shows(texts) {
+    for (const [testId, text] of Object.entries(texts)) {
+      await expect(this.id(testId)).toHaveText(text);
+    }
+  }
+
+  async says(words) {
+    await expect(this.text(words)).toBeVisible();
+  }
+
+  async lacks(testId) {
+    await expect(this.id(testId)).toHaveCount(0);
+  }
+
+  /** Starts the app afresh on that day, with whatever it has stored. */
+  async launch(day, time) {
+    await this.page.goto("about:blank");
+    await this.page.clock.setSystemTime(inSeoul(day, time));
+    await this.page.goto(this.url);
+  }
+
+  /** Starts the app holding a budget from `tests/support/budgets`. */
+  async launchWith(budget, day, time) {
+    await this.launch(day, time);
+    await this.chooseFile(writeBackup(budget));
+    await this.tap("confirm-yes");
+    await expect(this.id("period-left")).toBeVisible();
+  }
+
+  async setUp({ balance, incomeDate, income = "", goal = "" }) {
+    await this.fill({ "setup-balance": balance });
+    await this.tap("setup-next");
+    await this.fill({ "setup-income-date": incomeDate });
+    await this.tap("setup-next");
+    await this.fill({ "setup-expected-income": income });
+    await this.tap("setup-next");
+    await this.fill({ "setup-goal": goal });
+    await this.tap("setup-next");
+  }
+
+  async addExpense(
+    amount,
+    { date, category, method, memo, from = "add-expense" } = {}
+  ) {
+    await this.tap(from);
+    await this.fill({ "expense-amount": amount });
+    if (date) await this.fill({ "expense-date": date });
+    if (memo) await this.fill({ "expense-memo": memo });
+    if (category) await this.tap(`expense-category-${category}`);
+    if (method) await this.tap(`expense-method-${method}`);
+    await this.tap("expense-save");
+    await this.lacks("expense-save");
+  }
+
+  async changePlan(fields) {
+    await this.tap("open-settings", "open-plan");
+    await this.fill(fields);
+    await this.tap("plan-save");
+    await this.lacks("plan-save");
+    await this.tap("back");
+  }
+
+  async closeSheet() {
+    await this.tap("sheet-close");
+    await this.lacks("sheet-close");
+  }
+
+  async chooseFile(content, name = "backup.json") {
+    const chooser = this.page.waitForEvent("filechooser");
+    await this.tap("backup-import");
+    const file = {
+      name,
+      mimeType: "application/octet-stream",
+      buffer: Buffer.from(content),
+    };
+    await (await chooser).setFiles(file);
+  }
+
+  async download(testId = "backup-export") {
+    const download = this.page.waitForEvent("download");
+    await this.tap(testId);
+    return readFile(await (await download).path(), "utf8");
+  }
+
+  /** From Today, and back to it. */
+  async exported() {
+    await this.tap("open-settings");
+    const backup = JSON.parse(await this.download());
+    await this.tap("back");
+    return backup;
+  }
+
+  async deleteAll() {
+    await this.tap("delete-all");
+    await this.fill({ "confirm-text": "DELETE" });
+    await this.tap("confirm-yes");
+    await expect(this.id("setup-balance")).toBeVisible();
+  }
+
+  /** Taps twice while the write waits 300 ms for the store's lock. */
+  async doubleTapDuringSlowWrite(testId) {
+    await this.id(testId).click({ trial: true });
+    await this.page.evaluate(
+      () =>
+        new Promise((held) =>
+          navigator.locks.request("paycheck-cycle-budget", () => {
+            held();
+            return new Promise((release) => setTimeout(release, 300));
+          })
+        )
+    );
+    await this.id(testId).dblclick({ force: true });
+    await this.lacks(testId);
+  }
+
+  /** While true, the browser refuses every write, as it does when full. */
+  setStorageFull(isFull) {
+    return this.page.evaluate((full) => {
+      window.realSetItem ??= Storage.prototype.setItem;
+      Storage.prototype.setItem = full
+        ? () => {
+            throw new DOMException("Full", "QuotaExceededError");
+          }
+        : window.realSetItem;
+    }, isFull);
+  }
+
+  stored() {
+    return this.page.evaluate(() => ({ ...localStorage }));
+  }
+}
