@@ -1,6 +1,5 @@
 import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { DarkTheme, type Theme } from "@react-navigation/native";
-import { MD3DarkTheme, type MD3Theme } from "react-native-paper";
 
 import type { Method, PerCategory } from "@/types";
 
@@ -35,7 +34,6 @@ export const TOUCH_SIZE = 48;
 export const MAX_APP_WIDTH = 480;
 /** Room under a list, so that the add button never covers its last row. */
 export const ADD_BUTTON_CLEARANCE = 88;
-export const MOTION_MS = 300;
 
 export const categoryLook: PerCategory<{ icon: IconName; color: string }> = {
   food: { icon: "silverware-fork-knife", color: palette.orange },
@@ -52,25 +50,21 @@ export const methodIcons: Record<Method, IconName> = {
   cash: "cash",
 };
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+// Not built on MD3DarkTheme, whose import would bundle all of Paper.
+export const paperTheme = {
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     primary: palette.green,
-    onPrimary: palette.background,
     primaryContainer: palette.green,
     onPrimaryContainer: palette.background,
     background: palette.background,
-    onBackground: palette.text,
     surface: palette.surface,
-    surfaceVariant: palette.raised,
     onSurface: palette.text,
     onSurfaceVariant: palette.muted,
-    outline: palette.outline,
-    outlineVariant: palette.hairline,
-    error: palette.red,
     backdrop: palette.scrim,
-    elevation: { ...MD3DarkTheme.colors.elevation, level3: palette.surface },
+    elevation: Object.fromEntries(
+      [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface])
+    ),
   },
 };
 

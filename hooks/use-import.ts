@@ -5,6 +5,7 @@ import { readBackup } from "@/lib/backup/read-backup";
 import { firstTrackedDay } from "@/lib/engine/history";
 import { sumBy } from "@/lib/engine/money";
 import { fullDate } from "@/lib/format/dates";
+import { pause } from "@/lib/pause";
 import { actions, usePaycheck } from "@/lib/store";
 import type { Archive } from "@/types";
 
@@ -13,7 +14,7 @@ import { useSubmit } from "./use-submit";
 const text = copy.backup;
 
 /** Lets the busy indicator show before a large file holds the thread. */
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 20));
+const letScreenDraw = () => pause(20);
 
 function whatIsReplaced(): string {
   const { budget, fault } = usePaycheck.getState();

@@ -1,20 +1,15 @@
 import { useState } from "react";
 
 import { copy } from "@/constants/copy";
-import {
-  recommendShares,
-  TYPICAL_ANSWERS,
-  type Answers,
-} from "@/lib/engine/coach";
-import { suggestFirstIncomeDate } from "@/lib/engine/payday";
+import { recommendShares } from "@/lib/engine/coach";
 import { changePlan, startBudget, type PlanChange } from "@/lib/engine/plan";
 import { attempt } from "@/lib/engine/refusal";
-import { DEFAULT_SHARES, sharesOf, type Shares } from "@/lib/engine/shares";
 import {
-  readAmount,
-  readOptionalAmount,
-  readSignedAmount,
-} from "@/lib/input/read-amount";
+  openingValues,
+  readPlan,
+  STEPS,
+  type SetupValues,
+} from "@/lib/input/setup-values";
 import { actions } from "@/lib/store";
 import type { Budget, Day } from "@/types";
 
@@ -22,66 +17,6 @@ import { previewMoment } from "./use-budget";
 import { useDraft } from "./use-draft";
 import { useLeaveGuard } from "./use-leave-guard";
 import { useSubmit } from "./use-submit";
-
-const STEPS = [
-  "balance",
-  "date",
-  "income",
-  "goal",
-  "questions",
-  "shares",
-] as const;
-type Step = (typeof STEPS)[number];
-
-/** The shares are the result of the steps, and not counted as one. */
-export const STEP_COUNT = STEPS.length - 1;
-
-interface SetupValues {
-  balance: string;
-  date: Day;
-  income: string;
-  goal: string;
-  answers: Answers;
-  shares: Shares;
-  hasAnswered: boolean;
-}
-
-function openingValues(today: Day, current?: Budget): SetupValues {
-  const period = current?.open.period;
-  return {
-    balance: String(period?.startBalance ?? ""),
-    date: period?.nextIncomeDate ?? suggestFirstIncomeDate(today),
-    income: String(period?.expectedIncome ?? ""),
-    goal: String(period?.savingsGoal ?? ""),
-    answers: current?.coachAnswers ?? TYPICAL_ANSWERS,
-    shares: current ? sharesOf(current.open) : DEFAULT_SHARES,
-    hasAnswered: false,
-  };
-}
-
-/** The plan as far as the steps up to `index` tell it. */
-function readPlan(
-  values: SetupValues,
-  index: number,
-  current?: Budget
-): PlanChange {
-  const hasReached = (step: Step) => index >= STEPS.indexOf(step);
-  const readBalance = current ? readSignedAmount : readAmount;
-  const startBalance = readBalance("startBalance", values.balance);
-  return {
-    // A corrected balance is judged with the goal, which may be lowered too.
-    ...((!current || hasReached("goal")) && { startBalance }),
-    ...(hasReached("date") && { nextIncomeDate: values.date }),
-    ...(hasReached("income") && {
-      expectedIncome: readOptionalAmount("expectedIncome", values.income),
-    }),
-    ...(hasReached("goal") && {
-      savingsGoal: readOptionalAmount("savingsGoal", values.goal) ?? 0,
-    }),
-    ...(hasReached("shares") && { shares: values.shares }),
-    ...(values.hasAnswered && { answers: values.answers }),
-  };
-}
 
 /** The steps of first setup or, given the current budget, of a replay. */
 export function useSetupForm(today: Day, current?: Budget) {

@@ -37,9 +37,14 @@ export interface ClosedLedger extends Ledger {
   report: PeriodReport;
 }
 
+export type PeriodOutline = Pick<
+  Period,
+  "id" | "startDate" | "nextIncomeDate" | "savingsGoal" | "actualIncome"
+>;
+
 /** What can be known of a period without reading its expenses. */
 export interface PeriodDigest {
-  period: Period;
+  period: PeriodOutline;
   savedVsPlan: number;
   creditTotal: number;
   spentByMonth: Record<Month, number>;

@@ -18,30 +18,23 @@ import {
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
 import { backupCopy } from "@/constants/copy/backup";
-import { isDay, isTimeOfDay } from "@/lib/engine/days";
+import { isDay, isInstant, isTimeOfDay } from "@/lib/engine/days";
 import { fitsMemo } from "@/lib/engine/expenses";
 import { isWholePercent } from "@/lib/engine/shares";
 import { isWeight } from "@/lib/engine/weights";
 
 const { must } = backupCopy;
 
-/** Reads null like a missing key. */
-export function optional<Schema extends z.ZodType>(schema: Schema) {
-  return schema
-    .nullable()
-    .transform((value) => value ?? undefined)
-    .optional();
-}
-
 const whole = (min: number, max: number) =>
   z.int(must.whole(min, max)).min(min).max(max);
 
-const id = z.string().min(1);
-const realDate = must.date(FIRST_YEAR, LAST_YEAR);
-const day = z.string().refine(isDay, realDate);
-const instant = z.iso
-  .datetime({ offset: true, local: true, error: must.instant })
-  .refine((text) => isDay(text.slice(0, 10)), realDate);
+const id = z.string();
+export const daySchema = z
+  .string()
+  .refine(isDay, must.date(FIRST_YEAR, LAST_YEAR));
+const instant = z
+  .string()
+  .refine(isInstant, must.instant(FIRST_YEAR, LAST_YEAR));
 const signedWon = whole(-MAX_STORED_AMOUNT, MAX_STORED_AMOUNT);
 const won = whole(0, MAX_STORED_AMOUNT);
 const weight = z.number().refine(isWeight, must.weight);
@@ -56,23 +49,23 @@ export const settingsSchema = z
     reminderTime: z.string().refine(isTimeOfDay, must.time),
     lastMethod: method,
     coachDone: z.boolean(),
-    lastCategory: optional(category),
-    amountsHidden: optional(z.boolean()),
+    lastCategory: category.optional(),
+    amountsHidden: z.boolean().optional(),
   })
   .refine((s) => s.weekdayWeight > 0 || s.weekendWeight > 0, must.someWeight);
 
 export const periodSchema = z.object({
   id,
-  startDate: day,
-  nextIncomeDate: day,
+  startDate: daySchema,
+  nextIncomeDate: daySchema,
   startBalance: signedWon,
-  expectedIncome: optional(won),
+  expectedIncome: won.optional(),
   savingsGoal: won,
   status: z.enum(["open", "closed"]),
-  closedAt: optional(instant),
-  actualIncome: optional(won),
-  payday: optional(whole(1, 31)),
-  postponements: optional(whole(0, MAX_POSTPONEMENTS)),
+  closedAt: instant.optional(),
+  actualIncome: won.optional(),
+  payday: whole(1, 31).optional(),
+  postponements: whole(0, MAX_POSTPONEMENTS).optional(),
 });
 
 export const categoryBudgetSchema = z.object({
@@ -86,12 +79,12 @@ export const categoryBudgetSchema = z.object({
 export const expenseSchema = z.object({
   id,
   periodId: id,
-  date: day,
+  date: daySchema,
   amount: whole(1, MAX_EXPENSE),
   category,
   method,
-  memo: optional(z.string().refine(fitsMemo, must.memo(MAX_MEMO_LENGTH))),
-  fixed: optional(z.boolean()),
+  memo: z.string().refine(fitsMemo, must.memo(MAX_MEMO_LENGTH)).optional(),
+  fixed: z.boolean().optional(),
   createdAt: instant,
   updatedAt: instant,
 });
@@ -109,9 +102,9 @@ export const transferSchema = z
 
 export const dayLimitSchema = z.object({
   periodId: id,
-  date: day,
+  date: daySchema,
   limit: won,
-  base: optional(won),
+  base: won.optional(),
   computedAt: instant,
 });
 

@@ -12,10 +12,10 @@ import { CoachScreen } from "@/app/screens/coach-screen";
 import { ExpenseScreen } from "@/app/screens/expense-screen";
 import { ExpensesScreen } from "@/app/screens/expenses-screen";
 import { HistoryScreen } from "@/app/screens/history-screen";
+import { OnboardingScreen } from "@/app/screens/onboarding-screen";
 import { PlanScreen } from "@/app/screens/plan-screen";
+import { PreferencesScreen } from "@/app/screens/preferences-screen";
 import { ReportScreen } from "@/app/screens/report-screen";
-import { SettingsScreen } from "@/app/screens/settings-screen";
-import { SetupScreen } from "@/app/screens/setup-screen";
 import { navigationTheme, palette } from "@/constants/theme";
 
 import { inFocusOnly } from "./in-focus-only";
@@ -59,12 +59,12 @@ export function RootStack({ hasBudget }: RootStackProps): ReactElement {
             <Stack.Screen name="Category" component={CategoryScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Settings" component={PreferencesScreen} />
             <Stack.Screen name="Plan" component={PlanScreen} />
             <Stack.Screen name="Coach" component={CoachScreen} />
           </>
         ) : (
-          <Stack.Screen name="Setup" component={SetupScreen} />
+          <Stack.Screen name="Setup" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

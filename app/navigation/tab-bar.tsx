@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SHRINK_TO_FIT } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import { Label } from "@/components/ui/label";
 import { Touchable } from "@/components/ui/touchable";
@@ -37,7 +36,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             <View style={[styles.pill, isCurrent && styles.current]}>
               <Icon name={icon} color={color} />
             </View>
-            <Label {...SHRINK_TO_FIT} kind="caption" color={color}>
+            <Label maxFontSizeMultiplier={1.8} kind="caption" color={color}>
               {copy.tabs[name]}
             </Label>
           </Touchable>

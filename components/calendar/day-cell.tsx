@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SHRINK_TO_FIT } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
@@ -15,6 +14,9 @@ import { weekdayAndDate } from "@/lib/format/dates";
 import type { Day } from "@/types";
 
 import { MARKS, marksOf, verdictMark } from "./day-marks";
+
+/** A cell has no room for more; the day's card has its figures at full size. */
+const MOST_ENLARGED = 1.1;
 
 interface DayCellProps {
   day: CalendarDay;
@@ -60,7 +62,7 @@ export function DayCell({
           kind="caption"
           color={day.parts.length > 0 ? palette.text : undefined}
           maxFontSizeMultiplier={1.5}
-          style={[styles.number, date === today && styles.today]}
+          style={date === today && styles.today}
         >
           {dayOfMonth(date)}
         </Label>
@@ -79,7 +81,7 @@ export function DayCell({
         )}
         {hasHappened && !isNoSpend && (
           <Label
-            {...SHRINK_TO_FIT}
+            maxFontSizeMultiplier={MOST_ENLARGED}
             color={verdict?.color}
             style={[styles.amount, styles.spent]}
           >
@@ -88,7 +90,11 @@ export function DayCell({
         )}
       </View>
       {limit !== undefined && (
-        <Label {...SHRINK_TO_FIT} kind="caption" style={styles.amount}>
+        <Label
+          maxFontSizeMultiplier={MOST_ENLARGED}
+          kind="caption"
+          style={styles.amount}
+        >
           {money.short(limit)}
         </Label>
       )}
@@ -109,7 +115,6 @@ const styles = StyleSheet.create({
   inPeriod: { backgroundColor: palette.card },
   selected: { borderColor: palette.text },
   top: { justifyContent: "center", columnGap: 1 },
-  number: { letterSpacing: 0 },
   today: { fontWeight: "700", textDecorationLine: "underline" },
   middle: { minHeight: 16, alignItems: "center", justifyContent: "center" },
   amount: {

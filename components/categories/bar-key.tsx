@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { ChartKey } from "@/components/charts/chart-key";
 import { copy } from "@/constants/copy";
@@ -13,19 +13,28 @@ interface BarKeyProps {
 
 /** Explains only the marks that these categories' bars have. */
 export function BarKey({ standings }: BarKeyProps): ReactElement {
-  const items: ComponentProps<typeof ChartKey>["items"] = [];
-  if (standings.some(({ limit, left }) => limit > 0 && left >= 0)) {
-    items.push({ icon: "power-on", color: palette.text, text: text.paceKey });
-  }
-  if (standings.some(({ limit, allotted }) => limit > allotted)) {
-    items.push({ icon: "minus", color: palette.blue, text: text.movedIn });
-  }
-  if (standings.some(({ limit, allotted }) => limit < allotted)) {
-    items.push({
-      icon: "dots-horizontal",
-      color: palette.blue,
-      text: text.movedOut,
-    });
-  }
-  return <ChartKey items={items} />;
+  const hasPace = standings.some(({ limit, left }) => limit > 0 && left >= 0);
+  const hasMovedIn = standings.some(({ limit, allotted }) => limit > allotted);
+  const hasMovedOut = standings.some(({ limit, allotted }) => limit < allotted);
+  return (
+    <ChartKey
+      items={[
+        hasPace && {
+          icon: "power-on",
+          color: palette.text,
+          text: text.paceKey,
+        },
+        hasMovedIn && {
+          icon: "minus",
+          color: palette.blue,
+          text: text.movedIn,
+        },
+        hasMovedOut && {
+          icon: "dots-horizontal",
+          color: palette.blue,
+          text: text.movedOut,
+        },
+      ]}
+    />
+  );
 }

@@ -2,13 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
-import { Icon } from "@/components/ui/icon";
 import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
-import { categoryLook, palette, space } from "@/constants/theme";
+import { palette, space } from "@/constants/theme";
 import type { MoneyText } from "@/hooks/use-money";
 import type { Outcome, PacedStanding } from "@/lib/engine/categories";
+
+import { CategoryIcon } from "./category-icon";
 
 const text = copy.category;
 
@@ -47,13 +48,12 @@ export function CategoryProgress({
 }: CategoryProgressProps): ReactElement {
   const { category, spent, limit, left, allotted, pace, aheadOfPace } =
     standing;
-  const { icon, color } = categoryLook[category];
   const isOver = left < 0;
   return (
     <View style={styles.progress}>
       <Row spread wraps>
         <Row>
-          <Icon name={icon} color={color} size={18} />
+          <CategoryIcon category={category} />
           <Label kind="strong">{copy.categories[category]}</Label>
         </Row>
         <Row wraps style={styles.left}>

@@ -13,10 +13,13 @@ import { useSubmit } from "@/hooks/use-submit";
 import { localDayOf } from "@/lib/clock";
 import { transfersOf, undoOverrun } from "@/lib/engine/transfers";
 import { shortDate } from "@/lib/format/dates";
+import { pause } from "@/lib/pause";
 import { actions } from "@/lib/store";
 import type { Category, Ledger, Transfer } from "@/types";
 
 const text = copy.category;
+/** The next row slides under the finger, where a double tap would undo it too. */
+const DOUBLE_TAP_MS = 400;
 
 interface TransfersCardProps {
   ledger: Ledger;
@@ -28,7 +31,7 @@ export function TransfersCard({
   category,
 }: TransfersCardProps): ReactElement | null {
   const money = useMoney();
-  const { submit, formError } = useSubmit();
+  const { submit, isBusy, formError } = useSubmit();
   const transfers = transfersOf(ledger, category);
   if (transfers.length === 0) return null;
 
@@ -46,6 +49,7 @@ export function TransfersCard({
       if (overrun > 0 && !(await actions.confirm(question))) return;
       await actions.undoTransfer(transfer.id);
       actions.showToast({ message: text.undone });
+      await pause(DOUBLE_TAP_MS);
     });
 
   const renderTransfer = (transfer: Transfer) => {
@@ -65,6 +69,7 @@ export function TransfersCard({
           icon="undo"
           title={text.undo}
           label={text.undoLabel(amount, from, to)}
+          disabled={isBusy}
           onPress={() => undo(transfer)}
           testID="transfer-undo"
         />

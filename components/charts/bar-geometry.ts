@@ -1,4 +1,5 @@
 import { palette } from "@/constants/theme";
+import { isOver as isOverLimit } from "@/lib/engine/daily-limits";
 
 export interface BarFigures {
   limit: number;
@@ -24,7 +25,7 @@ export function barGeometry({
   allotted = limit,
   pace,
 }: BarFigures): BarGeometry {
-  const isOver = spent > limit;
+  const isOver = isOverLimit({ spent, limit });
   const length = Math.max(limit, spent, allotted);
   const at = (amount: number) =>
     length > 0 ? Math.max(0, amount) / length : 0;

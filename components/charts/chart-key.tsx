@@ -8,19 +8,21 @@ import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
 
 interface ChartKeyProps {
-  items: { icon: IconName; color: string; text: string }[];
+  items: ({ icon: IconName; color: string; text: string } | false)[];
 }
 
 /** Says what the marks of a drawing mean. */
 export function ChartKey({ items }: ChartKeyProps): ReactElement {
   return (
     <Row wraps style={styles.key}>
-      {items.map(({ icon, color, text }) => (
-        <Row key={text} style={styles.item}>
-          <Icon name={icon} color={color} size={14} />
-          <Label kind="caption">{text}</Label>
-        </Row>
-      ))}
+      {items
+        .filter((item) => item !== false)
+        .map(({ icon, color, text }) => (
+          <Row key={text} style={styles.item}>
+            <Icon name={icon} color={color} size={14} />
+            <Label kind="caption">{text}</Label>
+          </Row>
+        ))}
     </Row>
   );
 }

@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
   },
   month: {
     flex: 1,
+    maxWidth: "25%",
     justifyContent: "flex-start",
     gap: space.xs,
     paddingBottom: space.xs,

@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { FAB } from "react-native-paper";
 
 import { ActionButton } from "@/components/ui/action-button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Icon } from "@/components/ui/icon";
-import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
-import { palette, radius, space } from "@/constants/theme";
+import { palette, space } from "@/constants/theme";
 import type { Category } from "@/types";
+
+const PlusIcon = () => <Icon name="plus" color={palette.background} />;
 
 interface AddExpenseProps {
   /** The category that the form starts in. */
@@ -21,14 +23,14 @@ export function AddExpenseButton({
 }: AddExpenseProps & { testID: string }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Touchable
-      label={copy.expense.add}
+    <FAB
+      icon={PlusIcon}
+      mode="flat"
+      accessibilityLabel={copy.expense.add}
       onPress={() => navigation.navigate("Expense", { category })}
       style={styles.button}
       testID={testID}
-    >
-      <Icon name="plus" color={palette.background} size={28} />
-    </Touchable>
+    />
   );
 }
 
@@ -51,11 +53,5 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: space.lg,
     bottom: space.lg,
-    width: 56,
-    height: 56,
-    alignItems: "center",
-    borderRadius: radius.card,
-    backgroundColor: palette.green,
-    boxShadow: "0 4px 12px #00000080",
   },
 });

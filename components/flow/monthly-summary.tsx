@@ -49,7 +49,9 @@ export function MonthlySummary(): ReactElement {
         )}
       </TitledCard>
       {summary && <SpendingCard summary={summary} />}
-      <TrendCard selected={month} onSelect={select} />
+      {span.first < span.last && (
+        <TrendCard selected={month} onSelect={select} />
+      )}
       {summary && (
         <>
           <MonthChangeCard change={summary.change} />

@@ -2,16 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CategoryIcon } from "@/components/categories/category-icon";
 import { CategoryDonut } from "@/components/charts/category-donut";
 import { TitledCard } from "@/components/ui/card";
-import { Icon } from "@/components/ui/icon";
 import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
 import { copy } from "@/constants/copy";
-import { categoryLook, palette, space } from "@/constants/theme";
+import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
 import { useCardWidth } from "@/hooks/use-width";
 import type { MonthSummary } from "@/lib/engine/month-summary";
@@ -66,11 +66,7 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
                   testID={`month-category-${category}`}
                 >
                   <Row>
-                    <Icon
-                      name={categoryLook[category].icon}
-                      color={categoryLook[category].color}
-                      size={18}
-                    />
+                    <CategoryIcon category={category} />
                     <View style={styles.entry}>
                       <Label>{name}</Label>
                       <Label kind="caption">{amount}</Label>

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: palette.green, backgroundColor: palette.green },
   title: { columnGap: space.xs },
-  text: { fontSize: 13, letterSpacing: 0 },
-  detail: { letterSpacing: 0, maxWidth: "100%" },
+  text: { fontSize: 13 },
+  detail: { maxWidth: "100%" },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
@@ -18,9 +18,18 @@ export function FormFooter({
   note,
   children,
 }: FormFooterProps): ReactElement {
+  const message = error ? (
+    <Notice tone="error" text={error} testID="form-error" />
+  ) : (
+    note
+  );
   return (
     <View style={styles.footer}>
-      {error ? <Notice tone="error" text={error} testID="form-error" /> : note}
+      {message && (
+        <ScrollView style={styles.message} keyboardShouldPersistTaps="handled">
+          {message}
+        </ScrollView>
+      )}
       <Row wraps style={styles.buttons}>
         {children}
       </Row>
@@ -36,5 +45,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.hairline,
   },
+  // Or in large text it would push the form off the screen.
+  message: { maxHeight: 84, flexGrow: 0 },
   buttons: { rowGap: space.sm },
 });

@@ -9,7 +9,6 @@ import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
 import { SheetInput } from "./sheet-input";
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
-  prefix?: string;
   /** The input as it was understood, shown at the end of the box. */
   echo?: string;
   isInSheet?: boolean;
@@ -20,7 +19,6 @@ export function TextField({
   hidesLabel,
   hint,
   error,
-  prefix,
   echo,
   isInSheet,
   style,
@@ -38,23 +36,13 @@ export function TextField({
           isFocused && !error && styles.focused,
         ]}
       >
-        {prefix && (
-          <Label
-            kind="heading"
-            color={palette.muted}
-            aria-hidden
-            style={styles.prefix}
-          >
-            {prefix}
-          </Label>
-        )}
         <Input
           aria-label={label}
           autoComplete="off"
           autoCorrect={false}
           keyboardAppearance="dark"
           selectionColor={palette.green}
-          placeholderTextColor={palette.outline}
+          placeholderTextColor={palette.muted}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={[styles.input, style]}
@@ -69,7 +57,6 @@ export function TextField({
 const styles = StyleSheet.create({
   box: { paddingHorizontal: space.md },
   focused: { borderColor: palette.green },
-  prefix: { flexShrink: 0 },
   input: {
     flexGrow: 1,
     flexBasis: "55%",

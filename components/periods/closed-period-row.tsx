@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
+import { isGoalMet } from "@/lib/engine/report";
 import { periodDates } from "@/lib/format/dates";
 import type { PeriodDigest } from "@/types";
 
@@ -20,7 +21,7 @@ export function ClosedPeriodRow({
 }: ClosedPeriodRowProps): ReactElement {
   const navigation = useNavigation();
   const margin = useMoney().won(Math.abs(savedVsPlan));
-  const isMet = savedVsPlan >= 0;
+  const isMet = isGoalMet(savedVsPlan);
   return (
     <ListRow
       icon={isMet ? "check" : "alert-circle-outline"}

@@ -6,9 +6,11 @@ import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { PickerField } from "@/components/form/picker-field";
 import { ActionButton } from "@/components/ui/action-button";
-import { Label } from "@/components/ui/label";
+import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
+import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
+import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
 import { useIncomeForm } from "@/hooks/use-income-form";
 import { postponementsLeft } from "@/lib/engine/payday";
@@ -38,14 +40,21 @@ export function IncomeSheet(): ReactElement {
         <FormFooter
           error={sheet.error}
           note={
-            isDue && <Label kind="caption">{text.notYetLeft(notYets)}</Label>
+            opening && (
+              <ValueRow
+                label={opening.startsToday ? text.firstLimit : copy.today.limit}
+                value={won(opening.limit)}
+                color={opening.isEmpty ? palette.red : palette.green}
+                testID="income-first-limit"
+              />
+            )
           }
         >
           {isDue && notYets > 0 && (
             <ActionButton
               look="outlined"
               grows
-              title={text.notYet}
+              title={text.notYet(notYets)}
               onPress={sheet.postpone}
               testID="income-not-yet"
             />
@@ -60,6 +69,14 @@ export function IncomeSheet(): ReactElement {
         </FormFooter>
       }
     >
+      <ActionButton
+        look="outlined"
+        icon="plus"
+        title={text.addMissing}
+        onPress={() => navigation.navigate("Expenses")}
+        testID="income-add-missing"
+      />
+      {isDue && notYets === 0 && <Notice text={text.noNotYets} />}
       <AmountField
         isInSheet
         label={text.amount}
@@ -104,13 +121,6 @@ export function IncomeSheet(): ReactElement {
           onLowerGoal={(goal) => plan.set({ savingsGoal: String(goal) })}
         />
       )}
-      <ActionButton
-        look="outlined"
-        icon="plus"
-        title={text.addMissing}
-        onPress={() => navigation.navigate("Expenses")}
-        testID="income-add-missing"
-      />
     </Sheet>
   );
 }

@@ -5,7 +5,6 @@ import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
-import { palette } from "@/constants/theme";
 import type { NewPeriodPreview } from "@/hooks/use-income-form";
 import { signedWon, won } from "@/lib/format/won";
 
@@ -34,12 +33,6 @@ export function NewPeriodCard({
         label={text.newBalance}
         value={won(opening.startBalance)}
         testID="income-new-balance"
-      />
-      <ValueRow
-        label={opening.startsToday ? text.firstLimit : copy.today.limit}
-        value={won(opening.limit)}
-        color={isEmpty ? palette.red : palette.green}
-        testID="income-first-limit"
       />
       {isEmpty && <Notice tone="warning" text={text.nothingToSpend} />}
       {lowerGoal !== undefined && (

@@ -10,7 +10,7 @@ import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/use-android-back";
-import { STEP_COUNT } from "@/hooks/use-setup-form";
+import { STEP_COUNT } from "@/lib/input/setup-values";
 
 import {
   BalanceStep,

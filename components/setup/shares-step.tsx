@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CategoryIcon } from "@/components/categories/category-icon";
 import { Stepper } from "@/components/form/stepper";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
-import { Icon } from "@/components/ui/icon";
 import { Label } from "@/components/ui/label";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
 import { copy } from "@/constants/copy";
-import { categoryLook, palette } from "@/constants/theme";
+import { palette } from "@/constants/theme";
 import { planToday } from "@/lib/engine/daily-limits";
 import { sumOfCategories } from "@/lib/engine/money";
 import { spendable } from "@/lib/engine/period";
@@ -54,11 +54,7 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
             testID={`setup-share-${name}`}
           >
             <Row>
-              <Icon
-                name={categoryLook[name].icon}
-                color={categoryLook[name].color}
-                size={20}
-              />
+              <CategoryIcon category={name} />
               <View style={styles.name}>
                 <Label kind="strong">{copy.categories[name]}</Label>
                 {amounts && <Label kind="caption">{won(amounts[name])}</Label>}

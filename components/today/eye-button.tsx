@@ -12,16 +12,19 @@ interface EyeButtonProps {
 
 export function EyeButton({ color }: EyeButtonProps): ReactElement {
   const { amountsHidden } = useBudget().budget.settings;
+  const toggle = () => {
+    // A toast may still be showing an amount.
+    actions.showToast(undefined);
+    actions
+      .setPreferences({ amountsHidden: !amountsHidden })
+      .catch(toastFailure);
+  };
   return (
     <IconAction
       icon={amountsHidden ? "eye-off" : "eye"}
       label={amountsHidden ? copy.today.show : copy.today.hide}
       color={color}
-      onPress={() =>
-        actions
-          .setPreferences({ amountsHidden: !amountsHidden })
-          .catch(toastFailure)
-      }
+      onPress={toggle}
       testID="toggle-amounts"
     />
   );

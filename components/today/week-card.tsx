@@ -76,6 +76,11 @@ export function WeekCard({ figures, today }: WeekCardProps): ReactElement {
             color: palette.outline,
             text: copy.flow.projected,
           },
+          weekCut > 0 && {
+            icon: "square-rounded-outline",
+            color: palette.red,
+            text: text.cutKey,
+          },
         ]}
       />
       {weekCut > 0 && (

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   },
   today: { backgroundColor: palette.hairline, borderRadius: space.sm },
   bold: { fontWeight: "700" },
-  centred: { maxWidth: "100%", textAlign: "center", letterSpacing: 0 },
+  centred: { maxWidth: "100%", textAlign: "center" },
   name: { minWidth: 40 },
   amount: { minWidth: 84, marginLeft: "auto", textAlign: "right" },
 });

@@ -29,7 +29,7 @@ export function FigureTiles({ tiles }: FigureTilesProps): ReactElement {
       {tiles.map(({ icon, title, value, accent, note, testID }) => (
         <View key={title} style={styles.slot}>
           <View style={[cardFrame(accent), styles.tile]}>
-            <Row>
+            <Row style={styles.title}>
               <Icon name={icon} color={accent} size={18} />
               <Label kind="caption">{title}</Label>
             </Row>
@@ -49,5 +49,6 @@ const GUTTER = space.md / 2;
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -GUTTER },
   slot: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: GUTTER },
+  title: { columnGap: space.xs },
   tile: { flexGrow: 1, padding: space.md, gap: space.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useCardWidth } from "@/hooks/use-width";
 
@@ -7,12 +7,6 @@ import { Label } from "./label";
 
 /** A bold digit's width, as a part of the font size. */
 const DIGIT_WIDTH = 0.6;
-
-/** Phones shrink enlarged text to fit; a browser wraps it. Neither cuts it. */
-export const SHRINK_TO_FIT = Platform.select({
-  web: {},
-  default: { numberOfLines: 1, adjustsFontSizeToFit: true },
-});
 
 interface FigureProps {
   children: string;
@@ -27,13 +21,16 @@ export function Figure({
   size = 22,
   ...rest
 }: FigureProps): ReactElement {
-  const fits = useCardWidth() / (children.length * DIGIT_WIDTH);
+  const { fontScale } = useWindowDimensions();
+  const fits = useCardWidth() / (children.length * DIGIT_WIDTH * fontScale);
   const fontSize = Math.min(size, Math.floor(fits));
   return (
     <Label
-      {...SHRINK_TO_FIT}
       {...rest}
-      style={[styles.figure, { fontSize, lineHeight: Math.round(size * 1.25) }]}
+      style={[
+        styles.figure,
+        { fontSize, lineHeight: Math.round(fontSize * 1.25) },
+      ]}
     >
       {children}
     </Label>
@@ -41,5 +38,5 @@ export function Figure({
 }
 
 const styles = StyleSheet.create({
-  figure: { fontWeight: "700", letterSpacing: -0.3 },
+  figure: { maxWidth: "100%", fontWeight: "700", letterSpacing: -0.3 },
 });

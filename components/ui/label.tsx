@@ -37,5 +37,10 @@ export function Label({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, minWidth: 0, fontVariant: ["tabular-nums"] },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    letterSpacing: 0.1,
+    fontVariant: ["tabular-nums"],
+  },
 });

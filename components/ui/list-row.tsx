@@ -40,7 +40,9 @@ export function ListRow({
       </View>
       <View style={styles.text}>
         <Row spread wraps>
-          <Label kind="strong">{title}</Label>
+          <Label kind="strong" style={styles.title}>
+            {title}
+          </Label>
           {amount && <Label kind="strong">{amount}</Label>}
         </Row>
         <Label kind="caption">{detail}</Label>
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     backgroundColor: palette.raised,
   },
+  title: { flexGrow: 1, flexBasis: "45%" },
   text: { flex: 1 },
 });

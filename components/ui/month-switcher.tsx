@@ -42,7 +42,7 @@ export function MonthSwitcher({
 
   return (
     <View>
-      <Row spread style={styles.line}>
+      <View style={styles.line}>
         <IconAction
           icon="chevron-left"
           label={copy.previousMonth}
@@ -69,7 +69,7 @@ export function MonthSwitcher({
           onPress={() => choose(addMonths(month, 1))}
           testID={`${name}-next`}
         />
-      </Row>
+      </View>
       {isOpen && (
         <View style={styles.year}>
           <Row style={styles.yearLine}>
@@ -107,7 +107,7 @@ export function MonthSwitcher({
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: 0 },
+  line: { flexDirection: "row", marginHorizontal: -space.sm },
   title: { flex: 1, flexDirection: "row", alignItems: "center" },
   centred: { textAlign: "center" },
   year: { paddingBottom: space.sm },

@@ -14,14 +14,9 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { copy } from "@/constants/copy";
-import {
-  MOTION_MS,
-  palette,
-  radius,
-  space,
-  TOUCH_SIZE,
-} from "@/constants/theme";
+import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/use-android-back";
+import { MOTION } from "@/hooks/use-eased";
 import { actions } from "@/lib/store";
 
 import { IconAction } from "./icon-action";
@@ -88,7 +83,7 @@ export function Sheet({
       containerStyle={UNSCROLLABLE}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
-      animationConfigs={{ duration: MOTION_MS }}
+      animationConfigs={MOTION}
       backdropComponent={onClose ? ClosingBackdrop : FixedBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}

@@ -30,7 +30,8 @@ export const backupCopy = {
       `be a whole number from ${groupDigits(min)} to ${groupDigits(max)}`,
     date: (first: number, last: number) =>
       `be a real date from ${first} to ${last}`,
-    instant: "be a real date and time",
+    instant: (first: number, last: number) =>
+      `be a real date and time from ${first} to ${last}`,
     time: "be a time such as 21:00",
     weight: "be from 0 to 10, in steps of 0.1",
     someWeight: "have a weight above 0",
@@ -39,14 +40,13 @@ export const backupCopy = {
     twoCategories: "name two different categories",
     type: (type: string) => `be of type ${type}`,
     oneOf: (values: unknown[]) => `be one of ${values.join(", ")}`,
-    notBeEmpty: "not be empty",
   },
   cause: {
     tooLarge: (megabytes: number) => `The file is larger than ${megabytes} MB.`,
     notJson: "The file is not JSON, or it is cut off.",
     notUtf8: "The file is not UTF-8 text.",
     notOurs: "The file has no backup version, so it is not from this app.",
-    version: (found: number, known: number) =>
+    version: (found: string, known: number) =>
       `It is version ${found}, and this app reads version ${known}.`,
     missing: (place: string) => `“${place}” is missing.`,
     badValue: (place: string, must: string, found?: string) =>

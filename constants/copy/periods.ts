@@ -24,11 +24,8 @@ export const periodCopy = {
   lowerGoal: (goal: string) => `Lower the goal to ${goal}`,
   addMissing: "Add missing expenses first",
   confirm: "Close period",
-  notYet: "Not yet",
-  notYetLeft: (left: number) =>
-    left === 0
-      ? `You have answered “Not yet” ${MAX_POSTPONEMENTS} times. Close the period, with ₩0 if need be.`
-      : `“Not yet” asks again tomorrow. ${left} of ${MAX_POSTPONEMENTS} left.`,
+  notYet: (left: number) => `Not yet (${left} left)`,
+  noNotYets: `You have answered “Not yet” ${MAX_POSTPONEMENTS} times. Close the period, with ₩0 if need be.`,
   postponed: "Income moved to tomorrow",
 
   report: "Period report",

@@ -1,7 +1,6 @@
 import {
   MAX_EXPENSES_PER_PERIOD,
   MAX_MEMO_LENGTH,
-  MAX_POSTPONEMENTS,
   MAX_TRANSFERS_PER_PERIOD,
   MAX_WEIGHT,
 } from "@/constants/bounds";
@@ -10,6 +9,7 @@ import { fullDate, shortDate } from "@/lib/format/dates";
 import { won } from "@/lib/format/won";
 
 import { commonCopy, counted } from "./common";
+import { periodCopy } from "./periods";
 
 export const SAVE_FAILED =
   "Couldn't save. Nothing was changed. Check that the phone has free space, then try again.";
@@ -75,7 +75,7 @@ export function explain(problem: Problem): string {
     case "bothWeightsZero":
       return "The two weights cannot both be 0.";
     case "noPostponementsLeft":
-      return `The income has been put off ${MAX_POSTPONEMENTS} times. Close the period, with ₩0 if need be.`;
+      return periodCopy.noNotYets;
     case "notInOpenPeriod":
       return "This was deleted, or its period has been closed.";
     case "changedElsewhere":

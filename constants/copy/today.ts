@@ -23,6 +23,7 @@ export const todayCopy = {
   incomeArrived: "Income arrived",
 
   week: "This week",
+  cutKey: "Cut",
   weekLeft: "Left this week",
   weekCut: (amount: string) =>
     `Overspending took ${amount} off the rest of this week.`,

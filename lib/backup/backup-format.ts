@@ -6,7 +6,6 @@ import {
   coachAnswersSchema,
   dayLimitSchema,
   expenseSchema,
-  optional,
   periodSchema,
   reportSchema,
   settingsSchema,
@@ -24,7 +23,7 @@ export const backupSchema = z.object({
   categoryBudgets: z.array(categoryBudgetSchema),
   dayLimits: z.array(dayLimitSchema),
   reports: z.array(reportSchema),
-  coachAnswers: optional(coachAnswersSchema),
+  coachAnswers: coachAnswersSchema.optional(),
 });
 
 export type Backup = z.infer<typeof backupSchema>;

@@ -30,37 +30,40 @@ export async function readBackup(file: PickedFile): Promise<Archive> {
   throw new InvalidBackup(describe(result.error.issues[0]));
 }
 
+const dropNull = (_key: string, value: unknown) => value ?? undefined;
+
 function parseJson(bytes: Uint8Array): unknown {
   try {
     // Fatal, so that another encoding is refused and no memo is garbled.
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
+    const text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return JSON.parse(text, dropNull);
   } catch (error) {
     const isText = error instanceof SyntaxError;
     throw new InvalidBackup(isText ? cause.notJson : cause.notUtf8);
   }
 }
 
-function requirementOf(issue: z.core.$ZodRawIssue): string {
+function requirementOf(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.code === "invalid_type") return must.type(issue.expected);
   if (issue.code === "invalid_value") return must.oneOf(issue.values);
-  return must.notBeEmpty;
+  return undefined;
 }
+
+const quote = (value: unknown): string =>
+  JSON.stringify(value).slice(0, LONGEST_QUOTE);
 
 function describe(issue: z.core.$ZodIssue | undefined): string {
   if (!issue || issue.path.length === 0) return cause.notOurs;
   const { path, input, message } = issue;
   if (path[0] === "version") {
-    return typeof input === "number"
-      ? cause.version(input, BACKUP_VERSION)
-      : cause.notOurs;
+    return input === undefined
+      ? cause.notOurs
+      : cause.version(quote(input), BACKUP_VERSION);
   }
   const place = path
     .map((step) => (typeof step === "number" ? `#${step + 1}` : String(step)))
     .join(" ");
-  if (input === undefined || input === null) return cause.missing(place);
-  const found =
-    typeof input === "object"
-      ? undefined
-      : JSON.stringify(input).slice(0, LONGEST_QUOTE);
+  if (input === undefined) return cause.missing(place);
+  const found = typeof input === "object" ? undefined : quote(input);
   return cause.badValue(place, message, found);
 }

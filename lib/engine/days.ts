@@ -27,6 +27,12 @@ export function isDay(text: string): boolean {
   return !Number.isNaN(number) && dayAt(number) === text;
 }
 
+const ISO_TIME =
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+
+export const isInstant = (text: string): boolean =>
+  ISO_TIME.test(text) && isDay(text.slice(0, 10));
+
 export const isTimeOfDay = (text: string): boolean =>
   /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 

@@ -22,8 +22,10 @@ export function digestOf(ledger: Ledger): PeriodDigest {
     const month = monthOf(date);
     spentByMonth[month] = (spentByMonth[month] ?? 0) + amount;
   }
+  const { id, startDate, nextIncomeDate, savingsGoal, actualIncome } =
+    ledger.period;
   return {
-    period: ledger.period,
+    period: { id, startDate, nextIncomeDate, savingsGoal, actualIncome },
     savedVsPlan: remaining(ledger),
     creditTotal: totalsByMethod(ledger.expenses).credit,
     spentByMonth,

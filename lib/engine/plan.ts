@@ -35,7 +35,7 @@ export function startBudget(
   moment: Moment
 ): Budget {
   if (plan.startBalance !== undefined) {
-    requireAmount("startBalance", plan.startBalance, 1, MAX_BALANCE);
+    requireAmount("startBalance", plan.startBalance, 0, MAX_BALANCE);
   }
   const blank: Budget = {
     settings: {
@@ -78,9 +78,7 @@ export function changePlan(
     ...changedIncomeDate(open, change.nextIncomeDate, today),
   };
   if (spendable(period) <= 0 && spendable(period) < spendable(open.period)) {
-    const field =
-      change.savingsGoal === undefined ? "startBalance" : "savingsGoal";
-    throw new Refusal(field, { kind: "nothingToSpend" });
+    throw new Refusal("savingsGoal", { kind: "nothingToSpend" });
   }
   if (shares) requireShares(shares);
   const categoryBudgets = open.categoryBudgets.map((record) =>

@@ -1,9 +1,11 @@
 import { CATEGORIES } from "@/constants/categories";
-import type { Ledger, Period, PeriodReport } from "@/types";
+import type { Ledger, PeriodOutline, PeriodReport } from "@/types";
 
 import { standings, type Outcome } from "./categories";
 import { perCategory, totalOf } from "./money";
 import { remaining, spendable } from "./period";
+
+export const isGoalMet = (savedVsPlan: number): boolean => savedVsPlan >= 0;
 
 export function buildReport(ledger: Ledger): PeriodReport {
   const all = standings(ledger);
@@ -17,12 +19,15 @@ export function buildReport(ledger: Ledger): PeriodReport {
       spent: all[name].spent,
     })),
     savedVsPlan,
-    goalMet: savedVsPlan >= 0,
+    goalMet: isGoalMet(savedVsPlan),
   };
 }
 
 /** How much of its savings goal a period still had at its close. */
-export const savingsKept = (period: Period, savedVsPlan: number): number =>
+export const savingsKept = (
+  period: PeriodOutline,
+  savedVsPlan: number
+): number =>
   Math.max(0, Math.min(period.savingsGoal, savedVsPlan + period.savingsGoal));
 
 export const reportOutcomes = (report: PeriodReport): Outcome[] =>

@@ -2,9 +2,8 @@ import type { Budget, Day } from "@/types";
 
 import { isOver, planDays, planToday, type PlannedDay } from "./daily-limits";
 import { addDays, listDays, weekOf } from "./days";
-import { sumBy, totalOf } from "./money";
-import { billsIn, daysUntilIncome, remaining, spendable } from "./period";
-import { TENTHS } from "./weights";
+import { sumBy } from "./money";
+import { daysUntilIncome, remaining } from "./period";
 
 export interface WeekDay {
   date: Day;
@@ -55,51 +54,4 @@ function weekPlan(day: PlannedDay | undefined): WeekDay["plan"] {
   if (!day) return undefined;
   const { limit, spent, base } = day;
   return { limit, spent, cut: base - limit, isOver: isOver(day) };
-}
-
-/**
- * startBalance − savingsGoal − bills − spentBefore = moneyLeft
- * floor(max(0, moneyLeft + debt) × weight / weightToEnd) = base
- * base − cut − shortfall = limit
- */
-export interface LimitTerms {
-  startBalance: number;
-  savingsGoal: number;
-  bills: number;
-  spentBefore: number;
-  moneyLeft: number;
-  debt: number;
-  toShare: number;
-  daysLeft: number;
-  weight: number;
-  weightToEnd: number;
-  base: number;
-  cut: number;
-  /** What is taken off because the period has no more than this. */
-  shortfall: number;
-  limit: number;
-}
-
-export function limitTerms(budget: Budget, today: Day): LimitTerms | undefined {
-  const day = planToday(budget, today);
-  if (!day) return undefined;
-  const { period, expenses } = budget.open;
-  const bills = totalOf(billsIn(expenses, today));
-  const cut = Math.min(day.cut, day.base);
-  return {
-    startBalance: period.startBalance,
-    savingsGoal: period.savingsGoal,
-    bills,
-    spentBefore: spendable(period) - bills - day.left,
-    moneyLeft: day.left,
-    debt: day.debt,
-    toShare: day.left + day.debt,
-    daysLeft: daysUntilIncome(period, today),
-    weight: day.weight / TENTHS,
-    weightToEnd: day.weightToEnd / TENTHS,
-    base: day.base,
-    cut,
-    shortfall: day.base - cut - day.limit,
-    limit: day.limit,
-  };
 }

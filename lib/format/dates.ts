@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 
 import type { DayRange } from "@/lib/engine/days";
-import type { Day, Month, Period } from "@/types";
+import type { Day, Month, PeriodOutline } from "@/types";
 
 // Noon exists on every day; midnight does not, where clocks change then.
 const show = (day: Day, pattern: string): string =>
@@ -20,5 +20,5 @@ export const shortMonth = (month: Month): string => show(`${month}-01`, "MMM");
 export const daysOfMonth = ({ first, last }: DayRange): string =>
   first === last ? shortDate(last) : `${show(first, "D")}–${shortDate(last)}`;
 
-export const periodDates = (period: Period): string =>
+export const periodDates = (period: PeriodOutline): string =>
   `${shortDate(period.startDate)} – ${fullDate(period.nextIncomeDate)}`;

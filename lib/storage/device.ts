@@ -10,7 +10,7 @@ export interface KeyValueStore {
 }
 
 /** A flag kept outside the key-value store, to tell a wipe from a first run. */
-export interface DataMarker {
+interface DataMarker {
   isSet(): boolean;
   set(hasData: boolean): void;
 }

@@ -5,8 +5,8 @@ import {
   categoryBudgetSchema,
   coachAnswersSchema,
   dayLimitSchema,
+  daySchema,
   expenseSchema,
-  optional,
   periodSchema,
   reportSchema,
   settingsSchema,
@@ -29,18 +29,25 @@ const ledgerSchema = z.object({
 const rootSchema = z.object({
   format: z.literal(STORED_FORMAT),
   settings: settingsSchema,
-  coachAnswers: optional(coachAnswersSchema),
+  coachAnswers: coachAnswersSchema.optional(),
   open: ledgerSchema,
-  indexKey: optional(z.string()),
+  indexKey: z.string().optional(),
 });
 
+// Read at every launch, so it holds no more than lists and trends need.
 const indexSchema = z.array(
   z.object({
     key: z.string(),
-    period: periodSchema,
-    savedVsPlan: z.int(),
-    creditTotal: z.int(),
-    spentByMonth: z.record(z.string(), z.int()),
+    period: z.object({
+      id: z.string(),
+      startDate: daySchema,
+      nextIncomeDate: daySchema,
+      savingsGoal: z.number(),
+      actualIncome: z.number().optional(),
+    }),
+    savedVsPlan: z.number(),
+    creditTotal: z.number(),
+    spentByMonth: z.record(z.string(), z.number()),
   })
 );
 

@@ -1,11 +1,11 @@
 import type { SliceOf } from "./types";
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; run(): void };
 }
 
-export interface Question {
+interface Question {
   title: string;
   body: string;
   yes: string;

@@ -104,6 +104,33 @@ test("the eye hides every amount outside a form, labels included, and stays shut
   });
 });
 
+test("with ten years stored, launch reads no closed period, and a month only its own", async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(
+    generateHistory({ periods: 120, perPeriod: 20 }),
+    HISTORY_TODAY
+  );
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    window.closedRead = new Set();
+    Storage.prototype.getItem = function (key) {
+      const text = getItem.call(this, key);
+      if (text?.includes('"report"'))
+        window.closedRead.add(JSON.parse(text).period.startDate);
+      return text;
+    };
+  });
+  const closedRead = () => page.evaluate(() => [...window.closedRead]);
+  await app.launch(HISTORY_TODAY);
+  await app.addExpense(1_000);
+  expect(await closedRead()).toEqual([]);
+  await app.tap("tab-flow", "month-previous");
+  await app.shows({ "month-title": /December 2026/ });
+  expect(await closedRead()).toEqual(["2026-11-25", "2026-10-25"]);
+});
+
 test("the expense list is newest first, filters, and mounts few of 3,000 rows", async ({
   app,
 }) => {

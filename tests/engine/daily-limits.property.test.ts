@@ -1,13 +1,14 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { balanceFlow } from "@/lib/engine/balance-flow";
 import { planDays, planToday } from "@/lib/engine/daily-limits";
 import { addDays, listDays, weekOf } from "@/lib/engine/days";
+import { limitTerms } from "@/lib/engine/limit-terms";
 import { sumBy } from "@/lib/engine/money";
 import { plannedRange, remaining } from "@/lib/engine/period";
 import { settle } from "@/lib/engine/settle";
-import { limitTerms, todayFigures } from "@/lib/engine/today";
+import { todayFigures } from "@/lib/engine/today";
 import { anyMorning } from "@/tests/support/arbitraries";
 import { on, spend } from "@/tests/support/budgets";
 
@@ -81,6 +82,9 @@ test("4. an overspend comes off the rest of its week, and only then off later we
     } else {
       expect(weekDrop).toBe(Math.min(excess, week));
     }
+    expect(
+      after(spent, today).filter((d) => d.date > sunday && d.debt > 0)
+    ).toEqual([]);
     if (excess < week - 10) {
       const later = (of) =>
         after(of, today).filter(({ date }) => date > sunday);

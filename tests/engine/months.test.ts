@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { closedWithin, monthsWithData } from "@/lib/engine/history";
 import { sumBy, sumOfCategories } from "@/lib/engine/money";

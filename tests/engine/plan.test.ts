@@ -21,7 +21,8 @@ const change = (budget, plan, day = MONDAY) =>
 const storedLimits = ({ open }) => open.dayLimits.map(({ limit }) => limit);
 
 test.each([
-  [{ startBalance: 0 }, "amountTooSmall"],
+  [{ startBalance: -1 }, "amountTooSmall"],
+  [{ startBalance: 0 }, "nothingToSpend"],
   [{ startBalance: 10_000_000_000 }, "amountTooLarge"],
   [{ savingsGoal: 100_000 }, "nothingToSpend"],
   [{ nextIncomeDate: MONDAY }, "dateOutOfRange"],

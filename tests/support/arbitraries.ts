@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { CATEGORIES } from "@/constants/categories";
 import { addDays } from "@/lib/engine/days";

@@ -18,7 +18,7 @@ import { actions } from "@/lib/store";
 
 const text = copy.settings;
 
-export function SettingsScreen({
+export function PreferencesScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
   return (

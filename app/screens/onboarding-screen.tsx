@@ -11,7 +11,7 @@ import { usePaycheck } from "@/lib/store";
 
 const text = copy.setup;
 
-export function SetupScreen(): ReactElement {
+export function OnboardingScreen(): ReactElement {
   const today = usePaycheck((state) => state.clockDay);
   const setup = useSetupForm(today);
   return (
