@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { writeBackup } from "@/lib/backup/backup-format";
 import { InvalidBackup } from "@/lib/backup/invalid-backup";
