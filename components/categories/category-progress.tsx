@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
+import { AmountLeft } from "@/components/ui/amount-left";
 import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
@@ -56,16 +57,11 @@ export function CategoryProgress({
           <CategoryIcon category={category} />
           <Label kind="strong">{copy.categories[category]}</Label>
         </Row>
-        <Row wraps style={styles.left}>
-          <Label
-            kind="strong"
-            color={isOver ? palette.red : undefined}
-            testID={`${name}-left-${category}`}
-          >
-            {money.leftOrOver(left)}
-          </Label>
-          {!isOver && <Label kind="caption">{text.leftWord}</Label>}
-        </Row>
+        <AmountLeft
+          left={left}
+          money={money}
+          testID={`${name}-left-${category}`}
+        />
       </Row>
       <LimitBar
         limit={limit}
@@ -91,5 +87,4 @@ export function CategoryProgress({
 
 const styles = StyleSheet.create({
   progress: { paddingVertical: space.sm },
-  left: { columnGap: space.xs, alignItems: "baseline" },
 });

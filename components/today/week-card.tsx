@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ChartKey } from "@/components/charts/chart-key";
+import { AmountLeft } from "@/components/ui/amount-left";
 import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
@@ -16,6 +16,7 @@ import { WeekDayCell } from "./week-day-cell";
 
 const text = copy.today;
 const DIGIT_WIDTH = 0.53;
+const COLUMN_GAP = 3;
 const FONT_SIZES = { largest: 12, smallest: 10 };
 /** One huge day may not flatten the others beyond this. */
 const MOST_HEADROOM = 1.5;
@@ -37,7 +38,7 @@ export function WeekCard({ figures, today }: WeekCardProps): ReactElement {
 
   // Columns while every limit can be written out in full; otherwise rows.
   const { fontScale } = useWindowDimensions();
-  const column = (useCardWidth() + 2 * space.sm) / week.length - 3;
+  const column = (useCardWidth() + 2 * space.sm) / week.length - COLUMN_GAP;
   const longest = Math.max(
     1,
     ...plans.map((d) => money.digits(d.limit).length)
@@ -46,7 +47,11 @@ export function WeekCard({ figures, today }: WeekCardProps): ReactElement {
   const isUpright = fits >= FONT_SIZES.smallest;
 
   return (
-    <TitledCard icon="calendar-week" title={text.week}>
+    <TitledCard
+      icon="calendar-week"
+      title={text.week}
+      aside={<AmountLeft left={weekLeft} money={money} testID="week-left" />}
+    >
       <View style={isUpright && styles.columns}>
         {week.map((day) => (
           <WeekDayCell
@@ -86,12 +91,6 @@ export function WeekCard({ figures, today }: WeekCardProps): ReactElement {
       {weekCut > 0 && (
         <Notice tone="warning" text={text.weekCut(money.won(weekCut))} />
       )}
-      <ValueRow
-        isTotal
-        label={text.weekLeft}
-        value={money.won(weekLeft)}
-        testID="week-left"
-      />
     </TitledCard>
   );
 }

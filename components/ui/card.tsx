@@ -26,6 +26,8 @@ interface TitledCardProps {
   title: string;
   /** Tints the card, which makes it a figure card. */
   accent?: string;
+  /** A figure at the end of the title's line. */
+  aside?: ReactNode;
   /** A control at the end of the title's line. */
   action?: ReactNode;
   children: ReactNode;
@@ -36,6 +38,7 @@ export function TitledCard({
   icon,
   title,
   accent,
+  aside,
   action,
   children,
   testID,
@@ -49,6 +52,7 @@ export function TitledCard({
             {title}
           </Label>
         </Row>
+        {aside}
         {action && <View style={styles.action}>{action}</View>}
       </Row>
       {children}

@@ -6,7 +6,6 @@ export const categoryCopy = {
   movedOutAmount: (amount: string) => `${amount} moved out`,
   paceAt: (amount: string) => `on pace would be ${amount} by tonight`,
   aheadShort: "Ahead of pace",
-  leftWord: "left",
   paceKey: "Pace for today",
 
   remaining: "Remaining",

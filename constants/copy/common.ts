@@ -31,7 +31,7 @@ export const commonCopy = {
   noAmount: "—",
   limit: "Limit",
   spent: "Spent",
-  left: "Left",
+  left: "left",
   savingsGoal: "Savings goal",
   nextIncomeDate: "Next income date",
   daysWithinLimit: "Days within the limit",

@@ -18,13 +18,12 @@ export const todayCopy = {
   untilIncome: "Until income",
   due: "Due",
   periodLeft: "Left this period",
-  afterGoal: (goal: string) => `Goal ${goal}`,
+  afterGoal: (goal: string) => `+ ${goal} savings`,
   noGoal: "No savings goal",
   incomeArrived: "Income arrived",
 
   week: "This week",
   cutKey: "Cut",
-  weekLeft: "Left this week",
   weekCut: (amount: string) =>
     `Overspending took ${amount} off the rest of this week.`,
   weekDayOutside: (day: string) => `${day}: outside this period`,
