@@ -11,6 +11,10 @@
       http-equiv="Content-Security-Policy"
       content="default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval'; form-action 'none'"
     />
+    <!-- A first read loads all of localStorage; do it while scripts download. -->
+    <script>
+      localStorage.length;
+    </script>
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,

@@ -62,7 +62,8 @@ function parser<Content>(schema: z.ZodType<Content>) {
     let json: unknown;
     try {
       json = JSON.parse(text);
-      return schema.parse(json);
+      // Compiling a schema costs more than it saves on one small document.
+      return schema.parse(json, { jitless: true });
     } catch (error) {
       const isNewer = newerSchema.safeParse(json).success;
       throw new UnreadableData(isNewer ? "newerFormat" : "damaged", error);
