@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+
 import { todayIn } from "@/lib/engine/period";
 import { usePaycheck } from "@/lib/store";
 import type { BudgetWithHistory, Day, Moment } from "@/types";
@@ -8,6 +10,12 @@ export function useBudget(): { budget: BudgetWithHistory; today: Day } {
   const clockDay = usePaycheck((state) => state.clockDay);
   if (!budget) throw new Error("There is no budget yet");
   return { budget, today: todayIn(budget.open.period, clockDay) };
+}
+
+/** For the tabs that look back: after a save, they redraw once Today has. */
+export function useDeferredBudget(): ReturnType<typeof useBudget> {
+  const { budget, today } = useBudget();
+  return { budget: useDeferredValue(budget), today: useDeferredValue(today) };
 }
 
 /** For a change that is only previewed, whose stamps are never stored. */

@@ -5,8 +5,6 @@ import { closedWithin } from "@/lib/engine/history";
 import { actions, usePaycheck } from "@/lib/store";
 import type { ClosedLedger, Month, PeriodDigest } from "@/types";
 
-import { useBudget } from "./use-budget";
-
 export interface ClosedLedgers {
   /** Missing until all have been read. */
   ledgers?: ClosedLedger[];
@@ -35,10 +33,10 @@ export function useClosedLedgers(wanted: PeriodDigest[]): ClosedLedgers {
 
 /** Keeps the last month on show while the next is read, so nothing flickers. */
 export function useMonthLedgers(
+  history: PeriodDigest[],
   wanted: Month,
   rangeOf: (month: Month) => DayRange
 ): ClosedLedgers & { month: Month } {
-  const { history } = useBudget().budget;
   const [shown, setShown] = useState(wanted);
   const next = useClosedLedgers(closedWithin(history, rangeOf(wanted)));
   const last = useClosedLedgers(closedWithin(history, rangeOf(shown)));

@@ -12,7 +12,7 @@ import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
-import { useBudget } from "@/hooks/use-budget";
+import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
 import { useSelectedMonth } from "@/hooks/use-selected-month";
 import { calendarDays } from "@/lib/engine/calendar";
@@ -22,10 +22,14 @@ import { monthRange } from "@/lib/engine/months";
 import type { Day } from "@/types";
 
 export function CalendarScreen(): ReactElement {
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const span = monthsWithPlans(budget, today);
   const [wanted, selectMonth] = useSelectedMonth(span, today);
-  const { month, ledgers, failure } = useMonthLedgers(wanted, monthRange);
+  const { month, ledgers, failure } = useMonthLedgers(
+    budget.history,
+    wanted,
+    monthRange
+  );
   const [picked, setPicked] = useState<Day>();
   const days =
     ledgers && calendarDays(budget, ledgers, monthRange(month), today);

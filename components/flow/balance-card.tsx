@@ -6,7 +6,7 @@ import { TitledCard } from "@/components/ui/card";
 import { Label } from "@/components/ui/label";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import { useBudget } from "@/hooks/use-budget";
+import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
 import { balanceFlow } from "@/lib/engine/balance-flow";
 import { shortDate } from "@/lib/format/dates";
@@ -15,7 +15,7 @@ const text = copy.flow;
 
 export function BalanceCard(): ReactElement {
   const money = useMoney();
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const { startBalance, startDate, nextIncomeDate } = budget.open.period;
   const flow = balanceFlow(budget, today);
   return (

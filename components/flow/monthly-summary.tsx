@@ -6,7 +6,7 @@ import { TitledCard } from "@/components/ui/card";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
-import { useBudget } from "@/hooks/use-budget";
+import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
 import { useMoney } from "@/hooks/use-money";
 import { useSelectedMonth } from "@/hooks/use-selected-month";
@@ -25,10 +25,14 @@ const text = copy.flow;
 
 export function MonthlySummary(): ReactElement {
   const money = useMoney();
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const span = monthsWithData(budget, today);
   const [wanted, select] = useSelectedMonth(span, today);
-  const { month, ledgers, failure } = useMonthLedgers(wanted, summaryRange);
+  const { month, ledgers, failure } = useMonthLedgers(
+    budget.history,
+    wanted,
+    summaryRange
+  );
   const summary = ledgers && summariseMonth(budget, ledgers, month, today);
   const name = monthAndYear(month);
 

@@ -7,7 +7,7 @@ import { Label } from "@/components/ui/label";
 import { RangeSwitch } from "@/components/ui/range-switch";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import { useBudget } from "@/hooks/use-budget";
+import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
 import { monthTrend } from "@/lib/engine/month-trend";
 import { monthAndYear } from "@/lib/format/dates";
@@ -26,7 +26,7 @@ export function TrendCard({
   onSelect,
 }: TrendCardProps): ReactElement {
   const money = useMoney();
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const [length, setLength] = useState(6);
   const months = monthTrend(budget, selected, length, today);
   const chosen = months.find(({ month }) => month === selected);
