@@ -1,9 +1,7 @@
 import { useEffect, useState } from "react";
 
-import type { DayRange } from "@/lib/engine/days";
-import { closedWithin } from "@/lib/engine/history";
 import { actions, usePaycheck } from "@/lib/store";
-import type { ClosedLedger, Month, PeriodDigest } from "@/types";
+import type { ClosedLedger, PeriodDigest } from "@/types";
 
 export interface ClosedLedgers {
   /** Missing until all have been read. */
@@ -29,18 +27,4 @@ export function useClosedLedgers(wanted: PeriodDigest[]): ClosedLedgers {
 
   if (isComplete) return { ledgers };
   return { failure: failed?.request === request ? failed.error : undefined };
-}
-
-/** Keeps the last month on show while the next is read, so nothing flickers. */
-export function useMonthLedgers(
-  history: PeriodDigest[],
-  wanted: Month,
-  rangeOf: (month: Month) => DayRange
-): ClosedLedgers & { month: Month } {
-  const [shown, setShown] = useState(wanted);
-  const next = useClosedLedgers(closedWithin(history, rangeOf(wanted)));
-  const last = useClosedLedgers(closedWithin(history, rangeOf(shown)));
-  const isSettled = next.ledgers !== undefined || next.failure !== undefined;
-  if (isSettled && shown !== wanted) setShown(wanted);
-  return isSettled ? { month: wanted, ...next } : { month: shown, ...last };
 }

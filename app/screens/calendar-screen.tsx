@@ -12,9 +12,8 @@ import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
+import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
-import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
-import { useSelectedMonth } from "@/hooks/use-selected-month";
 import { calendarDays } from "@/lib/engine/calendar";
 import { expensesOn } from "@/lib/engine/expense-groups";
 import { monthsWithPlans } from "@/lib/engine/history";
@@ -24,10 +23,10 @@ import type { Day } from "@/types";
 export function CalendarScreen(): ReactElement {
   const { budget, today } = useDeferredBudget();
   const span = monthsWithPlans(budget, today);
-  const [wanted, selectMonth] = useSelectedMonth(span, today);
-  const { month, ledgers, failure } = useMonthLedgers(
+  const { month, select, ledgers, failure } = useBrowsedMonth(
     budget.history,
-    wanted,
+    span,
+    today,
     monthRange
   );
   const [picked, setPicked] = useState<Day>();
@@ -49,7 +48,7 @@ export function CalendarScreen(): ReactElement {
             name="calendar"
             month={month}
             span={span}
-            onChange={selectMonth}
+            onChange={select}
           />
           {days && (
             <MonthGrid

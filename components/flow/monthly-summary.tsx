@@ -6,10 +6,9 @@ import { TitledCard } from "@/components/ui/card";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
+import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
-import { useMonthLedgers } from "@/hooks/use-closed-ledgers";
 import { useMoney } from "@/hooks/use-money";
-import { useSelectedMonth } from "@/hooks/use-selected-month";
 import { monthsWithData } from "@/lib/engine/history";
 import { summariseMonth, summaryRange } from "@/lib/engine/month-summary";
 import { monthOf } from "@/lib/engine/months";
@@ -27,10 +26,10 @@ export function MonthlySummary(): ReactElement {
   const money = useMoney();
   const { budget, today } = useDeferredBudget();
   const span = monthsWithData(budget, today);
-  const [wanted, select] = useSelectedMonth(span, today);
-  const { month, ledgers, failure } = useMonthLedgers(
+  const { month, select, ledgers, failure } = useBrowsedMonth(
     budget.history,
-    wanted,
+    span,
+    today,
     summaryRange
   );
   const summary = ledgers && summariseMonth(budget, ledgers, month, today);
