@@ -9,9 +9,9 @@ import {
   addExpense,
   editExpense,
   expenseDateRange,
-  mustBeBill,
   type ExpenseInput,
 } from "@/lib/engine/expenses";
+import { mustBeBill } from "@/lib/engine/period";
 import { attempt } from "@/lib/engine/refusal";
 import { weekdayAndDate } from "@/lib/format/dates";
 import { readAmount } from "@/lib/input/read-amount";

@@ -14,7 +14,7 @@ import {
 import { planToday } from "@/lib/engine/daily-limits";
 import { remaining } from "@/lib/engine/period";
 import { attempt } from "@/lib/engine/refusal";
-import { readAmount, readOptionalAmount } from "@/lib/input/read-amount";
+import { readAmount, readGoal } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";
 
@@ -42,15 +42,13 @@ export function useIncomeForm() {
     savingsGoal: String(outlook.suggestedGoal),
   });
 
-  const readGoal = () =>
-    readOptionalAmount("savingsGoal", plan.values.savingsGoal) ?? 0;
   const readInput = (): CloseInput => ({
     periodId: period.id,
     newPeriodId,
     actualIncome: readAmount("amount", income.values.amount),
     arrivedOn,
     nextIncomeDate: plan.values.nextIncomeDate,
-    savingsGoal: readGoal(),
+    savingsGoal: readGoal(plan.values.savingsGoal),
   });
   const preview = attempt(() => {
     const input = readInput();
@@ -91,7 +89,9 @@ export function useIncomeForm() {
     error: postponement.formError ?? form.formError,
     outlook,
     arrivalRange: arrivalRange(period, today),
-    goalParts: attempt(() => goalParts(readGoal(), outlook.savedSoFar)).value,
+    goalParts: attempt(() =>
+      goalParts(readGoal(plan.values.savingsGoal), outlook.savedSoFar)
+    ).value,
     opening: preview.value,
     close,
     postpone,

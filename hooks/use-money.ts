@@ -18,7 +18,7 @@ export const shownMoney: MoneyText = {
   won,
   signed: signedWon,
   digits: groupDigits,
-  short: (amount) => `${amount < 0 ? "-" : ""}${shortDigits(Math.abs(amount))}`,
+  short: shortDigits,
   leftOrOver: (left) => (left < 0 ? copy.overBy(won(-left)) : won(left)),
 };
 

@@ -1,7 +1,7 @@
 import { copy } from "@/constants/copy";
 import { changePlan, sampleLimits, type PlanChange } from "@/lib/engine/plan";
 import { attempt } from "@/lib/engine/refusal";
-import { readOptionalAmount } from "@/lib/input/read-amount";
+import { readGoal } from "@/lib/input/read-amount";
 import { readWeight } from "@/lib/input/read-weight";
 import { actions } from "@/lib/store";
 
@@ -26,7 +26,7 @@ export function usePlanForm() {
       weekdayWeight: readWeight("weekdayWeight", values.weekdayWeight),
       weekendWeight: readWeight("weekendWeight", values.weekendWeight),
     },
-    savingsGoal: readOptionalAmount("savingsGoal", values.savingsGoal) ?? 0,
+    savingsGoal: readGoal(values.savingsGoal),
     nextIncomeDate: values.nextIncomeDate,
   });
   const preview = attempt(() =>

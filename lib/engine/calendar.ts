@@ -2,7 +2,8 @@ import type { Budget, ClosedLedger, Day, Ledger, Period } from "@/types";
 
 import { isOver, planDays } from "./daily-limits";
 import { EMPTY_DAY, totalsByDay, type DayTotals } from "./day-totals";
-import { addDays, isWithin, later, listDays, type DayRange } from "./days";
+import { addDays, isWithin, listDays, type DayRange } from "./days";
+import { expenseDateRange } from "./expenses";
 import { sumBy } from "./money";
 import { plannedRange } from "./period";
 
@@ -87,9 +88,8 @@ export function calendarDays(
   today: Day
 ): CalendarDay[] {
   const finders = closed.map(closedFinder);
-  const { first, last } = plannedRange(budget.open.period);
-  if (first <= range.last) {
-    const ownDays = { first, last: later(last, today) };
+  const ownDays = expenseDateRange(budget.open.period, today);
+  if (ownDays.first <= range.last) {
     finders.push(
       partFinder(budget.open, planDays(budget, today), ownDays, today)
     );

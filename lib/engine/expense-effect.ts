@@ -1,6 +1,6 @@
 import type { Budget, Day } from "@/types";
 
-import { planDays, type PlannedDay } from "./daily-limits";
+import { isOver, planDays, type PlannedDay } from "./daily-limits";
 import { weekOf } from "./days";
 import { sumBy } from "./money";
 import { remaining } from "./period";
@@ -29,7 +29,7 @@ export function expenseEffect(
   if (was.limit !== now.limit) {
     return { kind: "newLimit", from: was.limit, to: now.limit };
   }
-  if (now.spent <= now.limit) {
+  if (!isOver(now)) {
     return { kind: "leftToday", left: now.limit - now.spent };
   }
 

@@ -6,7 +6,7 @@ import {
 import type { Budget, Day, Expense, Moment, Period } from "@/types";
 
 import { later, type DayRange } from "./days";
-import { plannedRange } from "./period";
+import { isBill, plannedRange } from "./period";
 import { Refusal, requireAmount, requireDay } from "./refusal";
 
 export type ExpenseInput = Omit<
@@ -23,8 +23,6 @@ export function expenseDateRange(period: Period, today: Day): DayRange {
   const { first, last } = plannedRange(period);
   return { first, last: later(last, today) };
 }
-
-export const mustBeBill = (date: Day, today: Day): boolean => date > today;
 
 function toRecord(
   period: Period,
@@ -47,7 +45,7 @@ function toRecord(
     category,
     method,
     ...(memo !== "" && { memo }),
-    ...((input.fixed === true || mustBeBill(date, today)) && { fixed: true }),
+    ...(isBill(input, today) && { fixed: true }),
     createdAt: existing?.createdAt ?? now,
     updatedAt: now,
   };

@@ -6,10 +6,11 @@ import type {
   PeriodDigest,
 } from "@/types";
 
-import { later, type DayRange } from "./days";
+import type { DayRange } from "./days";
+import { expenseDateRange } from "./expenses";
 import { totalsByMethod } from "./method-totals";
 import { monthOf } from "./months";
-import { lastExpenseDay, plannedRange, remaining } from "./period";
+import { lastExpenseDay, remaining } from "./period";
 
 export interface MonthSpan {
   first: Month;
@@ -58,4 +59,4 @@ export const monthsWithPlans = (
   budget: BudgetWithHistory,
   today: Day
 ): MonthSpan =>
-  monthsWithData(budget, later(today, plannedRange(budget.open.period).last));
+  monthsWithData(budget, expenseDateRange(budget.open.period, today).last);

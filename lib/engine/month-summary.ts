@@ -18,6 +18,7 @@ import {
   sumBy,
   sumOfCategories,
   toPercents,
+  totalOf,
   totalsByCategory,
 } from "./money";
 import { addMonths, dayInMonth, monthOf, monthRange } from "./months";
@@ -94,7 +95,7 @@ export function summariseMonth(
   const totals = spentIn(range);
   const spent = sumOfCategories(totals);
   const pays = paysIn(budget.history, month);
-  const income = sumBy(pays, ({ amount }) => amount);
+  const income = totalOf(pays);
   const saved = income - spent;
   const days = calendarDays(budget, closed, range, today);
   const dayToDay = sumBy(days, (day) => day.spent);

@@ -29,9 +29,13 @@ export const isIncomeDue = (period: Period, today: Day): boolean =>
 export const daysUntilIncome = (period: Period, today: Day): number =>
   Math.max(0, daysBetween(today, period.nextIncomeDate));
 
+export const mustBeBill = (date: Day, today: Day): boolean => date > today;
+
 /** Bills come off the period's money at once and never off a day's limit. */
-export const isBill = (expense: Expense, today: Day): boolean =>
-  expense.fixed === true || expense.date > today;
+export const isBill = (
+  expense: Pick<Expense, "date" | "fixed">,
+  today: Day
+): boolean => expense.fixed === true || mustBeBill(expense.date, today);
 
 export const billsIn = (expenses: readonly Expense[], today: Day): Expense[] =>
   expenses.filter((expense) => isBill(expense, today));

@@ -11,8 +11,9 @@ export const signedWon = (amount: number): string =>
 const MILLION = 1_000_000;
 const BILLION = 1_000_000_000;
 
-/** At most seven characters. Cut, not rounded, so it never overstates. */
+/** At most seven characters and a sign. Cut, not rounded, so it never overstates. */
 export function shortDigits(amount: number): string {
+  if (amount < 0) return `-${shortDigits(-amount)}`;
   if (amount < MILLION) return groupDigits(amount);
   const [unit, suffix] = amount < BILLION ? [MILLION, "M"] : [BILLION, "B"];
   const step = amount < 100 * unit ? 100 : 1;

@@ -45,3 +45,7 @@ export const readOptionalAmount = (
   field: Field,
   text: string
 ): number | null => (text.trim() === "" ? null : readAmount(field, text));
+
+/** An empty goal is no goal. */
+export const readGoal = (text: string): number =>
+  readOptionalAmount("savingsGoal", text) ?? 0;

@@ -6,6 +6,7 @@ import type { Budget, Day } from "@/types";
 
 import {
   readAmount,
+  readGoal,
   readOptionalAmount,
   readSignedAmount,
 } from "./read-amount";
@@ -65,7 +66,7 @@ export function readPlan(
     }),
     ...(hasReached("goal") && {
       startBalance,
-      savingsGoal: readOptionalAmount("savingsGoal", values.goal) ?? 0,
+      savingsGoal: readGoal(values.goal),
     }),
     ...(hasReached("shares") && { shares: values.shares }),
     ...(values.hasAnswered && { answers: values.answers }),
