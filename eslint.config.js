@@ -71,7 +71,7 @@ module.exports = defineConfig([
     files: ["lib/engine/**"],
     rules: {
       "no-restricted-imports": restrictedImports({
-        regex: "^(react|expo|zustand|@/(app|components|hooks|lib)/)",
+        regex: "^(react|expo|zustand|@/(app|components|hooks|lib(?!/engine))/)",
         message: "The engine is pure.",
       }),
       "no-restricted-syntax": [

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { earlier, later, type DayRange } from "@/lib/engine/days";
-import { closedWithin, type MonthSpan } from "@/lib/engine/history";
-import { monthOf } from "@/lib/engine/months";
+import { earlier, later, type DayRange } from "@/lib/engine/basics/days";
+import { closedWithin, type MonthSpan } from "@/lib/engine/periods/history";
+import { monthOf } from "@/lib/engine/basics/months";
 import type { Day, Month, PeriodDigest } from "@/types";
 
 import { useClosedLedgers, type ClosedLedgers } from "./use-closed-ledgers";

@@ -1,6 +1,6 @@
 import { useDeferredValue } from "react";
 
-import { todayIn } from "@/lib/engine/period";
+import { todayIn } from "@/lib/engine/periods/period";
 import { usePaycheck } from "@/lib/store";
 import type { BudgetWithHistory, Day, Moment } from "@/types";
 

@@ -3,16 +3,16 @@ import { selectionAsync } from "expo-haptics";
 import { useState } from "react";
 
 import { copy } from "@/constants/copy";
-import { newOverrun } from "@/lib/engine/categories";
-import { expenseEffect } from "@/lib/engine/expense-effect";
+import { newOverrun } from "@/lib/engine/categories/standings";
+import { expenseEffect } from "@/lib/engine/limits/expense-effect";
 import {
   addExpense,
   editExpense,
   expenseDateRange,
   type ExpenseInput,
-} from "@/lib/engine/expenses";
-import { mustBeBill } from "@/lib/engine/period";
-import { attempt } from "@/lib/engine/refusal";
+} from "@/lib/engine/entries/expenses";
+import { mustBeBill } from "@/lib/engine/periods/period";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { weekdayAndDate } from "@/lib/format/dates";
 import { readAmount } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";

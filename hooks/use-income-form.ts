@@ -10,10 +10,10 @@ import {
   lowerGoal,
   suggestArrival,
   type CloseInput,
-} from "@/lib/engine/closing";
-import { planToday } from "@/lib/engine/daily-limits";
-import { remaining } from "@/lib/engine/period";
-import { attempt } from "@/lib/engine/refusal";
+} from "@/lib/engine/periods/closing";
+import { planToday } from "@/lib/engine/limits/daily-limits";
+import { remaining } from "@/lib/engine/periods/period";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { readAmount, readGoal } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";

@@ -1,14 +1,14 @@
 import { useState } from "react";
 
 import { copy } from "@/constants/copy";
-import { pacedStandings } from "@/lib/engine/categories";
-import { attempt } from "@/lib/engine/refusal";
+import { pacedStandings } from "@/lib/engine/categories/standings";
+import { attempt } from "@/lib/engine/basics/refusal";
 import {
   moveBudget,
   moveShortcuts,
   suggestRoute,
   type TransferInput,
-} from "@/lib/engine/transfers";
+} from "@/lib/engine/categories/transfers";
 import { readAmount } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";

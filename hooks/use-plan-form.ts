@@ -1,6 +1,10 @@
 import { copy } from "@/constants/copy";
-import { changePlan, sampleLimits, type PlanChange } from "@/lib/engine/plan";
-import { attempt } from "@/lib/engine/refusal";
+import {
+  changePlan,
+  sampleLimits,
+  type PlanChange,
+} from "@/lib/engine/periods/plan";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { readGoal } from "@/lib/input/read-amount";
 import { readWeight } from "@/lib/input/read-weight";
 import { actions } from "@/lib/store";

@@ -1,9 +1,13 @@
 import { useState } from "react";
 
 import { copy } from "@/constants/copy";
-import { recommendShares } from "@/lib/engine/coach";
-import { changePlan, startBudget, type PlanChange } from "@/lib/engine/plan";
-import { attempt } from "@/lib/engine/refusal";
+import { recommendShares } from "@/lib/engine/categories/coach";
+import {
+  changePlan,
+  startBudget,
+  type PlanChange,
+} from "@/lib/engine/periods/plan";
+import { attempt } from "@/lib/engine/basics/refusal";
 import {
   openingValues,
   readPlan,

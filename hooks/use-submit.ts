@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 import { explain, pointTo, SAVE_FAILED } from "@/constants/copy/problems";
-import { Refusal, type Field } from "@/lib/engine/refusal";
+import { Refusal, type Field } from "@/lib/engine/basics/refusal";
 import { actions } from "@/lib/store";
 
 /** True of any amount that is half typed, so not said until a save is tried. */

@@ -18,10 +18,10 @@ import {
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
 import { backupCopy } from "@/constants/copy/backup";
-import { isDay, isInstant, isTimeOfDay } from "@/lib/engine/days";
-import { fitsMemo } from "@/lib/engine/expenses";
-import { isWholePercent } from "@/lib/engine/shares";
-import { isWeight } from "@/lib/engine/weights";
+import { isDay, isInstant, isTimeOfDay } from "@/lib/engine/basics/days";
+import { fitsMemo } from "@/lib/engine/entries/expenses";
+import { isWholePercent } from "@/lib/engine/categories/shares";
+import { isWeight } from "@/lib/engine/limits/weights";
 
 const { must } = backupCopy;
 

@@ -8,7 +8,7 @@ import { IncomeSheet } from "@/components/periods/income-sheet";
 import { WhySheet } from "@/components/today/why-sheet";
 import { Coverable } from "@/components/ui/coverable";
 import { useBudget } from "@/hooks/use-budget";
-import { isIncomeDue } from "@/lib/engine/period";
+import { isIncomeDue } from "@/lib/engine/periods/period";
 import { usePaycheck } from "@/lib/store";
 
 import { inFocusOnly } from "./in-focus-only";

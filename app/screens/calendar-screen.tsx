@@ -14,10 +14,10 @@ import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
-import { calendarDays } from "@/lib/engine/calendar";
-import { expensesOn } from "@/lib/engine/expense-groups";
-import { monthsWithPlans } from "@/lib/engine/history";
-import { monthRange } from "@/lib/engine/months";
+import { calendarDays } from "@/lib/engine/summaries/calendar";
+import { expensesOn } from "@/lib/engine/entries/expense-groups";
+import { monthsWithPlans } from "@/lib/engine/periods/history";
+import { monthRange } from "@/lib/engine/basics/months";
 import type { Day } from "@/types";
 
 export function CalendarScreen(): ReactElement {

@@ -14,9 +14,9 @@ import { Coverable } from "@/components/ui/coverable";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
-import { pacedStandings } from "@/lib/engine/categories";
-import { findExpenses } from "@/lib/engine/expense-groups";
-import { daysUntilIncome } from "@/lib/engine/period";
+import { pacedStandings } from "@/lib/engine/categories/standings";
+import { findExpenses } from "@/lib/engine/entries/expense-groups";
+import { daysUntilIncome } from "@/lib/engine/periods/period";
 
 export function CategoryScreen({
   route,

@@ -16,10 +16,13 @@ import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
 import { useMoney } from "@/hooks/use-money";
-import { findExpenses, type ExpenseFilter } from "@/lib/engine/expense-groups";
-import { closedWithin } from "@/lib/engine/history";
-import { totalOf } from "@/lib/engine/money";
-import { monthRange } from "@/lib/engine/months";
+import {
+  findExpenses,
+  type ExpenseFilter,
+} from "@/lib/engine/entries/expense-groups";
+import { closedWithin } from "@/lib/engine/periods/history";
+import { totalOf } from "@/lib/engine/basics/money";
+import { monthRange } from "@/lib/engine/basics/months";
 import { monthAndYear } from "@/lib/format/dates";
 
 const text = copy.expense;

@@ -13,7 +13,7 @@ import { IconAction } from "@/components/ui/icon-action";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
-import { todayFigures } from "@/lib/engine/today";
+import { todayFigures } from "@/lib/engine/limits/today";
 import { weekdayAndDate } from "@/lib/format/dates";
 import { actions } from "@/lib/store";
 

@@ -7,7 +7,7 @@ import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { CalendarDay, DayPart } from "@/lib/engine/calendar";
+import type { CalendarDay, DayPart } from "@/lib/engine/summaries/calendar";
 import { periodDates, weekdayAndDate } from "@/lib/format/dates";
 
 import { marksOf } from "./day-marks";

@@ -8,8 +8,8 @@ import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
 import { palette, space, tint } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { CalendarDay } from "@/lib/engine/calendar";
-import { dayOfMonth } from "@/lib/engine/days";
+import type { CalendarDay } from "@/lib/engine/summaries/calendar";
+import { dayOfMonth } from "@/lib/engine/basics/days";
 import { weekdayAndDate } from "@/lib/format/dates";
 import type { Day } from "@/types";
 

@@ -1,6 +1,6 @@
 import { copy } from "@/constants/copy";
 import { palette, type IconName } from "@/constants/theme";
-import type { CalendarDay } from "@/lib/engine/calendar";
+import type { CalendarDay } from "@/lib/engine/summaries/calendar";
 
 interface Mark {
   icon: IconName;

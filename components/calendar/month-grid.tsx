@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Label } from "@/components/ui/label";
 import { copy } from "@/constants/copy";
-import type { CalendarDay } from "@/lib/engine/calendar";
-import { DAYS_IN_WEEK, weekdayOf } from "@/lib/engine/days";
+import type { CalendarDay } from "@/lib/engine/summaries/calendar";
+import { DAYS_IN_WEEK, weekdayOf } from "@/lib/engine/basics/days";
 import type { Day } from "@/types";
 
 import { DayCell } from "./day-cell";

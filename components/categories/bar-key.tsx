@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ChartKey } from "@/components/charts/chart-key";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import type { Standing } from "@/lib/engine/categories";
+import type { Standing } from "@/lib/engine/categories/standings";
 
 const text = copy.category;
 

@@ -8,7 +8,7 @@ import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import type { MoneyText } from "@/hooks/use-money";
-import type { Outcome, PacedStanding } from "@/lib/engine/categories";
+import type { Outcome, PacedStanding } from "@/lib/engine/categories/standings";
 
 import { CategoryIcon } from "./category-icon";
 

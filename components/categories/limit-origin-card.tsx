@@ -4,8 +4,8 @@ import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { useMoney } from "@/hooks/use-money";
-import type { Standing } from "@/lib/engine/categories";
-import { spendable } from "@/lib/engine/period";
+import type { Standing } from "@/lib/engine/categories/standings";
+import { spendable } from "@/lib/engine/periods/period";
 import type { Period } from "@/types";
 
 const text = copy.category;

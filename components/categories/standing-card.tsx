@@ -9,7 +9,7 @@ import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { categoryLook, palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { PacedStanding } from "@/lib/engine/categories";
+import type { PacedStanding } from "@/lib/engine/categories/standings";
 
 import { BarKey } from "./bar-key";
 import { describeStanding } from "./category-progress";

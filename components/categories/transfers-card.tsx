@@ -11,7 +11,7 @@ import { copy } from "@/constants/copy";
 import { useMoney } from "@/hooks/use-money";
 import { useSubmit } from "@/hooks/use-submit";
 import { localDayOf } from "@/lib/clock";
-import { transfersOf, undoOverrun } from "@/lib/engine/transfers";
+import { transfersOf, undoOverrun } from "@/lib/engine/categories/transfers";
 import { shortDate } from "@/lib/format/dates";
 import { pause } from "@/lib/pause";
 import { actions } from "@/lib/store";

@@ -13,7 +13,7 @@ import { Row } from "@/components/ui/row";
 import { palette, space, tintBorder } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
 import { useMeasuredWidth } from "@/hooks/use-width";
-import type { BalanceFlow } from "@/lib/engine/balance-flow";
+import type { BalanceFlow } from "@/lib/engine/summaries/balance-flow";
 import { shortDate } from "@/lib/format/dates";
 
 const HEIGHT = 150;

@@ -1,5 +1,5 @@
 import { palette } from "@/constants/theme";
-import { isOver as isOverLimit } from "@/lib/engine/daily-limits";
+import { isOver as isOverLimit } from "@/lib/engine/limits/daily-limits";
 
 export interface BarFigures {
   limit: number;

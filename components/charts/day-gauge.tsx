@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { palette, tint } from "@/constants/theme";
 import { useEased } from "@/hooks/use-eased";
-import type { WeekDay } from "@/lib/engine/today";
+import type { WeekDay } from "@/lib/engine/limits/today";
 
 interface DayGaugeProps {
   plan: WeekDay["plan"];

@@ -6,7 +6,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { TrendMonth } from "@/lib/engine/month-trend";
+import type { TrendMonth } from "@/lib/engine/summaries/month-trend";
 import { monthAndYear, shortMonth } from "@/lib/format/dates";
 import type { Month } from "@/types";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui/notice";
 import { copy } from "@/constants/copy";
-import type { ExpenseEffect } from "@/lib/engine/expense-effect";
+import type { ExpenseEffect } from "@/lib/engine/limits/expense-effect";
 import { won } from "@/lib/format/won";
 
 const text = copy.expense.effect;

@@ -8,7 +8,7 @@ import {
 } from "@/components/form/common-choices";
 import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
-import type { ExpenseFilter } from "@/lib/engine/expense-groups";
+import type { ExpenseFilter } from "@/lib/engine/entries/expense-groups";
 
 const text = copy.expense;
 

@@ -6,7 +6,7 @@ import { Label } from "@/components/ui/label";
 import { Row } from "@/components/ui/row";
 import { ADD_BUTTON_CLEARANCE, palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import { groupByDay, type DayGroup } from "@/lib/engine/expense-groups";
+import { groupByDay, type DayGroup } from "@/lib/engine/entries/expense-groups";
 import { weekdayAndDate } from "@/lib/format/dates";
 import type { Expense } from "@/types";
 

@@ -8,7 +8,7 @@ import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { balanceFlow } from "@/lib/engine/balance-flow";
+import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
 import { shortDate } from "@/lib/format/dates";
 
 const text = copy.flow;

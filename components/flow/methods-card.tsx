@@ -11,7 +11,7 @@ import { copy } from "@/constants/copy";
 import { methodIcons, palette, space } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { totalsByMethod } from "@/lib/engine/method-totals";
+import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
 
 const text = copy.flow;
 

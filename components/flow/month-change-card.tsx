@@ -8,7 +8,7 @@ import { CATEGORIES } from "@/constants/categories";
 import { copy } from "@/constants/copy";
 import { categoryLook, palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { MonthChange } from "@/lib/engine/month-summary";
+import type { MonthChange } from "@/lib/engine/summaries/month-summary";
 import { daysOfMonth, shortDate } from "@/lib/format/dates";
 
 const text = copy.flow;

@@ -5,7 +5,7 @@ import { TitledCard } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import type { MonthSummary } from "@/lib/engine/month-summary";
+import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
 import { periodDates } from "@/lib/format/dates";
 
 interface MonthPeriodsCardProps {

@@ -7,7 +7,7 @@ import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney, type MoneyText } from "@/hooks/use-money";
-import type { MonthSummary } from "@/lib/engine/month-summary";
+import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
 import { shortDate } from "@/lib/format/dates";
 
 const text = copy.flow;

@@ -9,9 +9,12 @@ import { copy } from "@/constants/copy";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { monthsWithData } from "@/lib/engine/history";
-import { summariseMonth, summaryRange } from "@/lib/engine/month-summary";
-import { monthOf } from "@/lib/engine/months";
+import { monthsWithData } from "@/lib/engine/periods/history";
+import {
+  summariseMonth,
+  summaryRange,
+} from "@/lib/engine/summaries/month-summary";
+import { monthOf } from "@/lib/engine/basics/months";
 import { monthAndYear } from "@/lib/format/dates";
 
 import { MonthChangeCard } from "./month-change-card";

@@ -14,7 +14,7 @@ import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
 import { useCardWidth } from "@/hooks/use-width";
-import type { MonthSummary } from "@/lib/engine/month-summary";
+import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
 
 const text = copy.flow;
 const DONUT_SIZE = 140;

@@ -9,7 +9,7 @@ import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { monthTrend } from "@/lib/engine/month-trend";
+import { monthTrend } from "@/lib/engine/summaries/month-trend";
 import { monthAndYear } from "@/lib/format/dates";
 import type { Month } from "@/types";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
-import { attempt } from "@/lib/engine/refusal";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { won } from "@/lib/format/won";
 import { readSignedAmount } from "@/lib/input/read-amount";
 

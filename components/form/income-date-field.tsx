@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { copy } from "@/constants/copy";
-import { daysBetween, isDay, type DayRange } from "@/lib/engine/days";
-import { incomeDateRange } from "@/lib/engine/payday";
+import { daysBetween, isDay, type DayRange } from "@/lib/engine/basics/days";
+import { incomeDateRange } from "@/lib/engine/periods/payday";
 import { weekdayAndDate } from "@/lib/format/dates";
 import type { Day } from "@/types";
 

@@ -11,7 +11,7 @@ import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, space } from "@/constants/theme";
 import { localDayOf, localInstant } from "@/lib/clock";
-import type { DayRange } from "@/lib/engine/days";
+import type { DayRange } from "@/lib/engine/basics/days";
 import { weekdayAndDate } from "@/lib/format/dates";
 
 import { FieldFrame, inputBox, type FieldProps } from "./field-frame";

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import { isGoalMet } from "@/lib/engine/report";
+import { isGoalMet } from "@/lib/engine/periods/report";
 import { periodDates } from "@/lib/format/dates";
 import type { PeriodDigest } from "@/types";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
-import type { DayCounts } from "@/lib/engine/calendar";
+import type { DayCounts } from "@/lib/engine/summaries/calendar";
 
 interface DayCountRowsProps {
   counts: DayCounts;

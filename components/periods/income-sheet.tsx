@@ -13,8 +13,8 @@ import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
 import { useIncomeForm } from "@/hooks/use-income-form";
-import { postponementsLeft } from "@/lib/engine/payday";
-import { isIncomeDue } from "@/lib/engine/period";
+import { postponementsLeft } from "@/lib/engine/periods/payday";
+import { isIncomeDue } from "@/lib/engine/periods/period";
 import { won } from "@/lib/format/won";
 import { actions } from "@/lib/store";
 

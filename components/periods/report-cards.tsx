@@ -10,8 +10,8 @@ import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import { countClosedDays } from "@/lib/engine/calendar";
-import { reportOutcomes, savingsKept } from "@/lib/engine/report";
+import { countClosedDays } from "@/lib/engine/summaries/calendar";
+import { reportOutcomes, savingsKept } from "@/lib/engine/periods/report";
 import { periodDates, shortDate } from "@/lib/format/dates";
 import type { ClosedLedger } from "@/types";
 

@@ -5,7 +5,7 @@ import { Label } from "@/components/ui/label";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import type { SampleLimits } from "@/lib/engine/plan";
+import type { SampleLimits } from "@/lib/engine/periods/plan";
 import { won } from "@/lib/format/won";
 
 const text = copy.settings;

@@ -9,7 +9,7 @@ import { Notice } from "@/components/ui/notice";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { toastFailure, useSubmit } from "@/hooks/use-submit";
-import { isTimeOfDay } from "@/lib/engine/days";
+import { isTimeOfDay } from "@/lib/engine/basics/days";
 import { canRemind } from "@/lib/reminders/notifier";
 import { actions, usePaycheck } from "@/lib/store";
 

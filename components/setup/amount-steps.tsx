@@ -7,7 +7,7 @@ import { Label } from "@/components/ui/label";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import type { SetupForm } from "@/hooks/use-setup-form";
-import { spendable } from "@/lib/engine/period";
+import { spendable } from "@/lib/engine/periods/period";
 import { fullDate } from "@/lib/format/dates";
 import { won } from "@/lib/format/won";
 import type { Day } from "@/types";

@@ -11,7 +11,7 @@ import {
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
 import { copy } from "@/constants/copy";
-import type { Answers } from "@/lib/engine/coach";
+import type { Answers } from "@/lib/engine/categories/coach";
 
 import type { StepProps } from "./amount-steps";
 

@@ -12,10 +12,10 @@ import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import { planToday } from "@/lib/engine/daily-limits";
-import { sumOfCategories } from "@/lib/engine/money";
-import { spendable } from "@/lib/engine/period";
-import { allot } from "@/lib/engine/shares";
+import { planToday } from "@/lib/engine/limits/daily-limits";
+import { sumOfCategories } from "@/lib/engine/basics/money";
+import { spendable } from "@/lib/engine/periods/period";
+import { allot } from "@/lib/engine/categories/shares";
 import { won } from "@/lib/format/won";
 
 import type { StepProps } from "./amount-steps";

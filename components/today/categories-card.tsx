@@ -13,7 +13,7 @@ import { CATEGORIES } from "@/constants/categories";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { pacedStandings } from "@/lib/engine/categories";
+import { pacedStandings } from "@/lib/engine/categories/standings";
 
 export function CategoriesCard(): ReactElement {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { TodayFigures } from "@/lib/engine/today";
+import type { TodayFigures } from "@/lib/engine/limits/today";
 import { actions } from "@/lib/store";
 
 import { EyeButton } from "./eye-button";

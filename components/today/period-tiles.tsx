@@ -4,7 +4,7 @@ import { FigureTiles } from "@/components/ui/figure-tiles";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import type { TodayFigures } from "@/lib/engine/today";
+import type { TodayFigures } from "@/lib/engine/limits/today";
 import { weekdayAndDate } from "@/lib/format/dates";
 import type { Period } from "@/types";
 

@@ -8,7 +8,7 @@ import { Label } from "@/components/ui/label";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
-import { expensesOn } from "@/lib/engine/expense-groups";
+import { expensesOn } from "@/lib/engine/entries/expense-groups";
 
 const MOST_ROWS = 10;
 const text = copy.today;

@@ -9,7 +9,7 @@ import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
 import { useCardWidth } from "@/hooks/use-width";
-import type { TodayFigures } from "@/lib/engine/today";
+import type { TodayFigures } from "@/lib/engine/limits/today";
 import type { Day } from "@/types";
 
 import { WeekDayCell } from "./week-day-cell";

@@ -6,7 +6,7 @@ import { Label } from "@/components/ui/label";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney, type MoneyText } from "@/hooks/use-money";
-import type { WeekDay } from "@/lib/engine/today";
+import type { WeekDay } from "@/lib/engine/limits/today";
 import { weekdayAndDate, weekdayName } from "@/lib/format/dates";
 import type { Day } from "@/types";
 

@@ -8,7 +8,7 @@ import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
 import { useMoney } from "@/hooks/use-money";
-import { limitTerms } from "@/lib/engine/limit-terms";
+import { limitTerms } from "@/lib/engine/limits/limit-terms";
 import { actions } from "@/lib/store";
 
 const text = copy.today.terms;

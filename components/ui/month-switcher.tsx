@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
-import type { MonthSpan } from "@/lib/engine/history";
-import { addMonths, listMonths } from "@/lib/engine/months";
+import type { MonthSpan } from "@/lib/engine/periods/history";
+import { addMonths, listMonths } from "@/lib/engine/basics/months";
 import { monthAndYear, shortMonth } from "@/lib/format/dates";
 import type { Month } from "@/types";
 

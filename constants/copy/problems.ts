@@ -4,7 +4,7 @@ import {
   MAX_TRANSFERS_PER_PERIOD,
   MAX_WEIGHT,
 } from "@/constants/bounds";
-import type { Field, Problem } from "@/lib/engine/refusal";
+import type { Field, Problem } from "@/lib/engine/basics/refusal";
 import { fullDate, shortDate } from "@/lib/format/dates";
 import { won } from "@/lib/format/won";
 

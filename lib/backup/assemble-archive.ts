@@ -4,10 +4,10 @@ import {
 } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
 import { backupCopy } from "@/constants/copy/backup";
-import { compareDates } from "@/lib/engine/days";
-import { sumOfCategories } from "@/lib/engine/money";
-import { buildReport } from "@/lib/engine/report";
-import { sharesOf } from "@/lib/engine/shares";
+import { compareDates } from "@/lib/engine/basics/days";
+import { sumOfCategories } from "@/lib/engine/basics/money";
+import { buildReport } from "@/lib/engine/periods/report";
+import { sharesOf } from "@/lib/engine/categories/shares";
 import type { Archive, Ledger, Period, PeriodReport } from "@/types";
 
 import type { Backup } from "./backup-format";

@@ -1,6 +1,6 @@
 import dayjs from "dayjs";
 
-import type { DayRange } from "@/lib/engine/days";
+import type { DayRange } from "@/lib/engine/basics/days";
 import type { Day, Month, PeriodOutline } from "@/types";
 
 // Noon exists on every day; midnight does not, where clocks change then.

@@ -1,4 +1,4 @@
-import { Refusal, type Field, type Problem } from "@/lib/engine/refusal";
+import { Refusal, type Field, type Problem } from "@/lib/engine/basics/refusal";
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 

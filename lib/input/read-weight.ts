@@ -1,4 +1,4 @@
-import { Refusal, type Field } from "@/lib/engine/refusal";
+import { Refusal, type Field } from "@/lib/engine/basics/refusal";
 
 import { toHalfWidth } from "./read-amount";
 

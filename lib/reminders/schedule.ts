@@ -1,5 +1,5 @@
 import { localDayOf, localInstant } from "@/lib/clock";
-import { addDays, listDays } from "@/lib/engine/days";
+import { addDays, listDays } from "@/lib/engine/basics/days";
 import type { Expense } from "@/types";
 
 /** A daily trigger cannot skip a day, so these are one-shots. iOS keeps 64. */

@@ -1,7 +1,7 @@
 import { writeBackup } from "@/lib/backup/backup-format";
 import { clearCachedFiles, shareFile } from "@/lib/backup/files";
 import { readClock } from "@/lib/clock";
-import { settle } from "@/lib/engine/settle";
+import { settle } from "@/lib/engine/periods/settle";
 import type { Archive, BudgetWithHistory } from "@/types";
 
 import type { SliceOf } from "./types";

@@ -1,19 +1,23 @@
 import { readClock } from "@/lib/clock";
-import { closePeriod, type CloseInput } from "@/lib/engine/closing";
+import { closePeriod, type CloseInput } from "@/lib/engine/periods/closing";
 import {
   addExpense,
   deleteExpense,
   editExpense,
   type ExpenseInput,
-} from "@/lib/engine/expenses";
-import { postponeIncome } from "@/lib/engine/payday";
-import { changePlan, startBudget, type PlanChange } from "@/lib/engine/plan";
-import { settle } from "@/lib/engine/settle";
+} from "@/lib/engine/entries/expenses";
+import { postponeIncome } from "@/lib/engine/periods/payday";
+import {
+  changePlan,
+  startBudget,
+  type PlanChange,
+} from "@/lib/engine/periods/plan";
+import { settle } from "@/lib/engine/periods/settle";
 import {
   moveBudget,
   undoTransfer,
   type TransferInput,
-} from "@/lib/engine/transfers";
+} from "@/lib/engine/categories/transfers";
 import { newId } from "@/lib/new-id";
 import type { Budget, Settings } from "@/types";
 

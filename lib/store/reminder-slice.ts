@@ -1,5 +1,5 @@
 import { localDayOf } from "@/lib/clock";
-import { closedWithin } from "@/lib/engine/history";
+import { closedWithin } from "@/lib/engine/periods/history";
 import { oneAtATime } from "@/lib/one-at-a-time";
 import {
   askPermission,

@@ -1,6 +1,6 @@
 import { readClock } from "@/lib/clock";
-import { todayIn } from "@/lib/engine/period";
-import { settle } from "@/lib/engine/settle";
+import { todayIn } from "@/lib/engine/periods/period";
+import { settle } from "@/lib/engine/periods/settle";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { UnreadableData, type Fault } from "@/lib/storage/storage-errors";
 import { thisDevice } from "@/lib/storage/this-device";

@@ -2,15 +2,18 @@ import { expect, test } from "@jest/globals";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { standings } from "@/lib/engine/categories";
-import { closeOutlook, closePeriod } from "@/lib/engine/closing";
-import { recommendShares } from "@/lib/engine/coach";
-import { planDays } from "@/lib/engine/daily-limits";
-import { digestOf } from "@/lib/engine/history";
-import { perCategory } from "@/lib/engine/money";
-import { summariseMonth } from "@/lib/engine/month-summary";
-import { remaining } from "@/lib/engine/period";
-import { DEFAULT_SHARES, newCategoryBudgets } from "@/lib/engine/shares";
+import { standings } from "@/lib/engine/categories/standings";
+import { closeOutlook, closePeriod } from "@/lib/engine/periods/closing";
+import { recommendShares } from "@/lib/engine/categories/coach";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { digestOf } from "@/lib/engine/periods/history";
+import { perCategory } from "@/lib/engine/basics/money";
+import { summariseMonth } from "@/lib/engine/summaries/month-summary";
+import { remaining } from "@/lib/engine/periods/period";
+import {
+  DEFAULT_SHARES,
+  newCategoryBudgets,
+} from "@/lib/engine/categories/shares";
 import { closeInput, EVEN, on } from "@/tests/support/budgets";
 
 const casesIn = (name) =>

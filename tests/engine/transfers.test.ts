@@ -1,19 +1,19 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { pacedStandings, standings } from "@/lib/engine/categories";
-import { planDays } from "@/lib/engine/daily-limits";
-import { perCategory, sumOfCategories } from "@/lib/engine/money";
-import { changePlan } from "@/lib/engine/plan";
-import { attempt } from "@/lib/engine/refusal";
-import { settle } from "@/lib/engine/settle";
+import { pacedStandings, standings } from "@/lib/engine/categories/standings";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { perCategory, sumOfCategories } from "@/lib/engine/basics/money";
+import { changePlan } from "@/lib/engine/periods/plan";
+import { attempt } from "@/lib/engine/basics/refusal";
+import { settle } from "@/lib/engine/periods/settle";
 import {
   moveBudget,
   moveShortcuts,
   suggestRoute,
   undoOverrun,
   undoTransfer,
-} from "@/lib/engine/transfers";
+} from "@/lib/engine/categories/transfers";
 import { anyCategory, anyMorning } from "@/tests/support/arbitraries";
 import {
   closed,

@@ -12,7 +12,7 @@ import {
 } from "react-native";
 
 import { localInstant } from "@/lib/clock";
-import * as flow from "@/lib/engine/balance-flow";
+import * as flow from "@/lib/engine/summaries/balance-flow";
 import { MONDAY, started } from "@/tests/support/budgets";
 import {
   addExpense,

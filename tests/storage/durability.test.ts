@@ -1,12 +1,16 @@
 import { describe, expect, test } from "@jest/globals";
 
 import { writeBackup } from "@/lib/backup/backup-format";
-import { closePeriod } from "@/lib/engine/closing";
-import { addExpense, deleteExpense, editExpense } from "@/lib/engine/expenses";
-import { postponeIncome } from "@/lib/engine/payday";
-import { changePlan } from "@/lib/engine/plan";
-import { settle } from "@/lib/engine/settle";
-import { moveBudget, undoTransfer } from "@/lib/engine/transfers";
+import { closePeriod } from "@/lib/engine/periods/closing";
+import {
+  addExpense,
+  deleteExpense,
+  editExpense,
+} from "@/lib/engine/entries/expenses";
+import { postponeIncome } from "@/lib/engine/periods/payday";
+import { changePlan } from "@/lib/engine/periods/plan";
+import { settle } from "@/lib/engine/periods/settle";
+import { moveBudget, undoTransfer } from "@/lib/engine/categories/transfers";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import {
   closeInput,

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 
 import { CATEGORIES } from "@/constants/categories";
-import { addDays } from "@/lib/engine/days";
-import { settle } from "@/lib/engine/settle";
+import { addDays } from "@/lib/engine/basics/days";
+import { settle } from "@/lib/engine/periods/settle";
 
 import { MONDAY, on, spend, started } from "./budgets";
 

@@ -1,8 +1,8 @@
-import { addExpense } from "@/lib/engine/expenses";
-import { closeOutlook, closePeriod } from "@/lib/engine/closing";
-import { digestOf } from "@/lib/engine/history";
-import { startBudget } from "@/lib/engine/plan";
-import { settle } from "@/lib/engine/settle";
+import { addExpense } from "@/lib/engine/entries/expenses";
+import { closeOutlook, closePeriod } from "@/lib/engine/periods/closing";
+import { digestOf } from "@/lib/engine/periods/history";
+import { startBudget } from "@/lib/engine/periods/plan";
+import { settle } from "@/lib/engine/periods/settle";
 
 // Builds test data through the engine, as the app would.
 

@@ -1,16 +1,16 @@
 import * as fc from "fast-check";
 
-import { addDays, daysBetween } from "@/lib/engine/days";
+import { addDays, daysBetween } from "@/lib/engine/basics/days";
 import {
   deleteExpense,
   editExpense,
   expenseDateRange,
-} from "@/lib/engine/expenses";
-import { postponeIncome, postponementsLeft } from "@/lib/engine/payday";
-import { isIncomeDue } from "@/lib/engine/period";
-import { changePlan } from "@/lib/engine/plan";
-import { attempt } from "@/lib/engine/refusal";
-import { settle } from "@/lib/engine/settle";
+} from "@/lib/engine/entries/expenses";
+import { postponeIncome, postponementsLeft } from "@/lib/engine/periods/payday";
+import { isIncomeDue } from "@/lib/engine/periods/period";
+import { changePlan } from "@/lib/engine/periods/plan";
+import { attempt } from "@/lib/engine/basics/refusal";
+import { settle } from "@/lib/engine/periods/settle";
 
 import { anyCategory, anyWeights } from "./arbitraries";
 import { closed, MONDAY, on, spend, started } from "./budgets";

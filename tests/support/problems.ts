@@ -1,4 +1,4 @@
-import { attempt } from "@/lib/engine/refusal";
+import { attempt } from "@/lib/engine/basics/refusal";
 
 /** What a change was refused for; undefined if it was allowed. */
 export const problemOf = (change) => attempt(change).refusal?.problem;

@@ -6,10 +6,10 @@ import type {
   PeriodDigest,
 } from "@/types";
 
-import type { DayRange } from "./days";
-import { expenseDateRange } from "./expenses";
-import { totalsByMethod } from "./method-totals";
-import { monthOf } from "./months";
+import type { DayRange } from "@/lib/engine/basics/days";
+import { expenseDateRange } from "@/lib/engine/entries/expenses";
+import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
+import { monthOf } from "@/lib/engine/basics/months";
 import { lastExpenseDay, remaining } from "./period";
 
 export interface MonthSpan {

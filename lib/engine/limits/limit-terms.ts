@@ -1,8 +1,12 @@
 import type { Budget, Day } from "@/types";
 
 import { planToday } from "./daily-limits";
-import { totalOf } from "./money";
-import { billsIn, daysUntilIncome, spendable } from "./period";
+import { totalOf } from "@/lib/engine/basics/money";
+import {
+  billsIn,
+  daysUntilIncome,
+  spendable,
+} from "@/lib/engine/periods/period";
 import { TENTHS } from "./weights";
 
 /**

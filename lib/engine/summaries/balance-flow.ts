@@ -1,9 +1,14 @@
 import type { Budget, Day } from "@/types";
 
-import { planDays } from "./daily-limits";
-import { EMPTY_DAY, totalsByDay } from "./day-totals";
-import { addDays, daysBetween, later, listDays } from "./days";
-import { lastExpenseDay } from "./period";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { EMPTY_DAY, totalsByDay } from "@/lib/engine/limits/day-totals";
+import {
+  addDays,
+  daysBetween,
+  later,
+  listDays,
+} from "@/lib/engine/basics/days";
+import { lastExpenseDay } from "@/lib/engine/periods/period";
 
 export interface BalanceFlow {
   /** Each morning's balance, from the start to the income date. */

@@ -7,8 +7,8 @@ import {
   isWeekend,
   weekdayOf,
   type DayRange,
-} from "./days";
-import { Refusal } from "./refusal";
+} from "@/lib/engine/basics/days";
+import { Refusal } from "@/lib/engine/basics/refusal";
 
 export const DEFAULT_WEIGHTS: Weights = {
   weekdayWeight: 1,

@@ -1,10 +1,10 @@
 import type { BudgetWithHistory, Day, Month } from "@/types";
 
-import { earlier, later } from "./days";
-import { digestOf, monthsWithData } from "./history";
-import { sumBy, totalOf } from "./money";
+import { earlier, later } from "@/lib/engine/basics/days";
+import { digestOf, monthsWithData } from "@/lib/engine/periods/history";
+import { sumBy, totalOf } from "@/lib/engine/basics/money";
 import { paysIn } from "./month-summary";
-import { addMonths, listMonths } from "./months";
+import { addMonths, listMonths } from "@/lib/engine/basics/months";
 
 export interface TrendMonth {
   month: Month;

@@ -1,6 +1,6 @@
 import type { Day, Expense } from "@/types";
 
-import { isBill } from "./period";
+import { isBill } from "@/lib/engine/periods/period";
 
 export interface DayTotals {
   /** Ordinary spending: what counts against the day's limit. */

@@ -1,8 +1,8 @@
 import type { Budget, Moment } from "@/types";
 
-import { refreshCategoryLimits } from "./categories";
+import { refreshCategoryLimits } from "@/lib/engine/categories/standings";
 import { todayIn } from "./period";
-import { storeTodaysLimit } from "./stored-limits";
+import { storeTodaysLimit } from "@/lib/engine/limits/stored-limits";
 
 /** Brings the stored, derived figures up to date. Follows every change. */
 export function settle<Changed extends Budget>(

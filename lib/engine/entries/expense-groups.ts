@@ -1,7 +1,11 @@
 import type { Category, Day, Expense, Ledger, Method } from "@/types";
 
-import { compareDates, isWithin, type DayRange } from "./days";
-import { totalOf } from "./money";
+import {
+  compareDates,
+  isWithin,
+  type DayRange,
+} from "@/lib/engine/basics/days";
+import { totalOf } from "@/lib/engine/basics/money";
 
 export interface ExpenseFilter {
   category?: Category;

@@ -1,7 +1,12 @@
 import type { Day, Expense, Ledger, Period } from "@/types";
 
-import { addDays, daysBetween, later, type DayRange } from "./days";
-import { totalOf } from "./money";
+import {
+  addDays,
+  daysBetween,
+  later,
+  type DayRange,
+} from "@/lib/engine/basics/days";
+import { totalOf } from "@/lib/engine/basics/money";
 
 type Funds = Pick<Period, "startBalance" | "savingsGoal">;
 

@@ -9,9 +9,9 @@ import type {
 } from "@/types";
 
 import { calendarDays, countDays, type DayCounts } from "./calendar";
-import { dayOfMonth, type DayRange } from "./days";
-import { findExpenses } from "./expense-groups";
-import { closedWithin, firstTrackedDay } from "./history";
+import { dayOfMonth, type DayRange } from "@/lib/engine/basics/days";
+import { findExpenses } from "@/lib/engine/entries/expense-groups";
+import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
 import {
   perCategory,
   portion,
@@ -20,9 +20,14 @@ import {
   toPercents,
   totalOf,
   totalsByCategory,
-} from "./money";
-import { addMonths, dayInMonth, monthOf, monthRange } from "./months";
-import { lastExpenseDay, plannedRange } from "./period";
+} from "@/lib/engine/basics/money";
+import {
+  addMonths,
+  dayInMonth,
+  monthOf,
+  monthRange,
+} from "@/lib/engine/basics/months";
+import { lastExpenseDay, plannedRange } from "@/lib/engine/periods/period";
 
 export interface Pay {
   date: Day;

@@ -5,9 +5,13 @@ import {
 } from "@/constants/bounds";
 import type { Budget, Day, Expense, Moment, Period } from "@/types";
 
-import { later, type DayRange } from "./days";
-import { isBill, plannedRange } from "./period";
-import { Refusal, requireAmount, requireDay } from "./refusal";
+import { later, type DayRange } from "@/lib/engine/basics/days";
+import { isBill, plannedRange } from "@/lib/engine/periods/period";
+import {
+  Refusal,
+  requireAmount,
+  requireDay,
+} from "@/lib/engine/basics/refusal";
 
 export type ExpenseInput = Omit<
   Expense,

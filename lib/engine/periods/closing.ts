@@ -10,13 +10,23 @@ import type {
   Revision,
 } from "@/types";
 
-import { addDays, dayOfMonth, earlier, later, type DayRange } from "./days";
+import {
+  addDays,
+  dayOfMonth,
+  earlier,
+  later,
+  type DayRange,
+} from "@/lib/engine/basics/days";
 import { incomeDateRange, paydayOf, suggestNextIncomeDate } from "./payday";
 import { lastExpenseDay, remaining } from "./period";
-import { Refusal, requireAmount, requireDay } from "./refusal";
+import {
+  Refusal,
+  requireAmount,
+  requireDay,
+} from "@/lib/engine/basics/refusal";
 import { buildReport, savingsKept } from "./report";
-import { newCategoryBudgets, sharesOf } from "./shares";
-import { finalLimits } from "./stored-limits";
+import { newCategoryBudgets, sharesOf } from "@/lib/engine/categories/shares";
+import { finalLimits } from "@/lib/engine/limits/stored-limits";
 
 export interface CloseInput {
   /** The period the user was looking at, so that no other is closed. */

@@ -1,8 +1,12 @@
 import { CATEGORIES } from "@/constants/categories";
 import type { CategoryBudget, Ledger, PerCategory } from "@/types";
 
-import { perCategory, portion, sumOfCategories } from "./money";
-import { Refusal } from "./refusal";
+import {
+  perCategory,
+  portion,
+  sumOfCategories,
+} from "@/lib/engine/basics/money";
+import { Refusal } from "@/lib/engine/basics/refusal";
 
 /** Whole percents. Records hold them as fractions, as a backup does. */
 export type Shares = PerCategory<number>;

@@ -1,16 +1,21 @@
 import type { Budget, Category, Day, Ledger, PerCategory } from "@/types";
 
-import { daysBetween } from "./days";
+import { daysBetween } from "@/lib/engine/basics/days";
 import {
   perCategory,
   portion,
   sumBy,
   totalOf,
   totalsByCategory,
-} from "./money";
-import { billsIn, daysUntilIncome, plannedRange, spendable } from "./period";
+} from "@/lib/engine/basics/money";
+import {
+  billsIn,
+  daysUntilIncome,
+  plannedRange,
+  spendable,
+} from "@/lib/engine/periods/period";
 import { allot, sharesOf } from "./shares";
-import { weighDays } from "./weights";
+import { weighDays } from "@/lib/engine/limits/weights";
 
 export interface Outcome {
   category: Category;

@@ -2,8 +2,8 @@ import { MAX_TRANSFERS_PER_PERIOD } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
 import type { Budget, Category, Ledger, Moment, Transfer } from "@/types";
 
-import { newOverrun, standings } from "./categories";
-import { Refusal, requireAmount } from "./refusal";
+import { newOverrun, standings } from "./standings";
+import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
 
 export type TransferInput = Omit<Transfer, "periodId" | "createdAt">;
 export type Route = Pick<Transfer, "fromCategory" | "toCategory">;

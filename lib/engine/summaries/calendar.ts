@@ -1,11 +1,20 @@
 import type { Budget, ClosedLedger, Day, Ledger, Period } from "@/types";
 
-import { isOver, planDays } from "./daily-limits";
-import { EMPTY_DAY, totalsByDay, type DayTotals } from "./day-totals";
-import { addDays, isWithin, listDays, type DayRange } from "./days";
-import { expenseDateRange } from "./expenses";
-import { sumBy } from "./money";
-import { plannedRange } from "./period";
+import { isOver, planDays } from "@/lib/engine/limits/daily-limits";
+import {
+  EMPTY_DAY,
+  totalsByDay,
+  type DayTotals,
+} from "@/lib/engine/limits/day-totals";
+import {
+  addDays,
+  isWithin,
+  listDays,
+  type DayRange,
+} from "@/lib/engine/basics/days";
+import { expenseDateRange } from "@/lib/engine/entries/expenses";
+import { sumBy } from "@/lib/engine/basics/money";
+import { plannedRange } from "@/lib/engine/periods/period";
 
 /** One period's side of a day. An arrival day can have two. */
 export interface DayPart extends DayTotals {
