@@ -10,25 +10,25 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { CrashBoundary } from "@/components/recovery/crash-boundary";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
-import { Coverable } from "@/components/ui/coverable";
+import { Inert } from "@/components/ui/inert";
 import { ToastBar } from "@/components/ui/toast-bar";
 import { MAX_APP_WIDTH, palette, paperTheme } from "@/constants/theme";
 import { useStayCurrent } from "@/hooks/use-stay-current";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 
 import { RootStack } from "./navigation/root-stack";
 import { RecoveryScreen } from "./screens/recovery-screen";
 
 void preventAutoHideAsync();
 
-export function PaycheckApp(): ReactElement {
+export function App(): ReactElement {
   useStayCurrent();
   const [hasIcons, iconError] = useFonts(MaterialCommunityIcons.font);
-  const fault = usePaycheck((state) => state.fault);
-  const question = usePaycheck((state) => state.question);
-  const generation = usePaycheck((state) => state.generation);
-  const isLoaded = usePaycheck((state) => state.budget !== undefined);
-  const hasBudget = usePaycheck((state) => Boolean(state.budget));
+  const fault = useAppStore((state) => state.fault);
+  const question = useAppStore((state) => state.question);
+  const generation = useAppStore((state) => state.generation);
+  const isLoaded = useAppStore((state) => state.budget !== undefined);
+  const hasBudget = useAppStore((state) => Boolean(state.budget));
   const isReady =
     (hasIcons || iconError !== null) && (isLoaded || fault !== undefined);
 
@@ -42,7 +42,7 @@ export function PaycheckApp(): ReactElement {
       <View style={styles.phone}>
         <SafeAreaProvider>
           <PaperProvider theme={paperTheme}>
-            <Coverable isCovered={question !== undefined}>
+            <Inert isInert={question !== undefined}>
               {isReady && (
                 <CrashBoundary key={`${generation} ${hasBudget}`}>
                   {fault ? (
@@ -52,7 +52,7 @@ export function PaycheckApp(): ReactElement {
                   )}
                 </CrashBoundary>
               )}
-            </Coverable>
+            </Inert>
             <ToastBar />
             {question && <ConfirmDialog question={question} />}
           </PaperProvider>

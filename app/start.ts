@@ -1,7 +1,7 @@
 import { registerRootComponent } from "expo";
 
-import { PaycheckApp } from "./root";
+import { App } from "./root";
 
 export function startApp(): void {
-  registerRootComponent(PaycheckApp);
+  registerRootComponent(App);
 }

@@ -5,6 +5,6 @@ import { loadSkia } from "@/lib/load-skia.web";
 export async function startApp(): Promise<void> {
   // Skia must have loaded before any module that draws is run.
   await loadSkia();
-  const { PaycheckApp } = await import("./root");
-  registerRootComponent(PaycheckApp);
+  const { App } = await import("./root");
+  registerRootComponent(App);
 }

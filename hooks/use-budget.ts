@@ -1,13 +1,13 @@
 import { useDeferredValue } from "react";
 
 import { todayIn } from "@/lib/engine/periods/period";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 import type { BudgetWithHistory, Day, Moment } from "@/types";
 
 /** For screens that are shown only once there is a budget. */
 export function useBudget(): { budget: BudgetWithHistory; today: Day } {
-  const budget = usePaycheck((state) => state.budget);
-  const clockDay = usePaycheck((state) => state.clockDay);
+  const budget = useAppStore((state) => state.budget);
+  const clockDay = useAppStore((state) => state.clockDay);
   if (!budget) throw new Error("There is no budget yet");
   return { budget, today: todayIn(budget.open.period, clockDay) };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { actions, usePaycheck } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 import type { ClosedLedger, PeriodDigest } from "@/types";
 
 export interface ClosedLedgers {
@@ -11,7 +11,7 @@ export interface ClosedLedgers {
 
 /** Reads closed periods on demand, and no others. */
 export function useClosedLedgers(wanted: PeriodDigest[]): ClosedLedgers {
-  const known = usePaycheck((state) => state.closedLedgers);
+  const known = useAppStore((state) => state.closedLedgers);
   const [failed, setFailed] = useState<{ request: string; error: unknown }>();
   const ids = wanted.map(({ period }) => period.id);
   const ledgers = ids.flatMap((id) => known.get(id) ?? []);

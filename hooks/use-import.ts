@@ -6,7 +6,7 @@ import { firstTrackedDay } from "@/lib/engine/periods/history";
 import { sumBy } from "@/lib/engine/basics/money";
 import { fullDate } from "@/lib/format/dates";
 import { pause } from "@/lib/pause";
-import { actions, usePaycheck } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 import type { Archive } from "@/types";
 
 import { useSubmit } from "./use-submit";
@@ -17,7 +17,7 @@ const text = copy.backup;
 const letScreenDraw = () => pause(20);
 
 function whatIsReplaced(): string {
-  const { budget, fault } = usePaycheck.getState();
+  const { budget, fault } = useAppStore.getState();
   if (fault) return text.replacesUnreadable;
   if (!budget) return text.replacesNothing;
   const since = fullDate(firstTrackedDay(budget));

@@ -1,6 +1,6 @@
 import { copy } from "@/constants/copy";
 import { groupDigits, shortDigits, signedWon, won } from "@/lib/format/won";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 
 type Format = (amount: number) => string;
 
@@ -35,6 +35,6 @@ const hiddenMoney: MoneyText = {
 
 /** Every amount outside a form goes through here, so the eye misses none. */
 export function useMoney(): MoneyText {
-  const isHidden = usePaycheck((state) => state.budget?.settings.amountsHidden);
+  const isHidden = useAppStore((state) => state.budget?.settings.amountsHidden);
   return isHidden ? hiddenMoney : shownMoney;
 }

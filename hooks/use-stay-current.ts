@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import { millisecondsToMidnight, readClock } from "@/lib/clock";
 import { onOutsideChange } from "@/lib/storage/this-device";
-import { actions, usePaycheck } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 
 /** Catches a change of clock or time zone, which fires no event. */
 const LONGEST_WAIT_MS = 15_000;
@@ -13,11 +13,11 @@ export function useStayCurrent(): void {
   useEffect(() => {
     // Unreadable data is tried again only when the user asks.
     const refresh = () => {
-      if (!usePaycheck.getState().fault) void actions.refresh();
+      if (!useAppStore.getState().fault) void actions.refresh();
     };
     let timer: ReturnType<typeof setTimeout>;
     const watchClock = () => {
-      if (readClock().today !== usePaycheck.getState().clockDay) refresh();
+      if (readClock().today !== useAppStore.getState().clockDay) refresh();
       const wait = Math.min(millisecondsToMidnight(), LONGEST_WAIT_MS);
       timer = setTimeout(watchClock, wait);
     };

@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import { Coverable } from "@/components/ui/coverable";
+import { Inert } from "@/components/ui/inert";
 
 interface LayoutProps {
   children: ReactNode;
 }
 
 function InFocusOnly({ children }: LayoutProps): ReactElement {
-  return <Coverable isCovered={!useIsFocused()}>{children}</Coverable>;
+  return <Inert isInert={!useIsFocused()}>{children}</Inert>;
 }
 
 /** A screen layout that puts a screen out of reach while another is in front. */

@@ -6,10 +6,10 @@ import { FlowScreen } from "@/app/screens/flow-screen";
 import { TodayScreen } from "@/app/screens/today-screen";
 import { IncomeSheet } from "@/components/periods/income-sheet";
 import { WhySheet } from "@/components/today/why-sheet";
-import { Coverable } from "@/components/ui/coverable";
+import { Inert } from "@/components/ui/inert";
 import { useBudget } from "@/hooks/use-budget";
 import { isIncomeDue } from "@/lib/engine/periods/period";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 
 import { inFocusOnly } from "./in-focus-only";
 import { TabBar } from "./tab-bar";
@@ -20,11 +20,11 @@ const Tab = createBottomTabNavigator();
 export function MainTabs(): ReactElement {
   const { budget, today } = useBudget();
   const { period } = budget.open;
-  const opened = usePaycheck((state) => state.sheet);
+  const opened = useAppStore((state) => state.sheet);
   const sheet = isIncomeDue(period, today) ? "income" : opened;
   return (
     <>
-      <Coverable isCovered={sheet !== undefined}>
+      <Inert isInert={sheet !== undefined}>
         <Tab.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={inFocusOnly}
@@ -34,7 +34,7 @@ export function MainTabs(): ReactElement {
           <Tab.Screen name="Calendar" component={CalendarScreen} />
           <Tab.Screen name="Flow" component={FlowScreen} />
         </Tab.Navigator>
-      </Coverable>
+      </Inert>
       {sheet === "income" && <IncomeSheet key={period.id} />}
       {sheet === "why" && <WhySheet />}
     </>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
 import { palette, radius, space, tint } from "@/constants/theme";
@@ -36,9 +36,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
             <View style={[styles.pill, isCurrent && styles.current]}>
               <Icon name={icon} color={color} />
             </View>
-            <Label maxFontSizeMultiplier={1.8} kind="caption" color={color}>
+            <AppText maxFontSizeMultiplier={1.8} kind="caption" color={color}>
               {copy.tabs[name]}
-            </Label>
+            </AppText>
           </Touchable>
         );
       })}

@@ -7,7 +7,7 @@ import { MonthGrid } from "@/components/calendar/month-grid";
 import { ChartKey } from "@/components/charts/chart-key";
 import { ExpenseList } from "@/components/expenses/expense-list";
 import { HistoryPending } from "@/components/recovery/history-pending";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
@@ -62,7 +62,7 @@ export function CalendarScreen(): ReactElement {
         {!days && <HistoryPending failure={failure} />}
         <View style={styles.key}>
           <ChartKey items={Object.values(MARKS)} />
-          <Label kind="caption">{copy.calendar.cellKey}</Label>
+          <AppText kind="caption">{copy.calendar.cellKey}</AppText>
         </View>
         {day && <DayCard day={day} />}
       </ExpenseList>

@@ -10,7 +10,7 @@ import {
   NoExpensesYet,
 } from "@/components/expenses/add-expense";
 import { ExpenseList } from "@/components/expenses/expense-list";
-import { Coverable } from "@/components/ui/coverable";
+import { Inert } from "@/components/ui/inert";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
@@ -28,7 +28,7 @@ export function CategoryScreen({
   const standing = pacedStandings(budget, today)[category];
   return (
     <>
-      <Coverable isCovered={isMoving}>
+      <Inert isInert={isMoving}>
         <ScreenFrame
           title={copy.categories[category]}
           onBack={navigation.goBack}
@@ -47,7 +47,7 @@ export function CategoryScreen({
           </ExpenseList>
           <AddExpenseButton category={category} testID="category-add" />
         </ScreenFrame>
-      </Coverable>
+      </Inert>
       {isMoving && (
         <MoveSheet
           category={category}

@@ -12,10 +12,10 @@ import { FormFooter } from "@/components/form/form-footer";
 import { PickerField } from "@/components/form/picker-field";
 import { SwitchRow } from "@/components/form/switch-row";
 import { TextField } from "@/components/form/text-field";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { IconAction } from "@/components/ui/icon-action";
+import { IconButton } from "@/components/ui/icon-button";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -40,7 +40,7 @@ export function ExpenseScreen({
       onBack={navigation.goBack}
       actions={
         expense && (
-          <IconAction
+          <IconButton
             icon="delete"
             color={palette.red}
             label={text.delete}
@@ -54,7 +54,7 @@ export function ExpenseScreen({
           error={error}
           note={effect && <EffectLine effect={effect} />}
         >
-          <ActionButton
+          <Button
             grows
             title={copy.save}
             isBusy={form.isBusy}

@@ -8,7 +8,7 @@ import {
 import { ExpenseFilters } from "@/components/expenses/expense-filters";
 import { ExpenseList } from "@/components/expenses/expense-list";
 import { HistoryPending } from "@/components/recovery/history-pending";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ValueRow } from "@/components/ui/value-row";
@@ -48,7 +48,7 @@ export function ExpensesScreen({
   else if (findExpenses(sources, { range }).length > 0) {
     empty = (
       <EmptyList icon="filter-off-outline" title={text.noMatch}>
-        <ActionButton
+        <Button
           look="outlined"
           title={text.clearFilters}
           onPress={() => setFilter({})}

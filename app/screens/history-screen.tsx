@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
@@ -29,7 +29,7 @@ export function HistoryScreen({
             title={text.noHistory}
             body={text.noHistoryBody}
           >
-            <ActionButton
+            <Button
               look="outlined"
               title={text.backToToday}
               onPress={navigation.goBack}

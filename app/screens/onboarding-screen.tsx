@@ -3,16 +3,16 @@ import type { ReactElement } from "react";
 import { ImportButton } from "@/components/settings/data-buttons";
 import { SetupSteps } from "@/components/setup/setup-steps";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useSetupForm } from "@/hooks/use-setup-form";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 
 const text = copy.setup;
 
 export function OnboardingScreen(): ReactElement {
-  const today = usePaycheck((state) => state.clockDay);
+  const today = useAppStore((state) => state.clockDay);
   const setup = useSetupForm(today);
   return (
     <SetupSteps
@@ -24,7 +24,7 @@ export function OnboardingScreen(): ReactElement {
           title={text.welcome}
           accent={palette.green}
         >
-          <Label color={palette.muted}>{text.welcomeBody}</Label>
+          <AppText color={palette.muted}>{text.welcomeBody}</AppText>
         </TitledCard>
       }
     >

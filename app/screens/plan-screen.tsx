@@ -6,10 +6,10 @@ import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { TextField } from "@/components/form/text-field";
 import { PlanPreviewCard } from "@/components/settings/plan-preview-card";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { usePlanForm } from "@/hooks/use-plan-form";
@@ -25,7 +25,7 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
       onBack={navigation.goBack}
       footer={
         <FormFooter error={form.formError}>
-          <ActionButton
+          <Button
             grows
             title={copy.save}
             isBusy={form.isBusy}
@@ -49,7 +49,7 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
               testID={`plan-${name}`}
             />
           ))}
-          <Label kind="caption">{text.weightsHint}</Label>
+          <AppText kind="caption">{text.weightsHint}</AppText>
         </TitledCard>
         <TitledCard icon="piggy-bank" title={text.thisPeriod}>
           <AmountField

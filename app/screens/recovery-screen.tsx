@@ -5,10 +5,10 @@ import {
   ExportButton,
   ImportButton,
 } from "@/components/settings/data-buttons";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
@@ -38,10 +38,10 @@ export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
           accent={palette.orange}
           testID="recovery"
         >
-          <Label>{text.faults[fault]}</Label>
-          <Label color={palette.muted}>{text.untouched}</Label>
+          <AppText>{text.faults[fault]}</AppText>
+          <AppText color={palette.muted}>{text.untouched}</AppText>
         </TitledCard>
-        <ActionButton
+        <Button
           icon="refresh"
           title={copy.retry}
           onPress={() => void retry()}

@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/app/navigation/routes";
 import { FormFooter } from "@/components/form/form-footer";
 import { ReportCards } from "@/components/periods/report-cards";
 import { HistoryPending } from "@/components/recovery/history-pending";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
@@ -28,7 +28,7 @@ export function ReportScreen({
       footer={
         isFresh && (
           <FormFooter>
-            <ActionButton
+            <Button
               grows
               title={copy.period.continue}
               onPress={() => navigation.popTo("Tabs", { screen: "Today" })}

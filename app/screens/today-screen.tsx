@@ -7,9 +7,9 @@ import { LimitCard } from "@/components/today/limit-card";
 import { PeriodTiles } from "@/components/today/period-tiles";
 import { TodaysExpensesCard } from "@/components/today/todays-expenses-card";
 import { WeekCard } from "@/components/today/week-card";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
-import { IconAction } from "@/components/ui/icon-action";
+import { IconButton } from "@/components/ui/icon-button";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
@@ -27,13 +27,13 @@ export function TodayScreen(): ReactElement {
       title={weekdayAndDate(today)}
       actions={
         <>
-          <IconAction
+          <IconButton
             icon="history"
             label={copy.period.history}
             onPress={() => navigation.navigate("History")}
             testID="open-history"
           />
-          <IconAction
+          <IconButton
             icon="cog"
             label={copy.settings.title}
             onPress={() => navigation.navigate("Settings")}
@@ -48,7 +48,7 @@ export function TodayScreen(): ReactElement {
         <WeekCard figures={figures} today={today} />
         <CategoriesCard />
         <TodaysExpensesCard />
-        <ActionButton
+        <Button
           look="outlined"
           icon="cash-plus"
           title={copy.today.incomeArrived}

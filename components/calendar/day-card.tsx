@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from "react";
 
 import { ChartKey } from "@/components/charts/chart-key";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -29,12 +29,12 @@ export function DayCard({ day }: DayCardProps): ReactElement {
     >
       {marks.length > 0 && <ChartKey items={marks} />}
       {parts.length === 0 && (
-        <Label color={palette.muted}>{text.outside}</Label>
+        <AppText color={palette.muted}>{text.outside}</AppText>
       )}
       {parts.map((part) => (
         <Fragment key={part.period.id}>
           {parts.length > 1 && (
-            <Label kind="strong">{periodDates(part.period)}</Label>
+            <AppText kind="strong">{periodDates(part.period)}</AppText>
           )}
           <PartRows part={part} isAhead={day.verdict === "projected"} />
         </Fragment>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
@@ -58,14 +58,14 @@ export function DayCell({
       testID={`calendar-day-${date}`}
     >
       <Row wraps style={styles.top}>
-        <Label
+        <AppText
           kind="caption"
           color={day.parts.length > 0 ? palette.text : undefined}
           maxFontSizeMultiplier={1.5}
           style={date === today && styles.today}
         >
           {dayOfMonth(date)}
-        </Label>
+        </AppText>
         {verdict && !isNoSpend && (
           <Icon name={verdict.icon} color={verdict.color} size={10} />
         )}
@@ -80,23 +80,23 @@ export function DayCell({
           </View>
         )}
         {hasHappened && !isNoSpend && (
-          <Label
+          <AppText
             maxFontSizeMultiplier={MOST_ENLARGED}
             color={verdict?.color}
             style={[styles.amount, styles.spent]}
           >
             {money.short(spent)}
-          </Label>
+          </AppText>
         )}
       </View>
       {limit !== undefined && (
-        <Label
+        <AppText
           maxFontSizeMultiplier={MOST_ENLARGED}
           kind="caption"
           style={styles.amount}
         >
           {money.short(limit)}
-        </Label>
+        </AppText>
       )}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { copy } from "@/constants/copy";
 import type { CalendarDay } from "@/lib/engine/summaries/calendar";
 import { DAYS_IN_WEEK, weekdayOf } from "@/lib/engine/basics/days";
@@ -36,14 +36,14 @@ export function MonthGrid({
     <View role="radiogroup" aria-label={copy.tabs.Calendar} style={styles.grid}>
       <View aria-hidden style={styles.week}>
         {weekdays.map((name) => (
-          <Label
+          <AppText
             key={name}
             kind="caption"
             maxFontSizeMultiplier={1.5}
             style={styles.name}
           >
             {name}
-          </Label>
+          </AppText>
         ))}
       </View>
       {weeks.map((week, row) => (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
 import { AmountLeft } from "@/components/ui/amount-left";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
@@ -55,7 +55,7 @@ export function CategoryProgress({
       <Row spread wraps>
         <Row>
           <CategoryIcon category={category} />
-          <Label kind="strong">{copy.categories[category]}</Label>
+          <AppText kind="strong">{copy.categories[category]}</AppText>
         </Row>
         <AmountLeft
           left={left}
@@ -72,13 +72,13 @@ export function CategoryProgress({
         testID={`${name}-bar-${category}`}
       />
       <Row spread wraps>
-        <Label kind="caption">
+        <AppText kind="caption">
           {text.spentOfLimit(money.won(spent), money.won(limit))}
-        </Label>
+        </AppText>
         {!isOver && Boolean(aheadOfPace) && (
-          <Label kind="caption" color={palette.peach}>
+          <AppText kind="caption" color={palette.peach}>
             {text.aheadShort}
-          </Label>
+          </AppText>
         )}
       </Row>
     </View>

@@ -5,7 +5,7 @@ import { AmountField } from "@/components/form/amount-field";
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { categoryChoices } from "@/components/form/common-choices";
 import { FormFooter } from "@/components/form/form-footer";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { copy } from "@/constants/copy";
@@ -36,7 +36,7 @@ export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
     }));
   const shortcut = (title: string, won: number, testID: string) =>
     won > 0 && (
-      <ActionButton
+      <Button
         look="outlined"
         grows
         title={title}
@@ -52,7 +52,7 @@ export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
       onClose={onClose}
       footer={
         <FormFooter error={form.formError}>
-          <ActionButton
+          <Button
             grows
             title={text.moveNow(
               copy.categories[fromCategory],

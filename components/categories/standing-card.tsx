@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { LimitBar } from "@/components/charts/limit-bar";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Notice } from "@/components/ui/notice";
@@ -65,7 +65,7 @@ export function StandingCard({
       {left > 0 && daysLeft > 0 && (
         <Notice text={`${perDay} ${pacing}`} testID="detail-pace" />
       )}
-      <ActionButton
+      <Button
         icon="swap-horizontal"
         title={text.move}
         onPress={onMove}

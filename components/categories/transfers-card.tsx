@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { FoldedList } from "@/components/ui/folded-list";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
@@ -59,12 +59,12 @@ export function TransfersCard({
     return (
       <Row key={transfer.id} spread wraps>
         <View style={styles.transfer}>
-          <Label kind="strong">{amount}</Label>
-          <Label kind="caption">
+          <AppText kind="strong">{amount}</AppText>
+          <AppText kind="caption">
             {text.route(from, to, shortDate(localDayOf(transfer.createdAt)))}
-          </Label>
+          </AppText>
         </View>
-        <ActionButton
+        <Button
           look="outlined"
           icon="undo"
           title={text.undo}

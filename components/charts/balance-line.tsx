@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { palette, space, tintBorder } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
@@ -49,9 +49,9 @@ export function BalanceLine({ flow, label }: BalanceLineProps): ReactElement {
     <View accessible role="img" aria-label={label} style={styles.chart}>
       <View style={styles.amounts}>
         {[highest, flow.middle, lowest].map((amount, index) => (
-          <Label key={index} kind="caption" maxFontSizeMultiplier={1.4}>
+          <AppText key={index} kind="caption" maxFontSizeMultiplier={1.4}>
             {money.short(amount)}
-          </Label>
+          </AppText>
         ))}
       </View>
       <View style={styles.plot}>
@@ -93,9 +93,9 @@ export function BalanceLine({ flow, label }: BalanceLineProps): ReactElement {
         </View>
         <Row spread>
           {ends.map(({ date }) => (
-            <Label key={date} kind="caption">
+            <AppText key={date} kind="caption">
               {shortDate(date)}
-            </Label>
+            </AppText>
           ))}
         </Row>
       </View>

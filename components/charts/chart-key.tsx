@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { space, type IconName } from "@/constants/theme";
 
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 
 interface ChartKeyProps {
@@ -20,7 +20,7 @@ export function ChartKey({ items }: ChartKeyProps): ReactElement {
         .map(({ icon, color, text }) => (
           <Row key={text} style={styles.item}>
             <Icon name={icon} color={color} size={14} />
-            <Label kind="caption">{text}</Label>
+            <AppText kind="caption">{text}</AppText>
           </Row>
         ))}
     </Row>

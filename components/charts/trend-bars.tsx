@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
@@ -37,7 +37,7 @@ export function TrendBars({
 
   return (
     <View>
-      <Label kind="caption">{money.won(tallest)}</Label>
+      <AppText kind="caption">{money.won(tallest)}</AppText>
       <View
         role="radiogroup"
         aria-label={copy.flow.trend}
@@ -61,7 +61,7 @@ export function TrendBars({
               <View style={bar(income, palette.green)} />
               <View style={bar(spent, palette.orange)} />
             </View>
-            <Label
+            <AppText
               kind="caption"
               color={month === selected ? palette.text : undefined}
               style={styles.name}
@@ -70,7 +70,7 @@ export function TrendBars({
                 0,
                 months.length > MOST_NAMES ? 1 : undefined
               )}
-            </Label>
+            </AppText>
           </Touchable>
         ))}
       </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Icon } from "@/components/ui/icon";
 import { copy } from "@/constants/copy";
@@ -38,7 +38,7 @@ export function NoExpensesYet({ category }: AddExpenseProps): ReactElement {
   const navigation = useNavigation();
   return (
     <EmptyList icon="receipt-text-outline" title={copy.expense.empty}>
-      <ActionButton
+      <Button
         icon="plus"
         title={copy.expense.add}
         onPress={() => navigation.navigate("Expense", { category })}

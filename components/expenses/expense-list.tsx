@@ -2,7 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ADD_BUTTON_CLEARANCE, palette, space } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
@@ -57,7 +57,7 @@ function DayHeading({ group }: { group: DayGroup }): ReactElement {
   const money = useMoney();
   return (
     <Row spread wraps style={styles.heading}>
-      <Label
+      <AppText
         kind="strong"
         color={palette.muted}
         role="heading"
@@ -65,8 +65,8 @@ function DayHeading({ group }: { group: DayGroup }): ReactElement {
         testID="day-heading"
       >
         {weekdayAndDate(group.date)}
-      </Label>
-      <Label color={palette.muted}>{money.won(group.total)}</Label>
+      </AppText>
+      <AppText color={palette.muted}>{money.won(group.total)}</AppText>
     </Row>
   );
 }

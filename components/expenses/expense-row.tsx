@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { copy } from "@/constants/copy";
 import { categoryLook } from "@/constants/theme";
 import { useMoney } from "@/hooks/use-money";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 import type { Expense } from "@/types";
 
 interface ExpenseRowProps {
@@ -17,7 +17,7 @@ interface ExpenseRowProps {
 export function ExpenseRow({ expense, isBare }: ExpenseRowProps): ReactElement {
   const navigation = useNavigation();
   const money = useMoney();
-  const isOpen = usePaycheck(
+  const isOpen = useAppStore(
     (state) => state.budget?.open.period.id === expense.periodId
   );
   const category = copy.categories[expense.category];

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { BalanceLine } from "@/components/charts/balance-line";
 import { ChartKey } from "@/components/charts/chart-key";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
@@ -40,13 +40,13 @@ export function BalanceCard(): ReactElement {
           { icon: "minus", color: palette.green, text: copy.savingsGoal },
         ]}
       />
-      <Label testID="balance-summary">
+      <AppText testID="balance-summary">
         {text.chartSummary(
           money.won(flow.thisMorning),
           money.won(flow.atEnd),
           shortDate(nextIncomeDate)
         )}
-      </Label>
+      </AppText>
     </TitledCard>
   );
 }

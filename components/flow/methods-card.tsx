@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { cardFrame, TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
@@ -25,17 +25,17 @@ export function MethodsCard(): ReactElement {
       <View style={[cardFrame(palette.orange), styles.bill]}>
         <Row>
           <Icon name={methodIcons.credit} color={palette.orange} size={20} />
-          <Label kind="strong">{text.cardBill}</Label>
+          <AppText kind="strong">{text.cardBill}</AppText>
         </Row>
         <Figure size={28} color={palette.orange} testID="method-total-credit">
           {money.won(totals.credit)}
         </Figure>
         {last && (
-          <Label kind="caption">
+          <AppText kind="caption">
             {text.lastCardBill(money.won(last.creditTotal))}
-          </Label>
+          </AppText>
         )}
-        <Label kind="caption">{text.cardBillHint}</Label>
+        <AppText kind="caption">{text.cardBillHint}</AppText>
       </View>
       {(["check", "cash"] as const).map((method) => (
         <ValueRow

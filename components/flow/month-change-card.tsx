@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
@@ -29,12 +29,12 @@ export function MonthChangeCard({
   };
   return (
     <TitledCard icon="compare-horizontal" title={text.change}>
-      <Label kind="caption" testID="month-compared">
+      <AppText kind="caption" testID="month-compared">
         {text.compared(
           daysOfMonth(change.current),
           daysOfMonth(change.previous)
         )}
-      </Label>
+      </AppText>
       {change.trackedFrom && (
         <Notice text={text.comparedPartly(shortDate(change.trackedFrom))} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { FigureTiles } from "@/components/ui/figure-tiles";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
@@ -73,9 +73,9 @@ export function MonthTotals({ summary }: MonthTotalsProps): ReactElement {
         testID="month-saved"
       />
       {savedPercent !== undefined && (
-        <Label kind="caption" testID="month-saved-share">
+        <AppText kind="caption" testID="month-saved-share">
           {text.savedShare(savedPercent)}
-        </Label>
+        </AppText>
       )}
       {notesOn(summary, money).map((note) => (
         <Notice key={note} text={note} testID="month-note" />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { CategoryIcon } from "@/components/categories/category-icon";
 import { CategoryDonut } from "@/components/charts/category-donut";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { ValueRow } from "@/components/ui/value-row";
@@ -33,9 +33,9 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
   if (spent === 0) {
     return (
       <TitledCard icon="chart-pie" title={text.byCategory}>
-        <Label color={palette.muted}>
+        <AppText color={palette.muted}>
           {summary.stage === "over" ? text.empty : text.emptySoFar}
-        </Label>
+        </AppText>
       </TitledCard>
     );
   }
@@ -68,16 +68,16 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
                   <Row>
                     <CategoryIcon category={category} />
                     <View style={styles.entry}>
-                      <Label>{name}</Label>
-                      <Label kind="caption">{amount}</Label>
+                      <AppText>{name}</AppText>
+                      <AppText kind="caption">{amount}</AppText>
                     </View>
-                    <Label
+                    <AppText
                       kind="strong"
                       style={styles.percent}
                       testID="month-percent"
                     >
                       {percent}
-                    </Label>
+                    </AppText>
                   </Row>
                 </Touchable>
               );

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { ChartKey } from "@/components/charts/chart-key";
 import { TrendBars } from "@/components/charts/trend-bars";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { RangeSwitch } from "@/components/ui/range-switch";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -56,13 +56,13 @@ export function TrendCard({
         ]}
       />
       {chosen && (
-        <Label>
+        <AppText>
           {text.trendMonth(
             monthAndYear(selected),
             money.won(chosen.income),
             money.won(chosen.spent)
           )}
-        </Label>
+        </AppText>
       )}
     </TitledCard>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, radius, space, type IconName } from "@/constants/theme";
@@ -81,14 +81,14 @@ function Chip({ choice, isChosen, onPress }: ChipProps): ReactElement {
     >
       <Row style={styles.title}>
         {icon && <Icon name={icon} size={16} color={onGreen ?? iconColor} />}
-        <Label kind="strong" color={onGreen} style={styles.text}>
+        <AppText kind="strong" color={onGreen} style={styles.text}>
           {title}
-        </Label>
+        </AppText>
       </Row>
       {detail && (
-        <Label kind="caption" color={onGreen} style={styles.detail}>
+        <AppText kind="caption" color={onGreen} style={styles.detail}>
           {detail}
-        </Label>
+        </AppText>
       )}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 
@@ -32,10 +32,10 @@ export function FieldFrame({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.field}>
-      {!hidesLabel && <Label kind="caption">{label}</Label>}
+      {!hidesLabel && <AppText kind="caption">{label}</AppText>}
       {children}
       <Notice tone="error" text={error} testID="field-error" />
-      {!error && hint && <Label kind="caption">{hint}</Label>}
+      {!error && hint && <AppText kind="caption">{hint}</AppText>}
     </View>
   );
 }

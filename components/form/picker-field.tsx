@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, space } from "@/constants/theme";
@@ -62,7 +62,7 @@ export function PickerField({
         >
           <Row>
             {icon}
-            <Label kind="heading">{shown}</Label>
+            <AppText kind="heading">{shown}</AppText>
           </Row>
         </Touchable>
       ) : (

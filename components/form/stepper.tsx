@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
-import { IconAction } from "@/components/ui/icon-action";
+import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -37,7 +37,7 @@ export function Stepper({
     <Row wraps style={styles.row}>
       <View style={styles.title}>{children}</View>
       <Row style={styles.controls}>
-        <IconAction
+        <IconButton
           icon="minus"
           label={copy.less(label)}
           disabled={value <= 0}
@@ -53,7 +53,7 @@ export function Stepper({
           style={[inputBox(false), styles.input, { width: 56 * fontScale }]}
           testID={testID}
         />
-        <IconAction
+        <IconButton
           icon="plus"
           label={copy.more(label)}
           disabled={value >= max}

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
-import { Coverable } from "@/components/ui/coverable";
-import { Label } from "@/components/ui/label";
+import { Inert } from "@/components/ui/inert";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette } from "@/constants/theme";
@@ -35,21 +35,21 @@ export function SwitchRow({
         onPress={() => onChange(!value)}
       >
         <Row>
-          <Label kind="strong" style={styles.label}>
+          <AppText kind="strong" style={styles.label}>
             {label}
-          </Label>
+          </AppText>
           <View style={styles.thumb}>
-            <Coverable isCovered>
+            <Inert isInert>
               <Switch
                 value={value}
                 color={palette.green}
                 style={styles.switch}
               />
-            </Coverable>
+            </Inert>
           </View>
         </Row>
       </Touchable>
-      <Label kind="caption">{hint}</Label>
+      <AppText kind="caption">{hint}</AppText>
     </View>
   );
 }

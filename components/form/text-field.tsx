@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { palette, space, TOUCH_SIZE } from "@/constants/theme";
 
@@ -48,7 +48,7 @@ export function TextField({
           style={[styles.input, style]}
           {...input}
         />
-        {echo && <Label kind="caption">{echo}</Label>}
+        {echo && <AppText kind="caption">{echo}</AppText>}
       </Row>
     </FieldFrame>
   );

@@ -5,7 +5,7 @@ import { AmountField } from "@/components/form/amount-field";
 import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { PickerField } from "@/components/form/picker-field";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { ValueRow } from "@/components/ui/value-row";
@@ -51,7 +51,7 @@ export function IncomeSheet(): ReactElement {
           }
         >
           {isDue && notYets > 0 && (
-            <ActionButton
+            <Button
               look="outlined"
               grows
               title={text.notYet(notYets)}
@@ -59,7 +59,7 @@ export function IncomeSheet(): ReactElement {
               testID="income-not-yet"
             />
           )}
-          <ActionButton
+          <Button
             grows
             title={text.confirm}
             isBusy={form.isBusy}
@@ -69,7 +69,7 @@ export function IncomeSheet(): ReactElement {
         </FormFooter>
       }
     >
-      <ActionButton
+      <Button
         look="outlined"
         icon="plus"
         title={text.addMissing}

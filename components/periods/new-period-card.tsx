@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
@@ -36,7 +36,7 @@ export function NewPeriodCard({
       />
       {isEmpty && <Notice tone="warning" text={text.nothingToSpend} />}
       {lowerGoal !== undefined && (
-        <ActionButton
+        <Button
           look="outlined"
           title={text.lowerGoal(won(lowerGoal))}
           onPress={() => onLowerGoal(lowerGoal)}

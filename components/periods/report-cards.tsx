@@ -5,7 +5,7 @@ import { CategoryProgress } from "@/components/categories/category-progress";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { FigureTiles } from "@/components/ui/figure-tiles";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -31,7 +31,7 @@ export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
   const goal = money.won(period.savingsGoal);
   return (
     <>
-      <Label kind="heading">{periodDates(period)}</Label>
+      <AppText kind="heading">{periodDates(period)}</AppText>
       <TitledCard
         icon={goalMet ? "check-decagram" : "alert-circle"}
         title={goalMet ? text.goalMet : text.goalMissed}
@@ -41,9 +41,9 @@ export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
           <Figure size={36} color={accent} testID="report-margin">
             {money.won(Math.abs(savedVsPlan))}
           </Figure>
-          <Label color={palette.muted}>
+          <AppText color={palette.muted}>
             {goalMet ? text.underPlanBy(goal) : text.overPlanBy(goal)}
-          </Label>
+          </AppText>
         </View>
       </TitledCard>
       <FigureTiles

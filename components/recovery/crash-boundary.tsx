@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react";
 
 import { ExportButton } from "@/components/settings/data-buttons";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { EmptyList } from "@/components/ui/empty-list";
 import { ScreenFrame } from "@/components/ui/screen-frame";
@@ -37,7 +37,7 @@ export class CrashBoundary extends Component<CrashBoundaryProps> {
             title={text.crashHeading}
             body={text.crashBody}
           />
-          <ActionButton
+          <Button
             title={copy.period.backToToday}
             onPress={this.startOver}
             testID="crash-back"

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native-paper";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { copy } from "@/constants/copy";
 import { actions } from "@/lib/store";
@@ -17,7 +17,7 @@ export function HistoryPending({ failure }: HistoryPendingProps): ReactElement {
   return (
     <>
       <Notice tone="error" text={copy.recovery.historyUnreadable} />
-      <ActionButton
+      <Button
         look="outlined"
         title={copy.recovery.open}
         onPress={() => actions.enterRecovery(failure)}

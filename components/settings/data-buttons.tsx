@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -15,7 +15,7 @@ export function ImportButton(): ReactElement {
   const { start, isBusy, error } = useImport();
   return (
     <>
-      <ActionButton
+      <Button
         look="outlined"
         icon="import"
         title={copy.backup.import}
@@ -44,7 +44,7 @@ export function ExportButton({
   );
   return (
     <>
-      <ActionButton
+      <Button
         {...button}
         look="outlined"
         icon="export"
@@ -68,7 +68,7 @@ export function DeleteAllButton({ title }: DeleteAllButtonProps): ReactElement {
   };
   return (
     <>
-      <ActionButton
+      <Button
         look="outlined"
         accent={palette.red}
         icon="delete-forever"

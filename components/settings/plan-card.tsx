@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
@@ -34,20 +34,20 @@ export function PlanCard(): ReactElement {
         label={copy.nextIncomeDate}
         value={weekdayAndDate(open.period.nextIncomeDate)}
       />
-      <ActionButton
+      <Button
         icon="pencil"
         title={text.changePlan}
         onPress={() => navigation.navigate("Plan")}
         testID="open-plan"
       />
-      <ActionButton
+      <Button
         look="outlined"
         icon="chat-question"
         title={text.replayCoach}
         onPress={() => navigation.navigate("Coach")}
         testID="replay-coach"
       />
-      <Label kind="caption">{text.replayHint}</Label>
+      <AppText kind="caption">{text.replayHint}</AppText>
     </TitledCard>
   );
 }

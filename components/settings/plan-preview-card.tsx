@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -42,7 +42,7 @@ export function PlanPreviewCard({
           />
         );
       })}
-      <Label kind="caption">{text.pastStays}</Label>
+      <AppText kind="caption">{text.pastStays}</AppText>
     </TitledCard>
   );
 }

@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import { PickerField } from "@/components/form/picker-field";
 import { SwitchRow } from "@/components/form/switch-row";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { copy } from "@/constants/copy";
@@ -11,13 +11,13 @@ import { useBudget } from "@/hooks/use-budget";
 import { toastFailure, useSubmit } from "@/hooks/use-submit";
 import { isTimeOfDay } from "@/lib/engine/basics/days";
 import { canRemind } from "@/lib/reminders/notifier";
-import { actions, usePaycheck } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 
 const text = copy.settings;
 
 export function ReminderCard(): ReactElement {
   const { reminderEnabled, reminderTime } = useBudget().budget.settings;
-  const trouble = usePaycheck((state) => state.reminderTrouble);
+  const trouble = useAppStore((state) => state.reminderTrouble);
   const { submit, isBusy, formError } = useSubmit();
   const [wanted, setWanted] = useState(false);
 
@@ -47,7 +47,7 @@ export function ReminderCard(): ReactElement {
             text={text.reminderTrouble[trouble]}
             testID="reminder-hint"
           />
-          <ActionButton
+          <Button
             look="outlined"
             title={text.openSystemSettings}
             onPress={() => void Linking.openSettings()}

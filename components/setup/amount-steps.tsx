@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { AmountField } from "@/components/form/amount-field";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
 import { copy } from "@/constants/copy";
 import type { SetupForm } from "@/hooks/use-setup-form";
@@ -53,7 +53,7 @@ export function DateStep({ setup, today }: StepProps): ReactElement {
         error={form.errorFor("nextIncomeDate")}
         testID="setup-income-date"
       />
-      <Label kind="caption">{text.dateHint}</Label>
+      <AppText kind="caption">{text.dateHint}</AppText>
     </TitledCard>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { Stepper } from "@/components/form/stepper";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { MAX_MEALS_OUT, MAX_MEETUPS } from "@/constants/bounds";
 import {
   CULTURE_ANSWERS,
@@ -30,7 +30,7 @@ export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
       onChange={(value) => answer(name, value)}
       testID={`coach-${name}`}
     >
-      <Label>{text[name]}</Label>
+      <AppText>{text[name]}</AppText>
     </Stepper>
   );
   const choice = <Name extends "transport" | "shopping" | "culture">(
@@ -52,7 +52,7 @@ export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
 
   return (
     <TitledCard icon="chat-question" title={text.questionsTitle}>
-      <Label kind="caption">{text.questionsHint}</Label>
+      <AppText kind="caption">{text.questionsHint}</AppText>
       {count("mealsOut", MAX_MEALS_OUT)}
       {choice("transport", TRANSPORT_ANSWERS)}
       {count("meetups", MAX_MEETUPS)}

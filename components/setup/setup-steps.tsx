@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FormFooter } from "@/components/form/form-footer";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
@@ -61,7 +61,7 @@ export function SetupSteps({
       footer={
         <FormFooter error={form.formError}>
           {step === "questions" && (
-            <ActionButton
+            <Button
               look="outlined"
               grows
               title={isReplay ? text.keepShares : text.skip}
@@ -69,7 +69,7 @@ export function SetupSteps({
               testID="setup-skip"
             />
           )}
-          <ActionButton
+          <Button
             grows
             title={isLast ? finish : text.next}
             isBusy={isLast && form.isBusy}
@@ -83,7 +83,7 @@ export function SetupSteps({
         {index === 0 && introduction}
         {!isLast && (
           <Row style={styles.progress}>
-            <Label kind="caption">{text.step(index + 1, STEP_COUNT)}</Label>
+            <AppText kind="caption">{text.step(index + 1, STEP_COUNT)}</AppText>
             {Array.from({ length: STEP_COUNT }, (_, each) => (
               <View
                 key={each}

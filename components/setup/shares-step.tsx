@@ -5,7 +5,7 @@ import { CategoryIcon } from "@/components/categories/category-icon";
 import { Stepper } from "@/components/form/stepper";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
@@ -56,8 +56,10 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
             <Row>
               <CategoryIcon category={name} />
               <View style={styles.name}>
-                <Label kind="strong">{copy.categories[name]}</Label>
-                {amounts && <Label kind="caption">{won(amounts[name])}</Label>}
+                <AppText kind="strong">{copy.categories[name]}</AppText>
+                {amounts && (
+                  <AppText kind="caption">{won(amounts[name])}</AppText>
+                )}
               </View>
             </Row>
           </Stepper>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { IconAction } from "@/components/ui/icon-action";
+import { IconButton } from "@/components/ui/icon-button";
 import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { toastFailure } from "@/hooks/use-submit";
@@ -20,7 +20,7 @@ export function EyeButton({ color }: EyeButtonProps): ReactElement {
       .catch(toastFailure);
   };
   return (
-    <IconAction
+    <IconButton
       icon={amountsHidden ? "eye-off" : "eye"}
       label={amountsHidden ? copy.today.show : copy.today.hide}
       color={color}

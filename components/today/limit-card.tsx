@@ -5,7 +5,7 @@ import { LimitBar } from "@/components/charts/limit-bar";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
@@ -55,7 +55,7 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
       )}
       <Row spread wraps>
         <View style={styles.half}>
-          <Label kind="caption">{text.spent}</Label>
+          <AppText kind="caption">{text.spent}</AppText>
           <Figure testID="today-spent">{spent}</Figure>
         </View>
         <Touchable
@@ -65,7 +65,7 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
           style={[styles.half, styles.limit]}
         >
           <Row style={styles.why}>
-            <Label kind="caption">{text.limit}</Label>
+            <AppText kind="caption">{text.limit}</AppText>
             <Icon name="help-circle-outline" size={16} color={accent} />
           </Row>
           <Figure

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ExpenseRow } from "@/components/expenses/expense-row";
-import { ActionButton } from "@/components/ui/action-button";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
@@ -21,15 +21,15 @@ export function TodaysExpensesCard(): ReactElement {
   return (
     <TitledCard icon="receipt-text" title={text.expenses}>
       {expenses.length === 0 && (
-        <Label color={palette.muted}>{text.noExpenses}</Label>
+        <AppText color={palette.muted}>{text.noExpenses}</AppText>
       )}
       {expenses.slice(0, MOST_ROWS).map((expense) => (
         <ExpenseRow key={expense.id} expense={expense} isBare />
       ))}
       {unlisted > 0 && (
-        <Label kind="caption">{text.moreExpenses(unlisted)}</Label>
+        <AppText kind="caption">{text.moreExpenses(unlisted)}</AppText>
       )}
-      <ActionButton
+      <Button
         look="outlined"
         icon="format-list-bulleted"
         title={text.allExpenses}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DayGauge } from "@/components/charts/day-gauge";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useMoney, type MoneyText } from "@/hooks/use-money";
@@ -50,7 +50,7 @@ export function WeekDayCell({
       aria-label={describe(day, today, money)}
       style={[isUpright ? styles.column : styles.line, isToday && styles.today]}
     >
-      <Label
+      <AppText
         kind="caption"
         color={isToday ? palette.text : undefined}
         style={[
@@ -59,21 +59,21 @@ export function WeekDayCell({
         ]}
       >
         {isToday ? copy.tabs.Today : weekdayName(date)}
-      </Label>
+      </AppText>
       <DayGauge
         plan={plan}
         scale={scale}
         isAhead={isAhead}
         isUpright={isUpright}
       />
-      <Label
+      <AppText
         kind="caption"
         color={plan?.isOver ? palette.red : usual}
         style={[isUpright ? styles.centred : styles.amount, { fontSize }]}
         testID={plan && `week-limit-${date}`}
       >
         {plan ? money.digits(plan.limit) : copy.noAmount}
-      </Label>
+      </AppText>
     </View>
   );
 }

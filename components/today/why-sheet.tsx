@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { ValueRow } from "@/components/ui/value-row";
@@ -53,11 +53,11 @@ export function WhySheet(): ReactElement | null {
           <ValueRow isTotal label={text.toShare} value={money.won(toShare)} />
         </>
       )}
-      <Label color={palette.muted} testID="why-share">
+      <AppText color={palette.muted} testID="why-share">
         {toShare > 0
           ? text.share(daysLeft, weight, weightToEnd, money.won(toShare))
           : text.nothingToShare}
-      </Label>
+      </AppText>
       <ValueRow
         label={text.base}
         value={money.won(terms.base)}

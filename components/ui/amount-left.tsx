@@ -5,7 +5,7 @@ import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import type { MoneyText } from "@/hooks/use-money";
 
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface AmountLeftProps {
@@ -22,14 +22,14 @@ export function AmountLeft({
 }: AmountLeftProps): ReactElement {
   return (
     <Row wraps style={styles.words}>
-      <Label
+      <AppText
         kind="strong"
         color={left < 0 ? palette.red : undefined}
         testID={testID}
       >
         {money.leftOrOver(left)}
-      </Label>
-      {left >= 0 && <Label kind="caption">{copy.left}</Label>}
+      </AppText>
+      {left >= 0 && <AppText kind="caption">{copy.left}</AppText>}
     </Row>
   );
 }

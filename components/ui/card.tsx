@@ -11,7 +11,7 @@ import {
 } from "@/constants/theme";
 
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 export const cardFrame = (accent?: string): ViewStyle => ({
@@ -48,9 +48,9 @@ export function TitledCard({
       <Row spread wraps>
         <Row style={styles.title}>
           <Icon name={icon} color={accent} />
-          <Label kind="heading" role="heading" aria-level={2}>
+          <AppText kind="heading" role="heading" aria-level={2}>
             {title}
-          </Label>
+          </AppText>
         </Row>
         {aside}
         {action && <View style={styles.action}>{action}</View>}

@@ -7,8 +7,8 @@ import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import type { OverlaySlice } from "@/lib/store/overlay-slice";
 
-import { ActionButton } from "./action-button";
-import { Label } from "./label";
+import { Button } from "./button";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface ConfirmDialogProps {
@@ -29,10 +29,10 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Label kind="screen" role="heading">
+          <AppText kind="screen" role="heading">
             {title}
-          </Label>
-          <Label color={palette.muted}>{body}</Label>
+          </AppText>
+          <AppText color={palette.muted}>{body}</AppText>
           {typed && (
             <TextField
               label={copy.typeToConfirm(typed)}
@@ -44,14 +44,14 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
           )}
         </ScrollView>
         <Row wraps style={styles.buttons}>
-          <ActionButton
+          <Button
             look="plain"
             accent={palette.text}
             title={copy.cancel}
             onPress={() => answer(false)}
             testID="confirm-no"
           />
-          <ActionButton
+          <Button
             title={yes}
             accent={isDestructive ? palette.red : palette.green}
             disabled={

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { palette, space, type IconName } from "@/constants/theme";
 
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 
 interface EmptyListProps {
   icon: IconName;
@@ -23,13 +23,13 @@ export function EmptyList({
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={64} color={palette.muted} />
-      <Label kind="heading" style={styles.centred}>
+      <AppText kind="heading" style={styles.centred}>
         {title}
-      </Label>
+      </AppText>
       {body && (
-        <Label color={palette.muted} style={styles.centred}>
+        <AppText color={palette.muted} style={styles.centred}>
           {body}
-        </Label>
+        </AppText>
       )}
       {children}
     </View>

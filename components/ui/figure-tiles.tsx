@@ -6,7 +6,7 @@ import { space, type IconName } from "@/constants/theme";
 import { cardFrame } from "./card";
 import { Figure } from "./figure";
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface Tile {
@@ -31,12 +31,12 @@ export function FigureTiles({ tiles }: FigureTilesProps): ReactElement {
           <View style={[cardFrame(accent), styles.tile]}>
             <Row style={styles.title}>
               <Icon name={icon} color={accent} size={18} />
-              <Label kind="caption">{title}</Label>
+              <AppText kind="caption">{title}</AppText>
             </Row>
             <Figure color={accent} size={20} testID={testID}>
               {value}
             </Figure>
-            {note && <Label kind="caption">{note}</Label>}
+            {note && <AppText kind="caption">{note}</AppText>}
           </View>
         </View>
       ))}

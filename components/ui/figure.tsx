@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { useCardWidth } from "@/hooks/use-width";
 
-import { Label } from "./label";
+import { AppText } from "./app-text";
 
 /** A bold digit's width, as a part of the font size. */
 const DIGIT_WIDTH = 0.6;
@@ -25,7 +25,7 @@ export function Figure({
   const fits = useCardWidth() / (children.length * DIGIT_WIDTH * fontScale);
   const fontSize = Math.min(size, Math.floor(fits));
   return (
-    <Label
+    <AppText
       {...rest}
       style={[
         styles.figure,
@@ -33,7 +33,7 @@ export function Figure({
       ]}
     >
       {children}
-    </Label>
+    </AppText>
   );
 }
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { copy } from "@/constants/copy";
 
-import { ActionButton } from "./action-button";
+import { Button } from "./button";
 
 const FIRST_ROWS = 10;
 const MORE_ROWS = 50;
@@ -22,7 +22,7 @@ export function FoldedList<Item>({
     <>
       {items.slice(0, shown).map(renderItem)}
       {items.length > shown && (
-        <ActionButton
+        <Button
           look="plain"
           title={copy.showMore(items.length - shown)}
           onPress={() => setShown(shown + MORE_ROWS)}

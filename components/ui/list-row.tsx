@@ -5,7 +5,7 @@ import { palette, space, type IconName } from "@/constants/theme";
 
 import { cardFrame } from "./card";
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 import { Touchable } from "./touchable";
 
@@ -40,12 +40,12 @@ export function ListRow({
       </View>
       <View style={styles.text}>
         <Row spread wraps>
-          <Label kind="strong" style={styles.title}>
+          <AppText kind="strong" style={styles.title}>
             {title}
-          </Label>
-          {amount && <Label kind="strong">{amount}</Label>}
+          </AppText>
+          {amount && <AppText kind="strong">{amount}</AppText>}
         </Row>
-        <Label kind="caption">{detail}</Label>
+        <AppText kind="caption">{detail}</AppText>
       </View>
       {onPress && !amount && (
         <Icon name="chevron-right" color={palette.muted} />

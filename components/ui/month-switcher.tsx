@@ -10,8 +10,8 @@ import { monthAndYear, shortMonth } from "@/lib/format/dates";
 import type { Month } from "@/types";
 
 import { Icon } from "./icon";
-import { IconAction } from "./icon-action";
-import { Label } from "./label";
+import { IconButton } from "./icon-button";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 import { Touchable } from "./touchable";
 
@@ -43,7 +43,7 @@ export function MonthSwitcher({
   return (
     <View>
       <View style={styles.line}>
-        <IconAction
+        <IconButton
           icon="chevron-left"
           label={copy.previousMonth}
           disabled={month <= span.first}
@@ -57,12 +57,12 @@ export function MonthSwitcher({
           style={styles.title}
           testID={`${name}-title`}
         >
-          <Label kind="heading" style={styles.centred}>
+          <AppText kind="heading" style={styles.centred}>
             {title}
-          </Label>
+          </AppText>
           <Icon name={isOpen ? "menu-up" : "menu-down"} color={palette.muted} />
         </Touchable>
-        <IconAction
+        <IconButton
           icon="chevron-right"
           label={copy.nextMonth}
           disabled={month >= span.last}
@@ -73,14 +73,14 @@ export function MonthSwitcher({
       {isOpen && (
         <View style={styles.year}>
           <Row style={styles.yearLine}>
-            <IconAction
+            <IconButton
               icon="chevron-double-left"
               label={copy.previousYear}
               disabled={openYear <= yearOf(span.first)}
               onPress={() => setOpenYear(openYear - 1)}
             />
-            <Label kind="strong">{openYear}</Label>
-            <IconAction
+            <AppText kind="strong">{openYear}</AppText>
+            <IconButton
               icon="chevron-double-right"
               label={copy.nextYear}
               disabled={openYear >= yearOf(span.last)}

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { palette, type IconName } from "@/constants/theme";
 
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface NoticeProps {
@@ -26,13 +26,13 @@ export function Notice({
   return (
     <Row style={styles.notice} role={tone === "error" ? "alert" : undefined}>
       <Icon name={icon} color={color} size={18} />
-      <Label
+      <AppText
         color={color}
         testID={testID}
         aria-live={tone === "error" ? "polite" : undefined}
       >
         {text}
-      </Label>
+      </AppText>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { palette, space, tint, TOUCH_SIZE } from "@/constants/theme";
 
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
 interface RangeSwitchProps {
@@ -33,12 +33,12 @@ export function RangeSwitch({
             onPress={() => onChange(option.value)}
           >
             <View style={[styles.option, isChosen && styles.chosen]}>
-              <Label
+              <AppText
                 kind="strong"
                 color={isChosen ? palette.background : palette.text}
               >
                 {option.title}
-              </Label>
+              </AppText>
             </View>
           </Touchable>
         );

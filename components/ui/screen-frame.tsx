@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 
-import { IconAction } from "./icon-action";
-import { Label } from "./label";
+import { IconButton } from "./icon-button";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface ScreenFrameProps {
@@ -41,21 +41,21 @@ export function ScreenFrame({
       <View style={[styles.bar, { paddingTop: insets.top }]}>
         <Row style={styles.header}>
           {onBack && (
-            <IconAction
+            <IconButton
               icon="arrow-left"
               label={copy.back}
               onPress={onBack}
               testID="back"
             />
           )}
-          <Label
+          <AppText
             kind="screen"
             role="heading"
             aria-level={1}
             style={[styles.title, !onBack && styles.indented]}
           >
             {title}
-          </Label>
+          </AppText>
           {actions}
         </Row>
       </View>

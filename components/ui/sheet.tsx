@@ -19,8 +19,8 @@ import { useAndroidBack } from "@/hooks/use-android-back";
 import { MOTION } from "@/hooks/use-eased";
 import { actions } from "@/lib/store";
 
-import { IconAction } from "./icon-action";
-import { Label } from "./label";
+import { IconButton } from "./icon-button";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface SheetProps {
@@ -99,16 +99,16 @@ export function Sheet({
         style={[styles.body, { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.header}>
-          <Label
+          <AppText
             kind="screen"
             role="heading"
             aria-level={1}
             style={styles.title}
           >
             {title}
-          </Label>
+          </AppText>
           {onClose && (
-            <IconAction
+            <IconButton
               icon="close"
               label={copy.close}
               onPress={close}

@@ -3,10 +3,10 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
-import { actions, usePaycheck } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 
-import { ActionButton } from "./action-button";
-import { Label } from "./label";
+import { Button } from "./button";
+import { AppText } from "./app-text";
 
 const PLAIN_MS = 3_000;
 const WITH_ACTION_MS = 8_000;
@@ -15,7 +15,7 @@ const LIFT = 148;
 
 /** Taps pass through it, so it never stands between the user and the app. */
 export function ToastBar(): ReactElement {
-  const toast = usePaycheck((state) => state.toast);
+  const toast = useAppStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -37,10 +37,10 @@ export function ToastBar(): ReactElement {
       {toast && (
         <View style={styles.toast}>
           <View style={styles.message}>
-            <Label testID="toast">{toast.message}</Label>
+            <AppText testID="toast">{toast.message}</AppText>
           </View>
           {action && (
-            <ActionButton
+            <Button
               title={action.label}
               testID="toast-action"
               onPress={() => {

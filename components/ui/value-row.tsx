@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { palette, space, type IconName } from "@/constants/theme";
 
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface ValueRowProps {
@@ -31,21 +31,21 @@ export function ValueRow({
     <Row wraps style={isTotal && styles.total}>
       <Row style={styles.name}>
         {icon && <Icon name={icon} color={iconColor} size={20} />}
-        <Label
+        <AppText
           kind={isTotal ? "strong" : "body"}
           color={isTotal ? palette.text : palette.muted}
         >
           {label}
-        </Label>
+        </AppText>
       </Row>
-      <Label
+      <AppText
         kind={isTotal ? "heading" : "strong"}
         color={color}
         testID={testID}
         style={styles.value}
       >
         {value}
-      </Label>
+      </AppText>
     </Row>
   );
 }

@@ -21,7 +21,7 @@ const fileName = (kind: string): string =>
 
 export const backupSlice: SliceOf<BackupSlice> = (set, get) => {
   const startAfresh = (budget: BudgetWithHistory | null) => {
-    get().adopt(budget);
+    get().setBudget(budget);
     set({ generation: get().generation + 1, sheet: undefined });
     get().clearFiles();
     void get().syncReminders();

@@ -53,7 +53,7 @@ export const budgetSlice: SliceOf<BudgetSlice> = (_set, get) => {
     async startBudget(plan) {
       const clock = readClock();
       const budget = settle(startBudget(newId(), plan, clock), clock);
-      get().adopt(await get().store.create(budget));
+      get().setBudget(await get().store.create(budget));
     },
     changePlan: (change) => commit((b, at) => changePlan(b, change, at)),
     addExpense: (input) => commit((b, at) => addExpense(b, input, at)),

@@ -6,9 +6,9 @@ import { historySlice } from "./history-slice";
 import { overlaySlice } from "./overlay-slice";
 import { reminderSlice } from "./reminder-slice";
 import { sessionSlice } from "./session-slice";
-import type { PaycheckState } from "./types";
+import type { AppStore } from "./types";
 
-export const usePaycheck = create<PaycheckState>()((...args) => ({
+export const useAppStore = create<AppStore>()((...args) => ({
   ...sessionSlice(...args),
   ...budgetSlice(...args),
   ...historySlice(...args),
@@ -19,13 +19,13 @@ export const usePaycheck = create<PaycheckState>()((...args) => ({
 
 type Actions = {
   [
-    Name in keyof PaycheckState as PaycheckState[Name] extends (
+    Name in keyof AppStore as AppStore[Name] extends (
       ...args: never[]
     ) => unknown
       ? Name
       : never
-  ]: PaycheckState[Name];
+  ]: AppStore[Name];
 };
 
 /** Actions never change, so calling one needs no subscription. */
-export const actions: Actions = usePaycheck.getState();
+export const actions: Actions = useAppStore.getState();

@@ -18,7 +18,7 @@ export interface SessionSlice {
   /** Reads the clock and the store again, and stores the day's limit. */
   refresh(): Promise<void>;
   /** Shows data that the store has confirmed. */
-  adopt(budget: BudgetWithHistory | null): void;
+  setBudget(budget: BudgetWithHistory | null): void;
   /** Runs one change; the state follows only once it is saved. */
   commit(
     change: (budget: BudgetWithHistory, moment: Moment) => Revision
@@ -42,7 +42,7 @@ export const sessionSlice: SliceOf<SessionSlice> = (set, get) => ({
 
   async refresh() {
     try {
-      get().adopt(await get().store.load());
+      get().setBudget(await get().store.load());
     } catch (error) {
       return get().enterRecovery(error);
     }
@@ -54,7 +54,7 @@ export const sessionSlice: SliceOf<SessionSlice> = (set, get) => ({
     void get().syncReminders();
   },
 
-  adopt(budget) {
+  setBudget(budget) {
     const isSameHistory = budget?.history === get().budget?.history;
     set({
       budget,
@@ -72,7 +72,7 @@ export const sessionSlice: SliceOf<SessionSlice> = (set, get) => ({
       const changed = change(settle(budget, clock), { ...clock, today });
       return settle(changed, clock);
     });
-    get().adopt(saved);
+    get().setBudget(saved);
     return saved;
   },
 

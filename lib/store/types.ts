@@ -7,11 +7,11 @@ import type { OverlaySlice } from "./overlay-slice";
 import type { ReminderSlice } from "./reminder-slice";
 import type { SessionSlice } from "./session-slice";
 
-export type PaycheckState = SessionSlice &
+export type AppStore = SessionSlice &
   BudgetSlice &
   HistorySlice &
   BackupSlice &
   ReminderSlice &
   OverlaySlice;
 
-export type SliceOf<Slice> = StateCreator<PaycheckState, [], [], Slice>;
+export type SliceOf<Slice> = StateCreator<AppStore, [], [], Slice>;

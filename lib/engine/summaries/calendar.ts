@@ -67,7 +67,11 @@ const closedFinder = (ledger: Ledger): PartFinder =>
     ledger.period.nextIncomeDate
   );
 
-function judge(date: Day, finders: PartFinder[], today: Day): CalendarDay {
+function toCalendarDay(
+  date: Day,
+  finders: PartFinder[],
+  today: Day
+): CalendarDay {
   const parts = finders.flatMap((find) => find(date));
   const spent = sumBy(parts, (part) => part.spent);
   const bills = sumBy(parts, (part) => part.bills);
@@ -103,7 +107,7 @@ export function calendarDays(
       partFinder(budget.open, planDays(budget, today), ownDays, today)
     );
   }
-  return listDays(range).map((date) => judge(date, finders, today));
+  return listDays(range).map((date) => toCalendarDay(date, finders, today));
 }
 
 /** Counts finished days only: today can still go either way. */
@@ -125,7 +129,7 @@ export function countClosedDays(ledger: ClosedLedger): DayCounts {
   const afterwards = addDays(nextIncomeDate, 1);
   const days = listDays({ first: startDate, last: nextIncomeDate });
   return countDays(
-    days.map((date) => judge(date, finders, afterwards)),
+    days.map((date) => toCalendarDay(date, finders, afterwards)),
     afterwards
   );
 }

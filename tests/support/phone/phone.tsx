@@ -3,11 +3,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { PaycheckApp } from "@/app/root";
+import { App } from "@/app/root";
 import { localInstant } from "@/lib/clock";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { thisDevice } from "@/lib/storage/this-device";
-import { usePaycheck } from "@/lib/store";
+import { useAppStore } from "@/lib/store";
 
 import { phoneFiles } from "./files";
 import { phoneNotifications } from "./notifications";
@@ -37,11 +37,11 @@ export const settled = () => act(() => jest.advanceTimersByTimeAsync(50));
 export async function launch(day, time, budget) {
   jest.setSystemTime(localInstant(day, time));
   if (budget) await new BudgetStore(thisDevice).importAll(budget);
-  usePaycheck.setState(
-    { ...usePaycheck.getInitialState(), store: new BudgetStore(thisDevice) },
+  useAppStore.setState(
+    { ...useAppStore.getInitialState(), store: new BudgetStore(thisDevice) },
     true
   );
-  render(<PaycheckApp />);
+  render(<App />);
   await settled();
 }
 

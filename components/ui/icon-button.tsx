@@ -6,7 +6,7 @@ import { palette, TOUCH_SIZE, type IconName } from "@/constants/theme";
 import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
-interface IconActionProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
@@ -15,11 +15,11 @@ interface IconActionProps {
   testID?: string;
 }
 
-export function IconAction({
+export function IconButton({
   icon,
   color = palette.text,
   ...rest
-}: IconActionProps): ReactElement {
+}: IconButtonProps): ReactElement {
   return (
     <Touchable style={styles.button} {...rest}>
       <Icon name={icon} color={color} />

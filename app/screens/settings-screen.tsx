@@ -10,7 +10,7 @@ import { PlanCard } from "@/components/settings/plan-card";
 import { ReminderCard } from "@/components/settings/reminder-card";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { Label } from "@/components/ui/label";
+import { AppText } from "@/components/ui/app-text";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
@@ -18,7 +18,7 @@ import { actions } from "@/lib/store";
 
 const text = copy.settings;
 
-export function PreferencesScreen({
+export function SettingsScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
   return (
@@ -27,7 +27,7 @@ export function PreferencesScreen({
         <PlanCard />
         <ReminderCard />
         <TitledCard icon="content-save" title={copy.backup.title}>
-          <Label color={palette.muted}>{copy.backup.about}</Label>
+          <AppText color={palette.muted}>{copy.backup.about}</AppText>
           <ExportButton
             title={copy.backup.export}
             write={actions.exportBackup}
@@ -36,7 +36,7 @@ export function PreferencesScreen({
           <ImportButton />
         </TitledCard>
         <TitledCard icon="shield-lock" title={text.privacy}>
-          <Label color={palette.muted}>{text.privacyBody}</Label>
+          <AppText color={palette.muted}>{text.privacyBody}</AppText>
           <DeleteAllButton title={text.deleteAll} />
         </TitledCard>
       </CardStack>

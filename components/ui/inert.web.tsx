@@ -1,14 +1,11 @@
 import type { CSSProperties, ReactElement } from "react";
 
-import type { CoverableProps } from "./coverable";
+import type { InertProps } from "./inert";
 
 /** `inert` also keeps the Tab key out, which aria-hidden does not. */
-export function Coverable({
-  isCovered,
-  children,
-}: CoverableProps): ReactElement {
+export function Inert({ isInert, children }: InertProps): ReactElement {
   return (
-    <div inert={isCovered} style={fill}>
+    <div inert={isInert} style={fill}>
       {children}
     </div>
   );

@@ -12,19 +12,19 @@ const VARIANTS = {
   caption: "bodySmall",
 } as const;
 
-interface LabelProps extends TextProps {
+interface AppTextProps extends TextProps {
   kind?: keyof typeof VARIANTS;
   color?: string;
 }
 
 /** All of the app's text. Captions are muted unless given a colour. */
-export function Label({
+export function AppText({
   kind = "body",
   color = kind === "caption" ? palette.muted : palette.text,
   style,
   children,
   ...rest
-}: LabelProps): ReactElement {
+}: AppTextProps): ReactElement {
   return (
     <Text
       variant={VARIANTS[kind]}

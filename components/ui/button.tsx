@@ -11,10 +11,10 @@ import {
 } from "@/constants/theme";
 
 import { Icon } from "./icon";
-import { Label } from "./label";
+import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
 
-interface ActionButtonProps {
+interface ButtonProps {
   title: string;
   onPress(): void;
   /** Where the title alone does not say enough out of context. */
@@ -30,7 +30,7 @@ interface ActionButtonProps {
 }
 
 /** Paper's button cuts a long title to one line; this one wraps it. */
-export function ActionButton({
+export function Button({
   title,
   label = title,
   look = "filled",
@@ -39,7 +39,7 @@ export function ActionButton({
   isBusy,
   grows,
   ...rest
-}: ActionButtonProps): ReactElement {
+}: ButtonProps): ReactElement {
   const color = look === "filled" ? palette.background : accent;
   return (
     <Touchable
@@ -58,9 +58,9 @@ export function ActionButton({
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
-      <Label kind="strong" color={color} style={styles.title}>
+      <AppText kind="strong" color={color} style={styles.title}>
         {title}
-      </Label>
+      </AppText>
     </Touchable>
   );
 }

@@ -1,18 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-export interface CoverableProps {
-  isCovered: boolean;
+export interface InertProps {
+  isInert: boolean;
   children: ReactNode;
 }
 
 /** Keeps what lies under a screen, sheet or dialog from screen readers. */
-export function Coverable({
-  isCovered,
-  children,
-}: CoverableProps): ReactElement {
+export function Inert({ isInert, children }: InertProps): ReactElement {
   return (
-    <View style={styles.fill} aria-hidden={isCovered} collapsable={false}>
+    <View style={styles.fill} aria-hidden={isInert} collapsable={false}>
       {children}
     </View>
   );
