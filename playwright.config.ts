@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { launchOptions, PHONE } from "./tests/support/chromium";
+import { launchOptions, PHONE } from "@/tests/support/chromium";
 
 export default defineConfig({
   testDir: "tests/browser",

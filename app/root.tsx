@@ -8,6 +8,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { RootStack } from "@/app/navigation/root-stack";
+import { RecoveryScreen } from "@/app/screens/recovery-screen";
 import { CrashBoundary } from "@/components/recovery/crash-boundary";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
 import { Inert } from "@/components/ui/inert";
@@ -15,9 +17,6 @@ import { ToastBar } from "@/components/ui/toast-bar";
 import { MAX_APP_WIDTH, palette, paperTheme } from "@/constants/theme";
 import { useStayCurrent } from "@/hooks/use-stay-current";
 import { useAppStore } from "@/lib/store";
-
-import { RootStack } from "./navigation/root-stack";
-import { RecoveryScreen } from "./screens/recovery-screen";
 
 void preventAutoHideAsync();
 

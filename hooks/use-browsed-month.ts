@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { earlier, later, type DayRange } from "@/lib/engine/basics/days";
-import { closedWithin, type MonthSpan } from "@/lib/engine/periods/history";
+import { earlier, later } from "@/lib/engine/basics/days";
 import { monthOf } from "@/lib/engine/basics/months";
-import type { Day, Month, PeriodDigest } from "@/types";
+import { closedWithin, type MonthSpan } from "@/lib/engine/periods/history";
+import type { Day, DayRange, Month, PeriodDigest } from "@/types";
 
 import { useClosedLedgers, type ClosedLedgers } from "./use-closed-ledgers";
 

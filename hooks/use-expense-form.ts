@@ -2,30 +2,31 @@ import { useNavigation } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 import { useState } from "react";
 
-import { copy } from "@/constants/copy";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { newOverrun } from "@/lib/engine/categories/standings";
-import { expenseEffect } from "@/lib/engine/limits/expense-effect";
 import {
   addExpense,
   editExpense,
   expenseDateRange,
   type ExpenseInput,
 } from "@/lib/engine/entries/expenses";
+import { expenseEffect } from "@/lib/engine/limits/expense-effect";
 import { mustBeBill } from "@/lib/engine/periods/period";
-import { attempt } from "@/lib/engine/basics/refusal";
-import { weekdayAndDate } from "@/lib/format/dates";
 import { readAmount } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";
 import type { Budget, Category, Expense } from "@/types";
 
 import { previewMoment, useBudget } from "./use-budget";
+import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
+import { useForm } from "./use-form";
 import { useLeaveGuard } from "./use-leave-guard";
 import { useMoney } from "./use-money";
-import { useSubmit } from "./use-submit";
+import { useTask } from "./use-task";
 
 export function useExpenseForm(existing?: Expense, startIn?: Category) {
+  const copy = useCopy();
   const navigation = useNavigation();
   const money = useMoney();
   const { budget, today } = useBudget();
@@ -51,8 +52,8 @@ export function useExpenseForm(existing?: Expense, startIn?: Category) {
     const after = change(budget, readInput(), previewMoment(today));
     return expenseEffect(budget, after, today);
   });
-  const form = useSubmit(preview.refusal);
-  const removal = useSubmit();
+  const form = useForm(preview.refusal);
+  const removal = useTask();
   const leave = useLeaveGuard(draft.isEdited);
 
   const announce = ({ category, amount }: ExpenseInput, saved: Budget) => {
@@ -88,12 +89,15 @@ export function useExpenseForm(existing?: Expense, startIn?: Category) {
   const remove = async ({ amount, date }: Expense) => {
     const isSure = await actions.confirm({
       title: copy.expense.deleteTitle,
-      body: copy.expense.deleteBody(money.won(amount), weekdayAndDate(date)),
+      body: copy.expense.deleteBody(
+        money.won(amount),
+        copy.dates.withWeekday(date)
+      ),
       yes: copy.expense.deleteYes,
       isDestructive: true,
     });
     if (!isSure) return;
-    removal.submit(async () => {
+    removal.run(async () => {
       await actions.deleteExpense(id);
       leave();
       actions.showToast({ message: copy.expense.deleted });
@@ -103,7 +107,7 @@ export function useExpenseForm(existing?: Expense, startIn?: Category) {
   return {
     draft,
     form,
-    error: removal.formError ?? (removal.isBusy ? undefined : form.formError),
+    error: removal.error ?? (removal.isBusy ? undefined : form.error),
     effect: preview.value,
     dateRange: expenseDateRange(budget.open.period, today),
     isForcedBill: mustBeBill(values.date, today),

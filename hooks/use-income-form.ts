@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { copy } from "@/constants/copy";
+import { attempt } from "@/lib/engine/basics/refusal";
+import { planToday } from "@/lib/engine/limits/daily-limits";
 import {
   arrivalRange,
   closeOutlook,
@@ -11,18 +12,19 @@ import {
   suggestArrival,
   type CloseInput,
 } from "@/lib/engine/periods/closing";
-import { planToday } from "@/lib/engine/limits/daily-limits";
 import { remaining } from "@/lib/engine/periods/period";
-import { attempt } from "@/lib/engine/basics/refusal";
 import { readAmount, readGoal } from "@/lib/input/read-amount";
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";
 
 import { previewMoment, useBudget } from "./use-budget";
+import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
-import { useSubmit } from "./use-submit";
+import { useForm } from "./use-form";
+import { useTask } from "./use-task";
 
 export function useIncomeForm() {
+  const copy = useCopy();
   const navigation = useNavigation();
   const { budget, today } = useBudget();
   const { period } = budget.open;
@@ -65,8 +67,8 @@ export function useIncomeForm() {
       lowerGoal: isEmpty ? lowerGoal(next.open, outlook.savedSoFar) : undefined,
     };
   });
-  const form = useSubmit(preview.refusal);
-  const postponement = useSubmit();
+  const form = useForm(preview.refusal);
+  const postponement = useTask();
 
   const close = () =>
     form.submit(async () => {
@@ -76,7 +78,7 @@ export function useIncomeForm() {
     });
 
   const postpone = () =>
-    postponement.submit(async () => {
+    postponement.run(async () => {
       await actions.postponeIncome();
       actions.showSheet(undefined);
       actions.showToast({ message: copy.period.postponed });
@@ -86,7 +88,7 @@ export function useIncomeForm() {
     income,
     plan,
     form,
-    error: postponement.formError ?? form.formError,
+    error: postponement.error ?? form.error,
     outlook,
     arrivalRange: arrivalRange(period, today),
     goalParts: attempt(() =>

@@ -1,11 +1,13 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
-import { copy } from "@/constants/copy";
 import { actions } from "@/lib/store";
+
+import { useCopy } from "./use-copy";
 
 /** Asks before unsaved input is left. Returns the way out after a save. */
 export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+  const copy = useCopy();
   const navigation = useNavigation();
   const isSaved = useRef(false);
 

@@ -1,6 +1,8 @@
-import { copy } from "@/constants/copy";
-import { groupDigits, shortDigits, signedWon, won } from "@/lib/format/won";
+import type { Copy } from "@/constants/copy";
+import { groupDigits } from "@/lib/format/digits";
 import { useAppStore } from "@/lib/store";
+
+import { useCopy } from "./use-copy";
 
 type Format = (amount: number) => string;
 
@@ -13,28 +15,23 @@ export interface MoneyText {
   leftOrOver: Format;
 }
 
-/** Forms use this one, since the eye does not hide what is being typed. */
-export const shownMoney: MoneyText = {
-  won,
-  signed: signedWon,
-  digits: groupDigits,
-  short: shortDigits,
-  leftOrOver: (left) => (left < 0 ? copy.overBy(won(-left)) : won(left)),
-};
+const bullets = () => "••••";
 
-const bullets = () => copy.hiddenAmount;
-const wonBullets = () => `₩${copy.hiddenAmount}`;
+function moneyText({ amounts }: Copy, isHidden: boolean): MoneyText {
+  const won = isHidden ? () => amounts.hidden : amounts.won;
+  return {
+    won,
+    signed: (amount) => (amount > 0 && !isHidden ? "+" : "") + won(amount),
+    digits: isHidden ? bullets : groupDigits,
+    short: isHidden ? bullets : amounts.short,
+    leftOrOver: (left) => (left < 0 ? amounts.overBy(won(-left)) : won(left)),
+  };
+}
 
-const hiddenMoney: MoneyText = {
-  won: wonBullets,
-  signed: wonBullets,
-  digits: bullets,
-  short: bullets,
-  leftOrOver: (left) => (left < 0 ? copy.overBy(wonBullets()) : wonBullets()),
-};
+export const useAmountsHidden = (): boolean =>
+  useAppStore((state) => state.budget?.settings.amountsHidden === true);
 
-/** Every amount outside a form goes through here, so the eye misses none. */
+/** Every amount on show goes through here, so the eye misses none. */
 export function useMoney(): MoneyText {
-  const isHidden = useAppStore((state) => state.budget?.settings.amountsHidden);
-  return isHidden ? hiddenMoney : shownMoney;
+  return moneyText(useCopy(), useAmountsHidden());
 }

@@ -1,8 +1,7 @@
 import { useState } from "react";
 
-import { copy } from "@/constants/copy";
-import { pacedStandings } from "@/lib/engine/categories/standings";
 import { attempt } from "@/lib/engine/basics/refusal";
+import { pacedStandings } from "@/lib/engine/categories/standings";
 import {
   moveBudget,
   moveShortcuts,
@@ -15,11 +14,13 @@ import { actions } from "@/lib/store";
 import type { Category } from "@/types";
 
 import { previewMoment, useBudget } from "./use-budget";
+import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
+import { useForm } from "./use-form";
 import { useMoney } from "./use-money";
-import { useSubmit } from "./use-submit";
 
 export function useMoveForm(category: Category, onMoved: () => void) {
+  const copy = useCopy();
   const money = useMoney();
   const { budget, today } = useBudget();
   const [id] = useState(newId);
@@ -39,7 +40,7 @@ export function useMoveForm(category: Category, onMoved: () => void) {
   const preview = attempt(() =>
     moveBudget(budget, readInput(), previewMoment(today))
   );
-  const form = useSubmit(preview.refusal);
+  const form = useForm(preview.refusal);
 
   const save = () =>
     form.submit(async () => {

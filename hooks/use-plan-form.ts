@@ -1,20 +1,21 @@
-import { copy } from "@/constants/copy";
+import { attempt } from "@/lib/engine/basics/refusal";
 import {
   changePlan,
   sampleLimits,
   type PlanChange,
 } from "@/lib/engine/periods/plan";
-import { attempt } from "@/lib/engine/basics/refusal";
 import { readGoal } from "@/lib/input/read-amount";
 import { readWeight } from "@/lib/input/read-weight";
 import { actions } from "@/lib/store";
 
 import { previewMoment, useBudget } from "./use-budget";
+import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
+import { useForm } from "./use-form";
 import { useLeaveGuard } from "./use-leave-guard";
-import { useSubmit } from "./use-submit";
 
 export function usePlanForm() {
+  const copy = useCopy();
   const { budget, today } = useBudget();
   const { settings, open } = budget;
   const draft = useDraft({
@@ -36,7 +37,7 @@ export function usePlanForm() {
   const preview = attempt(() =>
     sampleLimits(changePlan(budget, readChange(), previewMoment(today)), today)
   );
-  const form = useSubmit(preview.refusal);
+  const form = useForm(preview.refusal);
   const leave = useLeaveGuard(draft.isEdited);
 
   const save = () =>

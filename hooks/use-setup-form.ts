@@ -1,13 +1,12 @@
 import { useState } from "react";
 
-import { copy } from "@/constants/copy";
+import { attempt } from "@/lib/engine/basics/refusal";
 import { recommendShares } from "@/lib/engine/categories/coach";
 import {
   changePlan,
   startBudget,
   type PlanChange,
 } from "@/lib/engine/periods/plan";
-import { attempt } from "@/lib/engine/basics/refusal";
 import {
   openingValues,
   readPlan,
@@ -18,12 +17,14 @@ import { actions } from "@/lib/store";
 import type { Budget, Day } from "@/types";
 
 import { previewMoment } from "./use-budget";
+import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
+import { useForm } from "./use-form";
 import { useLeaveGuard } from "./use-leave-guard";
-import { useSubmit } from "./use-submit";
 
 /** The steps of first setup or, given the current budget, of a replay. */
 export function useSetupForm(today: Day, current?: Budget) {
+  const copy = useCopy();
   const [opening] = useState(() => openingValues(today, current));
   const draft = useDraft(opening);
   const [index, setIndex] = useState(0);
@@ -38,7 +39,7 @@ export function useSetupForm(today: Day, current?: Budget) {
         : startBudget("preview", plan, previewMoment(today));
     });
   const preview = previewTo(index);
-  const form = useSubmit(preview.refusal);
+  const form = useForm(preview.refusal);
 
   const leave = useLeaveGuard(current !== undefined && draft.isEdited);
 

@@ -1,6 +1,6 @@
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
-import wasmUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import type { Surface } from "canvaskit-wasm";
+import wasmUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 
 const surfaces = new WeakMap<HTMLCanvasElement, Surface>();
 

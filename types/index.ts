@@ -9,6 +9,11 @@ export type Day = string;
 /** `YYYY-MM`. */
 export type Month = string;
 
+export interface DayRange {
+  first: Day;
+  last: Day;
+}
+
 export type Category = (typeof CATEGORIES)[number];
 export type Method = (typeof METHODS)[number];
 export type PerCategory<Value> = Record<Category, Value>;

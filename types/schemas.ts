@@ -17,10 +17,10 @@ import {
   SHOPPING_ANSWERS,
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
-import { backupCopy } from "@/constants/copy/backup";
+import { backupCopy } from "@/constants/copy/en/backup";
 import { isDay, isInstant, isTimeOfDay } from "@/lib/engine/basics/days";
-import { fitsMemo } from "@/lib/engine/entries/expenses";
 import { isWholePercent } from "@/lib/engine/categories/shares";
+import { fitsMemo } from "@/lib/engine/entries/expenses";
 import { isWeight } from "@/lib/engine/limits/weights";
 
 const { must } = backupCopy;

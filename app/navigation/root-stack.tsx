@@ -14,8 +14,8 @@ import { ExpensesScreen } from "@/app/screens/expenses-screen";
 import { HistoryScreen } from "@/app/screens/history-screen";
 import { OnboardingScreen } from "@/app/screens/onboarding-screen";
 import { PlanScreen } from "@/app/screens/plan-screen";
-import { SettingsScreen } from "@/app/screens/settings-screen";
 import { ReportScreen } from "@/app/screens/report-screen";
+import { AppSettingsScreen } from "@/app/screens/settings-screen";
 import { navigationTheme, palette } from "@/constants/theme";
 
 import { inFocusOnly } from "./in-focus-only";
@@ -59,7 +59,7 @@ export function RootStack({ hasBudget }: RootStackProps): ReactElement {
             <Stack.Screen name="Category" component={CategoryScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Settings" component={AppSettingsScreen} />
             <Stack.Screen name="Plan" component={PlanScreen} />
             <Stack.Screen name="Coach" component={CoachScreen} />
           </>

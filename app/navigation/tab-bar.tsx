@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Icon } from "@/components/ui/icon";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Touchable } from "@/components/ui/touchable";
-import { copy } from "@/constants/copy";
 import { palette, radius, space, tint } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 
 const TABS = [
   { name: "Today", icon: "wallet" },
@@ -17,6 +17,7 @@ const TABS = [
 
 /** Grows with the text size, which the navigator's own bar does not. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const copy = useCopy();
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

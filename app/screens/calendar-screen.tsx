@@ -2,25 +2,25 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DayCard } from "@/components/calendar/day-card";
-import { MARKS } from "@/components/calendar/day-marks";
+import { MarksKey } from "@/components/calendar/marks-key";
 import { MonthGrid } from "@/components/calendar/month-grid";
-import { ChartKey } from "@/components/charts/chart-key";
 import { ExpenseList } from "@/components/expenses/expense-list";
 import { HistoryPending } from "@/components/recovery/history-pending";
 import { AppText } from "@/components/ui/app-text";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
-import { calendarDays } from "@/lib/engine/summaries/calendar";
+import { useCopy } from "@/hooks/use-copy";
+import { monthRange } from "@/lib/engine/basics/months";
 import { expensesOn } from "@/lib/engine/entries/expense-groups";
 import { monthsWithPlans } from "@/lib/engine/periods/history";
-import { monthRange } from "@/lib/engine/basics/months";
+import { calendarDays } from "@/lib/engine/summaries/calendar";
 import type { Day } from "@/types";
 
 export function CalendarScreen(): ReactElement {
+  const copy = useCopy();
   const { budget, today } = useDeferredBudget();
   const span = monthsWithPlans(budget, today);
   const { month, select, ledgers, failure } = useBrowsedMonth(
@@ -47,6 +47,7 @@ export function CalendarScreen(): ReactElement {
           <MonthSwitcher
             name="calendar"
             month={month}
+            title={copy.dates.month(month)}
             span={span}
             onChange={select}
           />
@@ -61,7 +62,7 @@ export function CalendarScreen(): ReactElement {
         </View>
         {!days && <HistoryPending failure={failure} />}
         <View style={styles.key}>
-          <ChartKey items={Object.values(MARKS)} />
+          <MarksKey />
           <AppText kind="caption">{copy.calendar.cellKey}</AppText>
         </View>
         {day && <DayCard day={day} />}

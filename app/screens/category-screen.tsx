@@ -12,8 +12,8 @@ import {
 import { ExpenseList } from "@/components/expenses/expense-list";
 import { Inert } from "@/components/ui/inert";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { pacedStandings } from "@/lib/engine/categories/standings";
 import { findExpenses } from "@/lib/engine/entries/expense-groups";
 import { daysUntilIncome } from "@/lib/engine/periods/period";
@@ -22,6 +22,7 @@ export function CategoryScreen({
   route,
   navigation,
 }: ScreenProps<"Category">): ReactElement {
+  const copy = useCopy();
   const { category, isMoving = false } = route.params;
   const { budget, today } = useBudget();
   const { open } = budget;

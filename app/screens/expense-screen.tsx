@@ -17,17 +17,17 @@ import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useExpenseForm } from "@/hooks/use-expense-form";
 import { actions } from "@/lib/store";
-
-const text = copy.expense;
 
 export function ExpenseScreen({
   route,
   navigation,
 }: ScreenProps<"Expense">): ReactElement {
+  const copy = useCopy();
+  const text = copy.expense;
   const { expense, category } = route.params;
   const { draft, form, error, effect, dateRange, isForcedBill, save, remove } =
     useExpenseForm(expense, category);
@@ -79,14 +79,14 @@ export function ExpenseScreen({
           <ChoiceChips
             label={text.category}
             columns={3}
-            choices={categoryChoices("expense-category")}
+            choices={categoryChoices("expense-category", copy)}
             value={values.category}
             onChange={(chosen) => draft.set({ category: chosen })}
           />
           <ChoiceChips
             label={text.method}
             columns={3}
-            choices={methodChoices("expense-method")}
+            choices={methodChoices("expense-method", copy)}
             value={values.method}
             onChange={(method) => draft.set({ method })}
           />

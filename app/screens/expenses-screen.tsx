@@ -12,25 +12,24 @@ import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { ScreenFrame } from "@/components/ui/screen-frame";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { totalOf } from "@/lib/engine/basics/money";
+import { monthRange } from "@/lib/engine/basics/months";
 import {
   findExpenses,
   type ExpenseFilter,
 } from "@/lib/engine/entries/expense-groups";
 import { closedWithin } from "@/lib/engine/periods/history";
-import { totalOf } from "@/lib/engine/basics/money";
-import { monthRange } from "@/lib/engine/basics/months";
-import { monthAndYear } from "@/lib/format/dates";
-
-const text = copy.expense;
 
 export function ExpensesScreen({
   route: { params },
   navigation,
 }: ScreenProps<"Expenses">): ReactElement {
+  const copy = useCopy();
+  const text = copy.expense;
   const money = useMoney();
   const { open, history } = useBudget().budget;
   const range = params && monthRange(params.month);
@@ -59,7 +58,7 @@ export function ExpensesScreen({
 
   return (
     <ScreenFrame
-      title={params ? monthAndYear(params.month) : text.listTitle}
+      title={params ? copy.dates.month(params.month) : text.listTitle}
       onBack={navigation.goBack}
     >
       <ExpenseList expenses={expenses} empty={empty}>

@@ -5,9 +5,10 @@ import { MethodsCard } from "@/components/flow/methods-card";
 import { MonthlySummary } from "@/components/flow/monthly-summary";
 import { CardStack } from "@/components/ui/card-stack";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 
 export function FlowScreen(): ReactElement {
+  const copy = useCopy();
   return (
     <ScreenFrame isTab title={copy.tabs.Flow}>
       <CardStack>

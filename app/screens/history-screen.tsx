@@ -7,15 +7,14 @@ import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
-
-const text = copy.period;
+import { useCopy } from "@/hooks/use-copy";
 
 export function HistoryScreen({
   navigation,
 }: ScreenProps<"History">): ReactElement {
+  const text = useCopy().period;
   const { history } = useBudget().budget;
   return (
     <ScreenFrame title={text.history} onBack={navigation.goBack}>

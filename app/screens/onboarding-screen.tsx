@@ -2,16 +2,15 @@ import type { ReactElement } from "react";
 
 import { ImportButton } from "@/components/settings/data-buttons";
 import { SetupSteps } from "@/components/setup/setup-steps";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
-import { copy } from "@/constants/copy";
+import { TitledCard } from "@/components/ui/card";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useSetupForm } from "@/hooks/use-setup-form";
 import { useAppStore } from "@/lib/store";
 
-const text = copy.setup;
-
 export function OnboardingScreen(): ReactElement {
+  const text = useCopy().setup;
   const today = useAppStore((state) => state.clockDay);
   const setup = useSetupForm(today);
   return (

@@ -6,17 +6,17 @@ import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { TextField } from "@/components/form/text-field";
 import { PlanPreviewCard } from "@/components/settings/plan-preview-card";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { AppText } from "@/components/ui/app-text";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import { usePlanForm } from "@/hooks/use-plan-form";
 
-const text = copy.settings;
-
 export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
+  const copy = useCopy();
+  const text = copy.settings;
   const { today, draft, form, limitsNow, limitsAfter, save } = usePlanForm();
   const { values } = draft;
   return (
@@ -24,7 +24,7 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
       title={text.changePlan}
       onBack={navigation.goBack}
       footer={
-        <FormFooter error={form.formError}>
+        <FormFooter error={form.error}>
           <Button
             grows
             title={copy.save}

@@ -5,24 +5,24 @@ import {
   ExportButton,
   ImportButton,
 } from "@/components/settings/data-buttons";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { Fault } from "@/lib/storage/storage-errors";
 import { actions } from "@/lib/store";
-
-const text = copy.recovery;
 
 interface RecoveryScreenProps {
   fault: Fault;
 }
 
 export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.recovery;
   const [hasRetried, setRetried] = useState(false);
   const retry = async () => {
     setRetried(false);

@@ -7,14 +7,15 @@ import { HistoryPending } from "@/components/recovery/history-pending";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
+import { useCopy } from "@/hooks/use-copy";
 
 export function ReportScreen({
   route,
   navigation,
 }: ScreenProps<"Report">): ReactElement {
+  const copy = useCopy();
   const { periodId, isFresh } = route.params;
   const { history } = useBudget().budget;
   const { ledgers, failure } = useClosedLedgers(

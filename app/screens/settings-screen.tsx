@@ -8,19 +8,19 @@ import {
 } from "@/components/settings/data-buttons";
 import { PlanCard } from "@/components/settings/plan-card";
 import { ReminderCard } from "@/components/settings/reminder-card";
+import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { AppText } from "@/components/ui/app-text";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
 
-const text = copy.settings;
-
-export function SettingsScreen({
+export function AppSettingsScreen({
   navigation,
 }: ScreenProps<"Settings">): ReactElement {
+  const copy = useCopy();
+  const text = copy.settings;
   return (
     <ScreenFrame title={text.title} onBack={navigation.goBack}>
       <CardStack>

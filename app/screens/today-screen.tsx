@@ -11,20 +11,20 @@ import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { todayFigures } from "@/lib/engine/limits/today";
-import { weekdayAndDate } from "@/lib/format/dates";
 import { actions } from "@/lib/store";
 
 export function TodayScreen(): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   const { budget, today } = useBudget();
   const figures = todayFigures(budget, today);
   return (
     <ScreenFrame
       isTab
-      title={weekdayAndDate(today)}
+      title={copy.dates.withWeekday(today)}
       actions={
         <>
           <IconButton

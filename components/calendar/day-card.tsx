@@ -1,40 +1,42 @@
 import { Fragment, type ReactElement } from "react";
 
-import { ChartKey } from "@/components/charts/chart-key";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { periodSpan } from "@/lib/engine/periods/period";
 import type { CalendarDay, DayPart } from "@/lib/engine/summaries/calendar";
-import { periodDates, weekdayAndDate } from "@/lib/format/dates";
 
 import { marksOf } from "./day-marks";
-
-const text = copy.calendar;
+import { MarksKey } from "./marks-key";
 
 interface DayCardProps {
   day: CalendarDay;
 }
 
 export function DayCard({ day }: DayCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.calendar;
   const { date, parts } = day;
   const marks = marksOf(day);
   return (
     <TitledCard
       icon="calendar-today"
-      title={weekdayAndDate(date)}
+      title={copy.dates.withWeekday(date)}
       testID="day-card"
     >
-      {marks.length > 0 && <ChartKey items={marks} />}
+      {marks.length > 0 && <MarksKey marks={marks} />}
       {parts.length === 0 && (
         <AppText color={palette.muted}>{text.outside}</AppText>
       )}
       {parts.map((part) => (
         <Fragment key={part.period.id}>
           {parts.length > 1 && (
-            <AppText kind="strong">{periodDates(part.period)}</AppText>
+            <AppText kind="strong">
+              {copy.dates.range(periodSpan(part.period))}
+            </AppText>
           )}
           <PartRows part={part} isAhead={day.verdict === "projected"} />
         </Fragment>
@@ -49,6 +51,8 @@ interface PartRowsProps {
 }
 
 function PartRows({ part, isAhead }: PartRowsProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.calendar;
   const money = useMoney();
   const { limit, spent, left, bills } = part;
   return (

@@ -1,16 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
-import { copy } from "@/constants/copy";
 import { palette, space, tint } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import type { CalendarDay } from "@/lib/engine/summaries/calendar";
 import { dayOfMonth } from "@/lib/engine/basics/days";
-import { weekdayAndDate } from "@/lib/format/dates";
+import type { CalendarDay } from "@/lib/engine/summaries/calendar";
 import type { Day } from "@/types";
 
 import { MARKS, marksOf, verdictMark } from "./day-marks";
@@ -31,16 +30,18 @@ export function DayCell({
   isSelected,
   onSelect,
 }: DayCellProps): ReactElement {
+  const copy = useCopy();
   const money = useMoney();
   const { date, spent, limit, isNoSpend } = day;
-  const verdict = verdictMark(day);
+  const mark = verdictMark(day);
+  const verdict = mark && MARKS[mark];
   const hasHappened = day.parts.length > 0 && date <= today;
   const limitName = date > today ? copy.calendar.projectedLimit : copy.limit;
   const label = [
-    weekdayAndDate(date),
+    copy.dates.withWeekday(date),
     hasHappened && `${copy.spent} ${money.won(spent)}`,
     limit !== undefined && `${limitName} ${money.won(limit)}`,
-    ...marksOf(day).map(({ text }) => text),
+    ...marksOf(day).map((name) => copy.calendar[name]),
   ];
 
   return (

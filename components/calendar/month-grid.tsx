@@ -2,14 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { copy } from "@/constants/copy";
-import type { CalendarDay } from "@/lib/engine/summaries/calendar";
+import { useCopy } from "@/hooks/use-copy";
 import { DAYS_IN_WEEK, weekdayOf } from "@/lib/engine/basics/days";
+import type { CalendarDay } from "@/lib/engine/summaries/calendar";
 import type { Day } from "@/types";
 
 import { DayCell } from "./day-cell";
-
-const { weekdays } = copy.calendar;
 
 interface MonthGridProps {
   days: CalendarDay[];
@@ -24,6 +22,8 @@ export function MonthGrid({
   selected,
   onSelect,
 }: MonthGridProps): ReactElement {
+  const copy = useCopy();
+  const { weekdays } = copy.dates;
   const blanks = days[0] ? weekdayOf(days[0].date) : 0;
   const weeks = Array.from(
     { length: Math.ceil((blanks + days.length) / DAYS_IN_WEEK) },

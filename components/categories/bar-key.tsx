@@ -1,11 +1,9 @@
 import type { ReactElement } from "react";
 
 import { ChartKey } from "@/components/charts/chart-key";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { Standing } from "@/lib/engine/categories/standings";
-
-const text = copy.category;
 
 interface BarKeyProps {
   standings: Standing[];
@@ -13,6 +11,7 @@ interface BarKeyProps {
 
 /** Explains only the marks that these categories' bars have. */
 export function BarKey({ standings }: BarKeyProps): ReactElement {
+  const text = useCopy().category;
   const hasPace = standings.some(({ limit, left }) => limit > 0 && left >= 0);
   const hasMovedIn = standings.some(({ limit, allotted }) => limit > allotted);
   const hasMovedOut = standings.some(({ limit, allotted }) => limit < allotted);

@@ -5,20 +5,24 @@ import { LimitBar } from "@/components/charts/limit-bar";
 import { AmountLeft } from "@/components/ui/amount-left";
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
-import { copy } from "@/constants/copy";
+import type { Copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { MoneyText } from "@/hooks/use-money";
 import type { Outcome, PacedStanding } from "@/lib/engine/categories/standings";
 
 import { CategoryIcon } from "./category-icon";
 
-const text = copy.category;
-
 /** A closed period's categories have no pace, and their transfers are over. */
 type Progress = Outcome & Partial<PacedStanding>;
 
 /** Everything that the bar shows, in words. */
-export function describeStanding(standing: Progress, money: MoneyText): string {
+export function describeStanding(
+  standing: Progress,
+  copy: Copy,
+  money: MoneyText
+): string {
+  const text = copy.category;
   const { category, spent, limit, left, movedIn, movedOut, pace } = standing;
   return [
     copy.categories[category],
@@ -47,6 +51,8 @@ export function CategoryProgress({
   name,
   isInControl,
 }: CategoryProgressProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.category;
   const { category, spent, limit, left, allotted, pace, aheadOfPace } =
     standing;
   const isOver = left < 0;
@@ -68,7 +74,9 @@ export function CategoryProgress({
         spent={spent}
         allotted={allotted}
         pace={pace}
-        label={isInControl ? undefined : describeStanding(standing, money)}
+        label={
+          isInControl ? undefined : describeStanding(standing, copy, money)
+        }
         testID={`${name}-bar-${category}`}
       />
       <Row spread wraps>

@@ -2,13 +2,11 @@ import type { ReactElement } from "react";
 
 import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { Standing } from "@/lib/engine/categories/standings";
 import { spendable } from "@/lib/engine/periods/period";
 import type { Period } from "@/types";
-
-const text = copy.category;
 
 interface LimitOriginCardProps {
   standing: Standing;
@@ -19,6 +17,8 @@ export function LimitOriginCard({
   standing,
   period,
 }: LimitOriginCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.category;
   const money = useMoney();
   return (
     <TitledCard icon="calculator-variant" title={text.howTitle}>

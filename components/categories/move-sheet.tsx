@@ -8,15 +8,13 @@ import { FormFooter } from "@/components/form/form-footer";
 import { Button } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
-import { shownMoney } from "@/hooks/use-money";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import { useMoveForm } from "@/hooks/use-move-form";
 import type { Category } from "@/types";
 
 import { CategoryProgress } from "./category-progress";
-
-const text = copy.category;
 
 interface MoveSheetProps {
   category: Category;
@@ -24,15 +22,18 @@ interface MoveSheetProps {
 }
 
 export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.category;
+  const money = useMoney();
   const { draft, form, now, afterMove, shortcuts, save } = useMoveForm(
     category,
     onClose
   );
   const { fromCategory, toCategory, amount } = draft.values;
   const choices = (idPrefix: string) =>
-    categoryChoices(idPrefix).map((choice) => ({
+    categoryChoices(idPrefix, copy).map((choice) => ({
       ...choice,
-      detail: shownMoney.won(now[choice.value].left),
+      detail: money.won(now[choice.value].left),
     }));
   const shortcut = (title: string, won: number, testID: string) =>
     won > 0 && (
@@ -51,7 +52,7 @@ export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
       height={720}
       onClose={onClose}
       footer={
-        <FormFooter error={form.formError}>
+        <FormFooter error={form.error}>
           <Button
             grows
             title={text.moveNow(
@@ -80,12 +81,12 @@ export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
       <View>
         <CategoryProgress
           standing={afterMove[fromCategory]}
-          money={shownMoney}
+          money={money}
           name="source"
         />
         <CategoryProgress
           standing={afterMove[toCategory]}
-          money={shownMoney}
+          money={money}
           name="target"
         />
       </View>

@@ -6,15 +6,13 @@ import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { categoryLook, palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { PacedStanding } from "@/lib/engine/categories/standings";
 
 import { BarKey } from "./bar-key";
 import { describeStanding } from "./category-progress";
-
-const text = copy.category;
 
 interface StandingCardProps {
   standing: PacedStanding;
@@ -27,6 +25,8 @@ export function StandingCard({
   daysLeft,
   onMove,
 }: StandingCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.category;
   const money = useMoney();
   const { category, limit, spent, left, allotted, pace, aheadOfPace } =
     standing;
@@ -48,7 +48,7 @@ export function StandingCard({
         spent={spent}
         allotted={allotted}
         pace={pace}
-        label={describeStanding(standing, money)}
+        label={describeStanding(standing, copy, money)}
         testID="detail-bar"
       />
       <BarKey standings={[standing]} />

@@ -1,23 +1,21 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { FoldedList } from "@/components/ui/folded-list";
-import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { useSubmit } from "@/hooks/use-submit";
+import { useTask } from "@/hooks/use-task";
 import { localDayOf } from "@/lib/clock";
 import { transfersOf, undoOverrun } from "@/lib/engine/categories/transfers";
-import { shortDate } from "@/lib/format/dates";
 import { pause } from "@/lib/pause";
 import { actions } from "@/lib/store";
 import type { Category, Ledger, Transfer } from "@/types";
 
-const text = copy.category;
 /** The next row slides under the finger, where a double tap would undo it too. */
 const DOUBLE_TAP_MS = 400;
 
@@ -30,13 +28,15 @@ export function TransfersCard({
   ledger,
   category,
 }: TransfersCardProps): ReactElement | null {
+  const copy = useCopy();
+  const text = copy.category;
   const money = useMoney();
-  const { submit, isBusy, formError } = useSubmit();
+  const { run, isBusy, error } = useTask();
   const transfers = transfersOf(ledger, category);
   if (transfers.length === 0) return null;
 
   const undo = (transfer: Transfer) =>
-    submit(async () => {
+    run(async () => {
       const overrun = undoOverrun(ledger, transfer);
       const question = {
         title: text.undoTitle,
@@ -61,7 +61,11 @@ export function TransfersCard({
         <View style={styles.transfer}>
           <AppText kind="strong">{amount}</AppText>
           <AppText kind="caption">
-            {text.route(from, to, shortDate(localDayOf(transfer.createdAt)))}
+            {text.route(
+              from,
+              to,
+              copy.dates.short(localDayOf(transfer.createdAt))
+            )}
           </AppText>
         </View>
         <Button
@@ -79,7 +83,7 @@ export function TransfersCard({
 
   return (
     <TitledCard icon="swap-horizontal" title={text.transfers}>
-      <Notice tone="error" text={formError} />
+      <Notice tone="error" text={error} />
       <FoldedList items={transfers} renderItem={renderTransfer} />
     </TitledCard>
   );

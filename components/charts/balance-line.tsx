@@ -11,10 +11,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { palette, space, tintBorder } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useMeasuredWidth } from "@/hooks/use-width";
 import type { BalanceFlow } from "@/lib/engine/summaries/balance-flow";
-import { shortDate } from "@/lib/format/dates";
 
 const HEIGHT = 150;
 const MARGIN = 8;
@@ -26,6 +26,7 @@ interface BalanceLineProps {
 }
 
 export function BalanceLine({ flow, label }: BalanceLineProps): ReactElement {
+  const copy = useCopy();
   const money = useMoney();
   const [width, onLayout] = useMeasuredWidth();
   const { points, todayIndex, lowest, highest } = flow;
@@ -94,7 +95,7 @@ export function BalanceLine({ flow, label }: BalanceLineProps): ReactElement {
         <Row spread>
           {ends.map(({ date }) => (
             <AppText key={date} kind="caption">
-              {shortDate(date)}
+              {copy.dates.short(date)}
             </AppText>
           ))}
         </Row>

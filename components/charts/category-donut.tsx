@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { Pie, PolarChart } from "victory-native";
 
 import { CATEGORIES } from "@/constants/categories";
-import { copy } from "@/constants/copy";
 import { categoryLook, palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { PerCategory } from "@/types";
 
 const GAP = { angularStrokeWidth: 3, angularStrokeColor: palette.background };
@@ -18,6 +18,7 @@ export function CategoryDonut({
   amounts,
   size,
 }: CategoryDonutProps): ReactElement {
+  const copy = useCopy();
   const slices = CATEGORIES.filter((name) => amounts[name] > 0).map((name) => ({
     name,
     amount: amounts[name],

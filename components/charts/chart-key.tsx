@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { space, type IconName } from "@/constants/theme";
-
-import { Icon } from "@/components/ui/icon";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
+import { space, type IconName } from "@/constants/theme";
 
 interface ChartKeyProps {
   items: ({ icon: IconName; color: string; text: string } | false)[];

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { TrendMonth } from "@/lib/engine/summaries/month-trend";
-import { monthAndYear, shortMonth } from "@/lib/format/dates";
 import type { Month } from "@/types";
 
 const HEIGHT = 110;
@@ -25,6 +24,7 @@ export function TrendBars({
   selected,
   onSelect,
 }: TrendBarsProps): ReactElement {
+  const copy = useCopy();
   const money = useMoney();
   const tallest = Math.max(...months.flatMap((m) => [m.income, m.spent]));
   const bar = (amount: number, backgroundColor: string) => [
@@ -49,7 +49,7 @@ export function TrendBars({
             role="radio"
             aria-checked={month === selected}
             label={copy.flow.trendMonth(
-              monthAndYear(month),
+              copy.dates.month(month),
               money.won(income),
               money.won(spent)
             )}
@@ -66,10 +66,9 @@ export function TrendBars({
               color={month === selected ? palette.text : undefined}
               style={styles.name}
             >
-              {shortMonth(month).slice(
-                0,
-                months.length > MOST_NAMES ? 1 : undefined
-              )}
+              {copy.dates
+                .shortMonth(month)
+                .slice(0, months.length > MOST_NAMES ? 1 : undefined)}
             </AppText>
           </Touchable>
         ))}

@@ -6,8 +6,8 @@ import { FAB } from "react-native-paper";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Icon } from "@/components/ui/icon";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { Category } from "@/types";
 
 const PlusIcon = () => <Icon name="plus" color={palette.background} />;
@@ -21,6 +21,7 @@ export function AddExpenseButton({
   category,
   testID,
 }: AddExpenseProps & { testID: string }): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   return (
     <FAB
@@ -35,6 +36,7 @@ export function AddExpenseButton({
 }
 
 export function NoExpensesYet({ category }: AddExpenseProps): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   return (
     <EmptyList icon="receipt-text-outline" title={copy.expense.empty}>

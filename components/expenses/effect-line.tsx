@@ -1,27 +1,27 @@
 import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui/notice";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import type { ExpenseEffect } from "@/lib/engine/limits/expense-effect";
-import { won } from "@/lib/format/won";
 
-const text = copy.expense.effect;
-
-function describe(effect: ExpenseEffect): string {
+function useDescription(effect: ExpenseEffect): string {
+  const text = useCopy().expense.effect;
+  const money = useMoney();
   switch (effect.kind) {
     case "leftToday":
-      return text.leftToday(won(effect.left));
+      return text.leftToday(money.won(effect.left));
     case "periodLeft":
-      return text.periodLeft(won(effect.left));
+      return text.periodLeft(money.won(effect.left));
     case "newLimit":
-      return text.newLimit(won(effect.from), won(effect.to));
+      return text.newLimit(money.won(effect.from), money.won(effect.to));
     case "overdrawn":
-      return text.overdrawn(won(effect.by));
+      return text.overdrawn(money.won(effect.by));
     case "overToday":
       return [
-        text.overToday(won(effect.by)),
-        effect.weekDrop > 0 && text.weekDrop(won(effect.weekDrop)),
-        effect.laterDrop > 0 && text.laterDrop(won(effect.laterDrop)),
+        text.overToday(money.won(effect.by)),
+        effect.weekDrop > 0 && text.weekDrop(money.won(effect.weekDrop)),
+        effect.laterDrop > 0 && text.laterDrop(money.won(effect.laterDrop)),
       ]
         .filter(Boolean)
         .join(" ");
@@ -37,7 +37,7 @@ export function EffectLine({ effect }: EffectLineProps): ReactElement {
   return (
     <Notice
       tone={isOver ? "warning" : "info"}
-      text={describe(effect)}
+      text={useDescription(effect)}
       testID="expense-effect"
     />
   );

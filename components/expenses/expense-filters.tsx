@@ -6,11 +6,9 @@ import {
   categoryChoices,
   methodChoices,
 } from "@/components/form/common-choices";
-import { copy } from "@/constants/copy";
 import { space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { ExpenseFilter } from "@/lib/engine/entries/expense-groups";
-
-const text = copy.expense;
 
 interface ExpenseFiltersProps {
   filter: ExpenseFilter;
@@ -21,19 +19,21 @@ export function ExpenseFilters({
   filter,
   onChange,
 }: ExpenseFiltersProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.expense;
   return (
     <>
       <FilterLine
         label={text.category}
         any={text.allCategories}
-        choices={categoryChoices("filter")}
+        choices={categoryChoices("filter", copy)}
         value={filter.category}
         onChange={(category) => onChange({ ...filter, category })}
       />
       <FilterLine
         label={text.method}
         any={text.allMethods}
-        choices={methodChoices("filter")}
+        choices={methodChoices("filter", copy)}
         value={filter.method}
         onChange={(method) => onChange({ ...filter, method })}
       />

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ADD_BUTTON_CLEARANCE, palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { groupByDay, type DayGroup } from "@/lib/engine/entries/expense-groups";
-import { weekdayAndDate } from "@/lib/format/dates";
 import type { Expense } from "@/types";
 
 import { ExpenseRow } from "./expense-row";
@@ -54,6 +54,7 @@ export function ExpenseList({
 }
 
 function DayHeading({ group }: { group: DayGroup }): ReactElement {
+  const copy = useCopy();
   const money = useMoney();
   return (
     <Row spread wraps style={styles.heading}>
@@ -64,7 +65,7 @@ function DayHeading({ group }: { group: DayGroup }): ReactElement {
         aria-level={2}
         testID="day-heading"
       >
-        {weekdayAndDate(group.date)}
+        {copy.dates.withWeekday(group.date)}
       </AppText>
       <AppText color={palette.muted}>{money.won(group.total)}</AppText>
     </Row>

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
-import { copy } from "@/constants/copy";
 import { categoryLook } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useAppStore } from "@/lib/store";
 import type { Expense } from "@/types";
@@ -15,6 +15,7 @@ interface ExpenseRowProps {
 
 /** Opens Edit, unless its period is closed. */
 export function ExpenseRow({ expense, isBare }: ExpenseRowProps): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   const money = useMoney();
   const isOpen = useAppStore(

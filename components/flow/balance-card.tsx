@@ -2,18 +2,17 @@ import type { ReactElement } from "react";
 
 import { BalanceLine } from "@/components/charts/balance-line";
 import { ChartKey } from "@/components/charts/chart-key";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
-import { copy } from "@/constants/copy";
+import { TitledCard } from "@/components/ui/card";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
-import { shortDate } from "@/lib/format/dates";
-
-const text = copy.flow;
 
 export function BalanceCard(): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   const { budget, today } = useDeferredBudget();
   const { startBalance, startDate, nextIncomeDate } = budget.open.period;
@@ -24,7 +23,7 @@ export function BalanceCard(): ReactElement {
         flow={flow}
         label={text.chartLabel(
           money.won(startBalance),
-          shortDate(startDate),
+          copy.dates.short(startDate),
           money.won(flow.goal)
         )}
       />
@@ -44,7 +43,7 @@ export function BalanceCard(): ReactElement {
         {text.chartSummary(
           money.won(flow.thisMorning),
           money.won(flow.atEnd),
-          shortDate(nextIncomeDate)
+          copy.dates.short(nextIncomeDate)
         )}
       </AppText>
     </TitledCard>

@@ -1,21 +1,21 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { cardFrame, TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { methodIcons, palette, space } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
 
-const text = copy.flow;
-
 export function MethodsCard(): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   const { open, history } = useBudget().budget;
   const totals = totalsByMethod(open.expenses);

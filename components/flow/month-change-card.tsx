@@ -1,17 +1,14 @@
 import type { ReactElement } from "react";
 
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
-import { copy } from "@/constants/copy";
 import { categoryLook, palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { MonthChange } from "@/lib/engine/summaries/month-summary";
-import { daysOfMonth, shortDate } from "@/lib/format/dates";
-
-const text = copy.flow;
 
 interface MonthChangeCardProps {
   change: MonthChange | undefined;
@@ -20,6 +17,8 @@ interface MonthChangeCardProps {
 export function MonthChangeCard({
   change,
 }: MonthChangeCardProps): ReactElement | null {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   if (!change) return null;
   const figure = (amount: number) => {
@@ -31,12 +30,14 @@ export function MonthChangeCard({
     <TitledCard icon="compare-horizontal" title={text.change}>
       <AppText kind="caption" testID="month-compared">
         {text.compared(
-          daysOfMonth(change.current),
-          daysOfMonth(change.previous)
+          copy.dates.daysOfMonth(change.current),
+          copy.dates.daysOfMonth(change.previous)
         )}
       </AppText>
       {change.trackedFrom && (
-        <Notice text={text.comparedPartly(shortDate(change.trackedFrom))} />
+        <Notice
+          text={text.comparedPartly(copy.dates.short(change.trackedFrom))}
+        />
       )}
       {CATEGORIES.map((name) => (
         <ValueRow

@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
 import { TitledCard } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
+import { periodSpan } from "@/lib/engine/periods/period";
 import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
-import { periodDates } from "@/lib/format/dates";
 
 interface MonthPeriodsCardProps {
   summary: MonthSummary;
@@ -15,6 +15,7 @@ interface MonthPeriodsCardProps {
 export function MonthPeriodsCard({
   summary: { closedPeriods, openPeriod },
 }: MonthPeriodsCardProps): ReactElement | null {
+  const copy = useCopy();
   if (closedPeriods.length === 0 && !openPeriod) return null;
   return (
     <TitledCard icon="history" title={copy.flow.periods}>
@@ -26,7 +27,7 @@ export function MonthPeriodsCard({
           isBare
           icon="progress-clock"
           color={palette.blue}
-          title={periodDates(openPeriod)}
+          title={copy.dates.range(periodSpan(openPeriod))}
           detail={copy.period.stillOpen}
         />
       )}

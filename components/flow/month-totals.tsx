@@ -1,32 +1,36 @@
 import type { ReactElement } from "react";
 
-import { FigureTiles } from "@/components/ui/figure-tiles";
 import { AppText } from "@/components/ui/app-text";
+import { FigureTiles } from "@/components/ui/figure-tiles";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
+import type { Copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney, type MoneyText } from "@/hooks/use-money";
 import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
-import { shortDate } from "@/lib/format/dates";
-
-const text = copy.flow;
 
 /** What the bare figures of this month would mislead about. */
-function notesOn(summary: MonthSummary, money: MoneyText): string[] {
+function notesOn(
+  summary: MonthSummary,
+  copy: Copy,
+  money: MoneyText
+): string[] {
+  const text = copy.flow;
   const { stage, pays, nextPay, trackedFrom } = summary;
   const notes: string[] = [];
   if (stage === "upcoming") notes.push(text.notes.upcoming);
-  if (trackedFrom) notes.push(text.notes.partial(shortDate(trackedFrom)));
+  if (trackedFrom)
+    notes.push(text.notes.partial(copy.dates.short(trackedFrom)));
   if (pays.length > 1) {
-    const dates = pays.map(({ date }) => shortDate(date)).join(", ");
+    const dates = pays.map(({ date }) => copy.dates.short(date)).join(", ");
     notes.push(text.notes.severalPays(pays.length, dates));
   }
   if (pays.length === 0) {
     const amount = nextPay?.amount ? money.won(nextPay.amount) : undefined;
     notes.push(
       nextPay
-        ? text.notes.payToCome(amount, shortDate(nextPay.date))
+        ? text.notes.payToCome(amount, copy.dates.short(nextPay.date))
         : text.notes.noIncome
     );
   }
@@ -38,6 +42,8 @@ interface MonthTotalsProps {
 }
 
 export function MonthTotals({ summary }: MonthTotalsProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   const { stage, pays, saved, savedPercent } = summary;
   const isBeforePay = stage !== "over" && pays.length === 0;
@@ -77,7 +83,7 @@ export function MonthTotals({ summary }: MonthTotalsProps): ReactElement {
           {text.savedShare(savedPercent)}
         </AppText>
       )}
-      {notesOn(summary, money).map((note) => (
+      {notesOn(summary, copy, money).map((note) => (
         <Notice key={note} text={note} testID="month-note" />
       ))}
     </>

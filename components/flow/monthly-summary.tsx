@@ -5,17 +5,16 @@ import { HistoryPending } from "@/components/recovery/history-pending";
 import { TitledCard } from "@/components/ui/card";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { monthOf } from "@/lib/engine/basics/months";
 import { monthsWithData } from "@/lib/engine/periods/history";
 import {
   summariseMonth,
   summaryRange,
 } from "@/lib/engine/summaries/month-summary";
-import { monthOf } from "@/lib/engine/basics/months";
-import { monthAndYear } from "@/lib/format/dates";
 
 import { MonthChangeCard } from "./month-change-card";
 import { MonthPeriodsCard } from "./month-periods-card";
@@ -23,9 +22,9 @@ import { MonthTotals } from "./month-totals";
 import { SpendingCard } from "./spending-card";
 import { TrendCard } from "./trend-card";
 
-const text = copy.flow;
-
 export function MonthlySummary(): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   const { budget, today } = useDeferredBudget();
   const span = monthsWithData(budget, today);
@@ -36,7 +35,7 @@ export function MonthlySummary(): ReactElement {
     summaryRange
   );
   const summary = ledgers && summariseMonth(budget, ledgers, month, today);
-  const name = monthAndYear(month);
+  const name = copy.dates.month(month);
 
   return (
     <>

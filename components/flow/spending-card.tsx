@@ -4,19 +4,18 @@ import { StyleSheet, View } from "react-native";
 
 import { CategoryIcon } from "@/components/categories/category-icon";
 import { CategoryDonut } from "@/components/charts/category-donut";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useCardWidth } from "@/hooks/use-width";
 import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
 
-const text = copy.flow;
 const DONUT_SIZE = 140;
 const LEGEND_WIDTH = 136;
 
@@ -25,6 +24,8 @@ interface SpendingCardProps {
 }
 
 export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const navigation = useNavigation();
   const money = useMoney();
   const room = useCardWidth() - LEGEND_WIDTH - space.lg;

@@ -2,18 +2,16 @@ import { useState, type ReactElement } from "react";
 
 import { ChartKey } from "@/components/charts/chart-key";
 import { TrendBars } from "@/components/charts/trend-bars";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { RangeSwitch } from "@/components/ui/range-switch";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { monthTrend } from "@/lib/engine/summaries/month-trend";
-import { monthAndYear } from "@/lib/format/dates";
 import type { Month } from "@/types";
 
-const text = copy.flow;
 const LENGTHS = [6, 12];
 
 interface TrendCardProps {
@@ -25,6 +23,8 @@ export function TrendCard({
   selected,
   onSelect,
 }: TrendCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.flow;
   const money = useMoney();
   const { budget, today } = useDeferredBudget();
   const [length, setLength] = useState(6);
@@ -58,7 +58,7 @@ export function TrendCard({
       {chosen && (
         <AppText>
           {text.trendMonth(
-            monthAndYear(selected),
+            copy.dates.month(selected),
             money.won(chosen.income),
             money.won(chosen.spent)
           )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+import { useMoney } from "@/hooks/use-money";
 import { attempt } from "@/lib/engine/basics/refusal";
-import { won } from "@/lib/format/won";
 import { readSignedAmount } from "@/lib/input/read-amount";
 
 import { TextField, type TextFieldProps } from "./text-field";
@@ -21,13 +21,14 @@ export function AmountField({
   allowsMinus,
   ...field
 }: AmountFieldProps): ReactElement {
+  const money = useMoney();
   const amount = attempt(() => readSignedAmount("amount", field.value)).value;
   return (
     <TextField
-      placeholder={won(0)}
+      placeholder={money.won(0)}
       keyboardType={allowsMinus ? SIGNED_KEYS : "number-pad"}
       style={styles.amount}
-      echo={amount === undefined ? undefined : won(amount)}
+      echo={amount === undefined ? undefined : money.won(amount)}
       {...field}
     />
   );

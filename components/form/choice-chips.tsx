@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, radius, space, type IconName } from "@/constants/theme";

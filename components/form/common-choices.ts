@@ -1,11 +1,14 @@
 import { CATEGORIES, METHODS } from "@/constants/categories";
-import { copy } from "@/constants/copy";
+import type { Copy } from "@/constants/copy";
 import { categoryLook } from "@/constants/theme";
 import type { Category, Method } from "@/types";
 
 import type { Choice } from "./choice-chips";
 
-export const categoryChoices = (idPrefix: string): Choice<Category>[] =>
+export const categoryChoices = (
+  idPrefix: string,
+  copy: Copy
+): Choice<Category>[] =>
   CATEGORIES.map((category) => ({
     value: category,
     title: copy.categories[category],
@@ -14,7 +17,7 @@ export const categoryChoices = (idPrefix: string): Choice<Category>[] =>
     testID: `${idPrefix}-${category}`,
   }));
 
-export const methodChoices = (idPrefix: string): Choice<Method>[] =>
+export const methodChoices = (idPrefix: string, copy: Copy): Choice<Method>[] =>
   METHODS.map((method) => ({
     value: method,
     title: copy.methods[method],

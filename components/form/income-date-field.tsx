@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
-import { copy } from "@/constants/copy";
-import { daysBetween, isDay, type DayRange } from "@/lib/engine/basics/days";
+import { useCopy } from "@/hooks/use-copy";
+import { daysBetween, isDay } from "@/lib/engine/basics/days";
 import { incomeDateRange } from "@/lib/engine/periods/payday";
-import { weekdayAndDate } from "@/lib/format/dates";
-import type { Day } from "@/types";
+import type { Day, DayRange } from "@/types";
 
 import { PickerField } from "./picker-field";
 
@@ -22,10 +21,11 @@ export function IncomeDateField({
   range = incomeDateRange(today),
   ...field
 }: IncomeDateFieldProps): ReactElement {
+  const copy = useCopy();
   const { value } = field;
   const hint =
     isDay(value) && value > today
-      ? copy.daysAway(weekdayAndDate(value), daysBetween(today, value))
+      ? copy.daysAway(copy.dates.withWeekday(value), daysBetween(today, value))
       : undefined;
   return (
     <PickerField

@@ -5,14 +5,14 @@ import dayjs from "dayjs";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
 import { AppText } from "@/components/ui/app-text";
+import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { localDayOf, localInstant } from "@/lib/clock";
-import type { DayRange } from "@/lib/engine/basics/days";
-import { weekdayAndDate } from "@/lib/format/dates";
+import type { DayRange } from "@/types";
 
 import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
 
@@ -36,6 +36,7 @@ export function PickerField({
   testID,
   ...field
 }: PickerFieldProps): ReactElement {
+  const copy = useCopy();
   const isDate = mode === "date";
   const picker = {
     mode,
@@ -45,7 +46,7 @@ export function PickerField({
     onValueChange: (_event: unknown, picked: Date) =>
       onChange(isDate ? localDayOf(picked) : dayjs(picked).format("HH:mm")),
   };
-  const shown = isDate ? weekdayAndDate(value) : value;
+  const shown = isDate ? copy.dates.withWeekday(value) : value;
   const box = [inputBox(field.error !== undefined), styles.box];
   const icon = (
     <Icon name={isDate ? "calendar" : "clock-outline"} color={palette.muted} />

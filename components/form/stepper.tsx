@@ -3,8 +3,8 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { toHalfWidth } from "@/lib/input/read-amount";
 
 import { inputBox } from "./field-frame";
@@ -28,6 +28,7 @@ export function Stepper({
   children,
   testID,
 }: StepperProps): ReactElement {
+  const copy = useCopy();
   const { fontScale } = useWindowDimensions();
   const type = (text: string) => {
     const digits = toHalfWidth(text);

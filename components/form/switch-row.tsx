@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
-import { Inert } from "@/components/ui/inert";
 import { AppText } from "@/components/ui/app-text";
+import { Inert } from "@/components/ui/inert";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette } from "@/constants/theme";

@@ -2,11 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { periodSpan } from "@/lib/engine/periods/period";
 import { isGoalMet } from "@/lib/engine/periods/report";
-import { periodDates } from "@/lib/format/dates";
 import type { PeriodDigest } from "@/types";
 
 interface ClosedPeriodRowProps {
@@ -19,6 +19,7 @@ export function ClosedPeriodRow({
   digest: { period, savedVsPlan },
   isBare,
 }: ClosedPeriodRowProps): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   const margin = useMoney().won(Math.abs(savedVsPlan));
   const isMet = isGoalMet(savedVsPlan);
@@ -26,7 +27,7 @@ export function ClosedPeriodRow({
     <ListRow
       icon={isMet ? "check" : "alert-circle-outline"}
       color={isMet ? palette.green : palette.red}
-      title={periodDates(period)}
+      title={copy.dates.range(periodSpan(period))}
       detail={isMet ? copy.period.metBy(margin) : copy.period.missedBy(margin)}
       isBare={isBare}
       onPress={() => navigation.navigate("Report", { periodId: period.id })}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import type { DayCounts } from "@/lib/engine/summaries/calendar";
 
 interface DayCountRowsProps {
@@ -14,6 +14,7 @@ export function DayCountRows({
   counts,
   name,
 }: DayCountRowsProps): ReactElement {
+  const copy = useCopy();
   return (
     <>
       <ValueRow

@@ -9,21 +9,22 @@ import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useIncomeForm } from "@/hooks/use-income-form";
+import { useMoney } from "@/hooks/use-money";
 import { postponementsLeft } from "@/lib/engine/periods/payday";
 import { isIncomeDue } from "@/lib/engine/periods/period";
-import { won } from "@/lib/format/won";
 import { actions } from "@/lib/store";
 
 import { MovingExpenses } from "./moving-expenses";
 import { NewPeriodCard } from "./new-period-card";
 
-const text = copy.period;
-
 export function IncomeSheet(): ReactElement {
+  const copy = useCopy();
+  const text = copy.period;
+  const money = useMoney();
   const navigation = useNavigation();
   const { budget, today } = useBudget();
   const sheet = useIncomeForm();
@@ -43,7 +44,7 @@ export function IncomeSheet(): ReactElement {
             opening && (
               <ValueRow
                 label={opening.startsToday ? text.firstLimit : copy.today.limit}
-                value={won(opening.limit)}
+                value={money.won(opening.limit)}
                 color={opening.isEmpty ? palette.red : palette.green}
                 testID="income-first-limit"
               />
@@ -108,7 +109,10 @@ export function IncomeSheet(): ReactElement {
         label={text.newGoal}
         hint={
           goalParts &&
-          text.goalParts(won(goalParts.soFar), won(goalParts.thisPeriod))
+          text.goalParts(
+            money.won(goalParts.soFar),
+            money.won(goalParts.thisPeriod)
+          )
         }
         value={plan.values.savingsGoal}
         onChangeText={(savingsGoal) => plan.set({ savingsGoal })}

@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { FoldedList } from "@/components/ui/folded-list";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
-import { shortDate } from "@/lib/format/dates";
-import { won } from "@/lib/format/won";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import type { Expense } from "@/types";
 
 interface MovingExpensesProps {
@@ -16,6 +15,8 @@ interface MovingExpensesProps {
 export function MovingExpenses({
   expenses,
 }: MovingExpensesProps): ReactElement | null {
+  const copy = useCopy();
+  const money = useMoney();
   if (expenses.length === 0) return null;
   return (
     <>
@@ -29,10 +30,10 @@ export function MovingExpenses({
           <ValueRow
             key={id}
             label={copy.period.movingExpense(
-              shortDate(date),
+              copy.dates.short(date),
               memo || copy.categories[category]
             )}
-            value={won(amount)}
+            value={money.won(amount)}
           />
         )}
       />

@@ -2,28 +2,28 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { CategoryProgress } from "@/components/categories/category-progress";
+import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { FigureTiles } from "@/components/ui/figure-tiles";
-import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { countClosedDays } from "@/lib/engine/summaries/calendar";
+import { periodSpan } from "@/lib/engine/periods/period";
 import { reportOutcomes, savingsKept } from "@/lib/engine/periods/report";
-import { periodDates, shortDate } from "@/lib/format/dates";
+import { countClosedDays } from "@/lib/engine/summaries/calendar";
 import type { ClosedLedger } from "@/types";
 
 import { DayCountRows } from "./day-count-rows";
-
-const text = copy.period;
 
 interface ReportCardsProps {
   ledger: ClosedLedger;
 }
 
 export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.period;
   const money = useMoney();
   const { period, report } = ledger;
   const { goalMet, savedVsPlan } = report;
@@ -31,7 +31,7 @@ export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
   const goal = money.won(period.savingsGoal);
   return (
     <>
-      <AppText kind="heading">{periodDates(period)}</AppText>
+      <AppText kind="heading">{copy.dates.range(periodSpan(period))}</AppText>
       <TitledCard
         icon={goalMet ? "check-decagram" : "alert-circle"}
         title={goalMet ? text.goalMet : text.goalMissed}
@@ -83,7 +83,7 @@ export function ReportCards({ ledger }: ReportCardsProps): ReactElement {
           value={money.won(savingsKept(period, savedVsPlan))}
         />
         <ValueRow
-          label={text.incomeOn(shortDate(period.nextIncomeDate))}
+          label={text.incomeOn(copy.dates.short(period.nextIncomeDate))}
           value={money.won(period.actualIncome ?? 0)}
         />
       </TitledCard>

@@ -1,14 +1,13 @@
-import { Component, type ReactNode } from "react";
+import { Component, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ExportButton } from "@/components/settings/data-buttons";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { EmptyList } from "@/components/ui/empty-list";
-import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
-
-const text = copy.recovery;
 
 interface CrashBoundaryProps {
   children: ReactNode;
@@ -29,26 +28,34 @@ export class CrashBoundary extends Component<CrashBoundaryProps> {
 
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <ScreenFrame title={copy.appName}>
-        <CardStack>
-          <EmptyList
-            icon="alert-circle-outline"
-            title={text.crashHeading}
-            body={text.crashBody}
-          />
-          <Button
-            title={copy.period.backToToday}
-            onPress={this.startOver}
-            testID="crash-back"
-          />
-          <ExportButton
-            title={copy.backup.export}
-            write={actions.exportBackup}
-            testID="backup-export"
-          />
-        </CardStack>
-      </ScreenFrame>
-    );
+    return <CrashNotice onBack={this.startOver} />;
   }
 }
+
+function CrashNotice({ onBack }: { onBack(): void }): ReactElement {
+  const copy = useCopy();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <CardStack>
+        <EmptyList
+          icon="alert-circle-outline"
+          title={copy.recovery.crashHeading}
+          body={copy.recovery.crashBody}
+        />
+        <Button
+          title={copy.period.backToToday}
+          onPress={onBack}
+          testID="crash-back"
+        />
+        <ExportButton
+          title={copy.backup.export}
+          write={actions.exportBackup}
+          testID="backup-export"
+        />
+      </CardStack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

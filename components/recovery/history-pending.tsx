@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
 
 interface HistoryPendingProps {
@@ -12,6 +12,7 @@ interface HistoryPendingProps {
 
 /** Stands in for figures whose closed periods are being read, or cannot be. */
 export function HistoryPending({ failure }: HistoryPendingProps): ReactElement {
+  const copy = useCopy();
   if (failure === undefined)
     return <ActivityIndicator aria-label={copy.loading} />;
   return (

@@ -2,16 +2,17 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Notice } from "@/components/ui/notice";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useImport } from "@/hooks/use-import";
-import { useSubmit } from "@/hooks/use-submit";
+import { useTask } from "@/hooks/use-task";
 import { actions } from "@/lib/store";
 
 // The ways to take all data out, put it in, or erase it. Settings, setup and
 // recovery share them, and each shows its own failure beneath it.
 
 export function ImportButton(): ReactElement {
+  const copy = useCopy();
   const { start, isBusy, error } = useImport();
   return (
     <>
@@ -38,10 +39,8 @@ export function ExportButton({
   write,
   ...button
 }: ExportButtonProps): ReactElement {
-  const { submit, isBusy, formError } = useSubmit(
-    undefined,
-    () => copy.backup.exportFailed
-  );
+  const copy = useCopy();
+  const { run, isBusy, error } = useTask(() => copy.backup.exportFailed);
   return (
     <>
       <Button
@@ -49,9 +48,9 @@ export function ExportButton({
         look="outlined"
         icon="export"
         isBusy={isBusy}
-        onPress={() => submit(write)}
+        onPress={() => run(write)}
       />
-      <Notice tone="error" text={formError} />
+      <Notice tone="error" text={error} />
     </>
   );
 }
@@ -61,7 +60,8 @@ interface DeleteAllButtonProps {
 }
 
 export function DeleteAllButton({ title }: DeleteAllButtonProps): ReactElement {
-  const { submit, formError } = useSubmit();
+  const copy = useCopy();
+  const { run, error } = useTask();
   const deleteAll = async () => {
     if (await actions.confirm(copy.settings.deleteQuestion))
       await actions.deleteAll();
@@ -73,10 +73,10 @@ export function DeleteAllButton({ title }: DeleteAllButtonProps): ReactElement {
         accent={palette.red}
         icon="delete-forever"
         title={title}
-        onPress={() => submit(deleteAll)}
+        onPress={() => run(deleteAll)}
         testID="delete-all"
       />
-      <Notice tone="error" text={formError} />
+      <Notice tone="error" text={error} />
     </>
   );
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { AppText } from "@/components/ui/app-text";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { weekdayAndDate } from "@/lib/format/dates";
-
-const text = copy.settings;
 
 export function PlanCard(): ReactElement {
+  const copy = useCopy();
+  const text = copy.settings;
   const navigation = useNavigation();
   const money = useMoney();
   const { settings, open } = useBudget().budget;
@@ -32,7 +31,7 @@ export function PlanCard(): ReactElement {
       />
       <ValueRow
         label={copy.nextIncomeDate}
-        value={weekdayAndDate(open.period.nextIncomeDate)}
+        value={copy.dates.withWeekday(open.period.nextIncomeDate)}
       />
       <Button
         icon="pencil"

@@ -1,18 +1,14 @@
 import type { ReactElement } from "react";
 
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import type { SampleLimits } from "@/lib/engine/periods/plan";
-import { won } from "@/lib/format/won";
 
-const text = copy.settings;
 const SAMPLES = ["today", "weekday", "weekend"] as const;
-
-const show = (limit?: number) =>
-  limit === undefined ? copy.noAmount : won(limit);
 
 interface PlanPreviewCardProps {
   now: SampleLimits;
@@ -24,6 +20,11 @@ export function PlanPreviewCard({
   now,
   after,
 }: PlanPreviewCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.settings;
+  const money = useMoney();
+  const show = (limit?: number) =>
+    limit === undefined ? copy.noAmount : money.won(limit);
   return (
     <TitledCard icon="wallet" title={text.preview} accent={palette.green}>
       {SAMPLES.map((name) => {

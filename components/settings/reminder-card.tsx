@@ -6,24 +6,25 @@ import { SwitchRow } from "@/components/form/switch-row";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
-import { toastFailure, useSubmit } from "@/hooks/use-submit";
+import { useCopy } from "@/hooks/use-copy";
+import { useFailureToast } from "@/hooks/use-explain";
+import { useTask } from "@/hooks/use-task";
 import { isTimeOfDay } from "@/lib/engine/basics/days";
 import { canRemind } from "@/lib/reminders/notifier";
 import { actions, useAppStore } from "@/lib/store";
 
-const text = copy.settings;
-
 export function ReminderCard(): ReactElement {
+  const text = useCopy().settings;
   const { reminderEnabled, reminderTime } = useBudget().budget.settings;
   const trouble = useAppStore((state) => state.reminderTrouble);
-  const { submit, isBusy, formError } = useSubmit();
+  const { run, isBusy, error } = useTask();
+  const toastFailure = useFailureToast();
   const [wanted, setWanted] = useState(false);
 
   const toggle = (on: boolean) => {
     setWanted(on);
-    submit(() => actions.switchReminder(on));
+    run(() => actions.switchReminder(on));
   };
   const setTime = (time: string) => {
     if (!isTimeOfDay(time)) return;
@@ -39,7 +40,7 @@ export function ReminderCard(): ReactElement {
         onChange={toggle}
         testID="reminder-switch"
       />
-      <Notice tone="error" text={formError} />
+      <Notice tone="error" text={error} />
       {canRemind && trouble && (
         <>
           <Notice

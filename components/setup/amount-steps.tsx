@@ -2,17 +2,14 @@ import type { ReactElement } from "react";
 
 import { AmountField } from "@/components/form/amount-field";
 import { IncomeDateField } from "@/components/form/income-date-field";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import type { SetupForm } from "@/hooks/use-setup-form";
 import { spendable } from "@/lib/engine/periods/period";
-import { fullDate } from "@/lib/format/dates";
-import { won } from "@/lib/format/won";
 import type { Day } from "@/types";
-
-const text = copy.setup;
 
 export interface StepProps {
   setup: SetupForm;
@@ -22,6 +19,8 @@ export interface StepProps {
 }
 
 export function BalanceStep({ setup, startedOn }: StepProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.setup;
   const { draft, form } = setup;
   return (
     <TitledCard
@@ -29,7 +28,9 @@ export function BalanceStep({ setup, startedOn }: StepProps): ReactElement {
       title={startedOn ? text.replayBalanceTitle : text.balanceTitle}
     >
       <AmountField
-        label={startedOn ? text.balanceOn(fullDate(startedOn)) : text.balance}
+        label={
+          startedOn ? text.balanceOn(copy.dates.full(startedOn)) : text.balance
+        }
         hint={startedOn ? text.replayBalanceHint : text.balanceHint}
         allowsMinus={startedOn !== undefined}
         value={draft.values.balance}
@@ -43,6 +44,7 @@ export function BalanceStep({ setup, startedOn }: StepProps): ReactElement {
 }
 
 export function DateStep({ setup, today }: StepProps): ReactElement {
+  const text = useCopy().setup;
   const { draft, form } = setup;
   return (
     <TitledCard icon="calendar-clock" title={text.dateTitle}>
@@ -59,6 +61,7 @@ export function DateStep({ setup, today }: StepProps): ReactElement {
 }
 
 export function IncomeStep({ setup }: StepProps): ReactElement {
+  const text = useCopy().setup;
   const { draft, form } = setup;
   return (
     <TitledCard icon="cash-plus" title={text.incomeTitle}>
@@ -77,6 +80,9 @@ export function IncomeStep({ setup }: StepProps): ReactElement {
 }
 
 export function GoalStep({ setup }: StepProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.setup;
+  const money = useMoney();
   const { draft, form, planned } = setup;
   return (
     <TitledCard icon="piggy-bank" title={text.goalTitle}>
@@ -94,7 +100,7 @@ export function GoalStep({ setup }: StepProps): ReactElement {
         <ValueRow
           isTotal
           label={text.toSpend}
-          value={won(spendable(planned.open.period))}
+          value={money.won(spendable(planned.open.period))}
         />
       )}
     </TitledCard>

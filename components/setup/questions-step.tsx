@@ -2,22 +2,21 @@ import type { ReactElement } from "react";
 
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { Stepper } from "@/components/form/stepper";
-import { TitledCard } from "@/components/ui/card";
 import { AppText } from "@/components/ui/app-text";
+import { TitledCard } from "@/components/ui/card";
 import { MAX_MEALS_OUT, MAX_MEETUPS } from "@/constants/bounds";
 import {
   CULTURE_ANSWERS,
   SHOPPING_ANSWERS,
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 import type { Answers } from "@/lib/engine/categories/coach";
 
 import type { StepProps } from "./amount-steps";
 
-const text = copy.setup;
-
 export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
+  const text = useCopy().setup;
   const { answers } = draft.values;
   const answer = (name: keyof Answers, value: string | number) =>
     draft.set({ answers: { ...answers, [name]: value } });

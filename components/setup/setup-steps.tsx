@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FormFooter } from "@/components/form/form-footer";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
-import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { ScreenFrame } from "@/components/ui/screen-frame";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/use-android-back";
+import { useCopy } from "@/hooks/use-copy";
 import { STEP_COUNT } from "@/lib/input/setup-values";
 
 import {
@@ -21,8 +21,6 @@ import {
 } from "./amount-steps";
 import { QuestionsStep } from "./questions-step";
 import { SharesStep } from "./shares-step";
-
-const text = copy.setup;
 
 const STEP_CARDS = {
   balance: BalanceStep,
@@ -47,6 +45,8 @@ export function SetupSteps({
   children,
   ...stepProps
 }: SetupStepsProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.setup;
   const { step, index, form, next, skip, back } = stepProps.setup;
   const isReplay = stepProps.startedOn !== undefined;
   const isLast = step === "shares";
@@ -59,7 +59,7 @@ export function SetupSteps({
       title={isReplay ? text.replayTitle : copy.appName}
       onBack={back ?? onLeave}
       footer={
-        <FormFooter error={form.formError}>
+        <FormFooter error={form.error}>
           {step === "questions" && (
             <Button
               look="outlined"

@@ -3,26 +3,27 @@ import { StyleSheet, View } from "react-native";
 
 import { CategoryIcon } from "@/components/categories/category-icon";
 import { Stepper } from "@/components/form/stepper";
+import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
-import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
-import { planToday } from "@/lib/engine/limits/daily-limits";
+import { useCopy } from "@/hooks/use-copy";
+import { useMoney } from "@/hooks/use-money";
 import { sumOfCategories } from "@/lib/engine/basics/money";
-import { spendable } from "@/lib/engine/periods/period";
 import { allot } from "@/lib/engine/categories/shares";
-import { won } from "@/lib/format/won";
+import { planToday } from "@/lib/engine/limits/daily-limits";
+import { spendable } from "@/lib/engine/periods/period";
 
 import type { StepProps } from "./amount-steps";
 
-const text = copy.setup;
-
 export function SharesStep({ setup, today }: StepProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.setup;
+  const money = useMoney();
   const { draft, form, planned } = setup;
   const { shares } = draft.values;
   const day = planned && planToday(planned, today);
@@ -37,7 +38,7 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
           accent={palette.green}
         >
           <Figure size={36} color={palette.green} testID="setup-first-limit">
-            {won(day.limit)}
+            {money.won(day.limit)}
           </Figure>
         </TitledCard>
       )}
@@ -58,7 +59,7 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
               <View style={styles.name}>
                 <AppText kind="strong">{copy.categories[name]}</AppText>
                 {amounts && (
-                  <AppText kind="caption">{won(amounts[name])}</AppText>
+                  <AppText kind="caption">{money.won(amounts[name])}</AppText>
                 )}
               </View>
             </Row>

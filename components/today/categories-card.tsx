@@ -2,20 +2,21 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { BarKey } from "@/components/categories/bar-key";
 import {
   CategoryProgress,
   describeStanding,
 } from "@/components/categories/category-progress";
-import { BarKey } from "@/components/categories/bar-key";
 import { TitledCard } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import { CATEGORIES } from "@/constants/categories";
-import { copy } from "@/constants/copy";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { pacedStandings } from "@/lib/engine/categories/standings";
 
 export function CategoriesCard(): ReactElement {
+  const copy = useCopy();
   const navigation = useNavigation();
   const money = useMoney();
   const { budget, today } = useBudget();
@@ -26,7 +27,7 @@ export function CategoriesCard(): ReactElement {
         {CATEGORIES.map((category) => (
           <Touchable
             key={category}
-            label={describeStanding(standings[category], money)}
+            label={describeStanding(standings[category], copy, money)}
             onPress={() => navigation.navigate("Category", { category })}
             testID={`category-row-${category}`}
           >

@@ -1,28 +1,28 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { copy } from "@/constants/copy";
-import { useBudget } from "@/hooks/use-budget";
-import { toastFailure } from "@/hooks/use-submit";
+import { useCopy } from "@/hooks/use-copy";
+import { useFailureToast } from "@/hooks/use-explain";
+import { useAmountsHidden } from "@/hooks/use-money";
 import { actions } from "@/lib/store";
 
 interface EyeButtonProps {
-  color: string;
+  color?: string;
 }
 
 export function EyeButton({ color }: EyeButtonProps): ReactElement {
-  const { amountsHidden } = useBudget().budget.settings;
+  const text = useCopy().today;
+  const isHidden = useAmountsHidden();
+  const toastFailure = useFailureToast();
   const toggle = () => {
     // A toast may still be showing an amount.
     actions.showToast(undefined);
-    actions
-      .setPreferences({ amountsHidden: !amountsHidden })
-      .catch(toastFailure);
+    actions.setPreferences({ amountsHidden: !isHidden }).catch(toastFailure);
   };
   return (
     <IconButton
-      icon={amountsHidden ? "eye-off" : "eye"}
-      label={amountsHidden ? copy.today.show : copy.today.hide}
+      icon={isHidden ? "eye-off" : "eye"}
+      label={isHidden ? text.show : text.hide}
       color={color}
       onPress={toggle}
       testID="toggle-amounts"

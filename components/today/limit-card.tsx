@@ -2,28 +2,28 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
+import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
-import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { TodayFigures } from "@/lib/engine/limits/today";
 import { actions } from "@/lib/store";
 
 import { EyeButton } from "./eye-button";
 
-const text = copy.today;
-
 interface LimitCardProps {
   figures: TodayFigures;
 }
 
 export function LimitCard({ figures }: LimitCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.today;
   const money = useMoney();
   const { day, tomorrow, periodLeft } = figures;
   const isOverdrawn = periodLeft < 0;

@@ -1,14 +1,11 @@
 import type { ReactElement } from "react";
 
 import { FigureTiles } from "@/components/ui/figure-tiles";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { TodayFigures } from "@/lib/engine/limits/today";
-import { weekdayAndDate } from "@/lib/format/dates";
 import type { Period } from "@/types";
-
-const text = copy.today;
 
 interface PeriodTilesProps {
   period: Period;
@@ -19,6 +16,8 @@ export function PeriodTiles({
   period,
   figures,
 }: PeriodTilesProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.today;
   const money = useMoney();
   const { daysLeft, periodLeft } = figures;
   const { savingsGoal, nextIncomeDate } = period;
@@ -29,7 +28,7 @@ export function PeriodTiles({
           icon: "calendar-clock",
           title: text.untilIncome,
           value: daysLeft > 0 ? copy.days(daysLeft) : text.due,
-          note: weekdayAndDate(nextIncomeDate),
+          note: copy.dates.withWeekday(nextIncomeDate),
           accent: palette.blue,
           testID: "days-left",
         },

@@ -2,18 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ExpenseRow } from "@/components/expenses/expense-row";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { AppText } from "@/components/ui/app-text";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { expensesOn } from "@/lib/engine/entries/expense-groups";
 
 const MOST_ROWS = 10;
-const text = copy.today;
 
 export function TodaysExpensesCard(): ReactElement {
+  const text = useCopy().today;
   const navigation = useNavigation();
   const { budget, today } = useBudget();
   const expenses = expensesOn([budget.open], today);

@@ -5,8 +5,8 @@ import { ChartKey } from "@/components/charts/chart-key";
 import { AmountLeft } from "@/components/ui/amount-left";
 import { TitledCard } from "@/components/ui/card";
 import { Notice } from "@/components/ui/notice";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useCardWidth } from "@/hooks/use-width";
 import type { TodayFigures } from "@/lib/engine/limits/today";
@@ -14,7 +14,6 @@ import type { Day } from "@/types";
 
 import { WeekDayCell } from "./week-day-cell";
 
-const text = copy.today;
 const DIGIT_WIDTH = 0.53;
 const COLUMN_GAP = 3;
 const FONT_SIZES = { largest: 12, smallest: 10 };
@@ -27,6 +26,8 @@ interface WeekCardProps {
 }
 
 export function WeekCard({ figures, today }: WeekCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.today;
   const money = useMoney();
   const { week, weekLeft, weekCut } = figures;
   const plans = week.flatMap(({ plan }) => plan ?? []);

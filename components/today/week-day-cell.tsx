@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { DayGauge } from "@/components/charts/day-gauge";
 import { AppText } from "@/components/ui/app-text";
-import { copy } from "@/constants/copy";
+import type { Copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney, type MoneyText } from "@/hooks/use-money";
 import type { WeekDay } from "@/lib/engine/limits/today";
-import { weekdayAndDate, weekdayName } from "@/lib/format/dates";
 import type { Day } from "@/types";
 
 interface WeekDayCellProps {
@@ -21,9 +21,10 @@ interface WeekDayCellProps {
 function describe(
   { date, plan }: WeekDay,
   today: Day,
+  copy: Copy,
   money: MoneyText
 ): string {
-  const name = date === today ? copy.tabs.Today : weekdayAndDate(date);
+  const name = date === today ? copy.tabs.Today : copy.dates.withWeekday(date);
   if (!plan) return copy.today.weekDayOutside(name);
   const limit = money.won(plan.limit);
   return date > today
@@ -38,6 +39,7 @@ export function WeekDayCell({
   isUpright,
   fontSize,
 }: WeekDayCellProps): ReactElement {
+  const copy = useCopy();
   const money = useMoney();
   const { date, plan } = day;
   const isToday = date === today;
@@ -47,7 +49,7 @@ export function WeekDayCell({
     <View
       accessible
       role="img"
-      aria-label={describe(day, today, money)}
+      aria-label={describe(day, today, copy, money)}
       style={[isUpright ? styles.column : styles.line, isToday && styles.today]}
     >
       <AppText
@@ -58,7 +60,7 @@ export function WeekDayCell({
           isToday && styles.bold,
         ]}
       >
-        {isToday ? copy.tabs.Today : weekdayName(date)}
+        {isToday ? copy.tabs.Today : copy.dates.weekday(date)}
       </AppText>
       <DayGauge
         plan={plan}

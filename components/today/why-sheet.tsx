@@ -4,16 +4,16 @@ import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
 import { ValueRow } from "@/components/ui/value-row";
-import { copy } from "@/constants/copy";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { limitTerms } from "@/lib/engine/limits/limit-terms";
 import { actions } from "@/lib/store";
 
-const text = copy.today.terms;
-
 export function WhySheet(): ReactElement | null {
+  const copy = useCopy();
+  const text = copy.today.terms;
   const money = useMoney();
   const { budget, today } = useBudget();
   const terms = limitTerms(budget, today);

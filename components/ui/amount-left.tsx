@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { MoneyText } from "@/hooks/use-money";
 
 import { AppText } from "./app-text";
@@ -20,6 +20,7 @@ export function AmountLeft({
   money,
   testID,
 }: AmountLeftProps): ReactElement {
+  const copy = useCopy();
   return (
     <Row wraps style={styles.words}>
       <AppText

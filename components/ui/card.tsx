@@ -10,8 +10,8 @@ import {
   type IconName,
 } from "@/constants/theme";
 
-import { Icon } from "./icon";
 import { AppText } from "./app-text";
+import { Icon } from "./icon";
 import { Row } from "./row";
 
 export const cardFrame = (accent?: string): ViewStyle => ({

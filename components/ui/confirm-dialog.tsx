@@ -3,12 +3,12 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
 import { Dialog } from "react-native-paper";
 
 import { TextField } from "@/components/form/text-field";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 import type { OverlaySlice } from "@/lib/store/overlay-slice";
 
-import { Button } from "./button";
 import { AppText } from "./app-text";
+import { Button } from "./button";
 import { Row } from "./row";
 
 interface ConfirmDialogProps {
@@ -17,6 +17,7 @@ interface ConfirmDialogProps {
 
 /** The one dialog; `actions.confirm` asks through it. */
 export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
+  const copy = useCopy();
   const { title, body, yes, isDestructive, typed, answer } = question;
   const [text, setText] = useState("");
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { palette, space, type IconName } from "@/constants/theme";
 
-import { Icon } from "./icon";
 import { AppText } from "./app-text";
+import { Icon } from "./icon";
 
 interface EmptyListProps {
   icon: IconName;

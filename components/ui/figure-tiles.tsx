@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { space, type IconName } from "@/constants/theme";
 
+import { AppText } from "./app-text";
 import { cardFrame } from "./card";
 import { Figure } from "./figure";
 import { Icon } from "./icon";
-import { AppText } from "./app-text";
 import { Row } from "./row";
 
 interface Tile {

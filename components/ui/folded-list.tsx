@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 
-import { copy } from "@/constants/copy";
+import { useCopy } from "@/hooks/use-copy";
 
 import { Button } from "./button";
 
@@ -17,6 +17,7 @@ export function FoldedList<Item>({
   items,
   renderItem,
 }: FoldedListProps<Item>): ReactElement {
+  const copy = useCopy();
   const [shown, setShown] = useState(FIRST_ROWS);
   return (
     <>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { palette, space, type IconName } from "@/constants/theme";
 
+import { AppText } from "./app-text";
 import { cardFrame } from "./card";
 import { Icon } from "./icon";
-import { AppText } from "./app-text";
 import { Row } from "./row";
 import { Touchable } from "./touchable";
 

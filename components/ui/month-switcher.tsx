@@ -2,22 +2,22 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ChoiceChips } from "@/components/form/choice-chips";
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
-import type { MonthSpan } from "@/lib/engine/periods/history";
+import { useCopy } from "@/hooks/use-copy";
 import { addMonths, listMonths } from "@/lib/engine/basics/months";
-import { monthAndYear, shortMonth } from "@/lib/format/dates";
+import type { MonthSpan } from "@/lib/engine/periods/history";
+import { yearOf } from "@/lib/format/dates";
 import type { Month } from "@/types";
 
+import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
-import { AppText } from "./app-text";
 import { Row } from "./row";
 import { Touchable } from "./touchable";
 
 interface MonthSwitcherProps {
   month: Month;
-  title?: string;
+  title: string;
   span: MonthSpan;
   onChange(month: Month): void;
   /** The start of its test ids. */
@@ -27,13 +27,14 @@ interface MonthSwitcherProps {
 /** Steps from month to month, or unfolds a year of them to jump to. */
 export function MonthSwitcher({
   month,
-  title = monthAndYear(month),
+  title,
   span,
   onChange,
   name,
 }: MonthSwitcherProps): ReactElement {
+  const copy = useCopy();
   const [openYear, setOpenYear] = useState<number>();
-  const yearOf = (of: Month) => Number(of.slice(0, 4));
+
   const isOpen = openYear !== undefined;
   const choose = (chosen: Month) => {
     setOpenYear(undefined);
@@ -79,7 +80,7 @@ export function MonthSwitcher({
               disabled={openYear <= yearOf(span.first)}
               onPress={() => setOpenYear(openYear - 1)}
             />
-            <AppText kind="strong">{openYear}</AppText>
+            <AppText kind="strong">{copy.dates.year(openYear)}</AppText>
             <IconButton
               icon="chevron-double-right"
               label={copy.nextYear}
@@ -88,14 +89,14 @@ export function MonthSwitcher({
             />
           </Row>
           <ChoiceChips
-            label={String(openYear)}
+            label={copy.dates.year(openYear)}
             hidesLabel
             columns={4}
             value={month}
             onChange={choose}
             choices={listMonths(`${openYear}-01`, 12).map((each) => ({
               value: each,
-              title: shortMonth(each),
+              title: copy.dates.shortMonth(each),
               disabled: each < span.first || each > span.last,
               testID: `${name}-pick-${each}`,
             }))}

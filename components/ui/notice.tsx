@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { palette, type IconName } from "@/constants/theme";
 
-import { Icon } from "./icon";
 import { AppText } from "./app-text";
+import { Icon } from "./icon";
 import { Row } from "./row";
 
 interface NoticeProps {

@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 
-import { IconButton } from "./icon-button";
 import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
 import { Row } from "./row";
 
 interface ScreenFrameProps {
@@ -28,6 +28,7 @@ export function ScreenFrame({
   isTab,
   children,
 }: ScreenFrameProps): ReactElement {
+  const copy = useCopy();
   const insets = useSafeAreaInsets();
   const bottom = isTab ? 0 : insets.bottom;
   return (

@@ -13,14 +13,14 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { copy } from "@/constants/copy";
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 import { useAndroidBack } from "@/hooks/use-android-back";
+import { useCopy } from "@/hooks/use-copy";
 import { MOTION } from "@/hooks/use-eased";
 import { actions } from "@/lib/store";
 
-import { IconButton } from "./icon-button";
 import { AppText } from "./app-text";
+import { IconButton } from "./icon-button";
 import { Row } from "./row";
 
 interface SheetProps {
@@ -64,6 +64,7 @@ export function Sheet({
   footer,
   children,
 }: SheetProps): ReactElement {
+  const copy = useCopy();
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();

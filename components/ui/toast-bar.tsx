@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 import { actions, useAppStore } from "@/lib/store";
 
-import { Button } from "./button";
 import { AppText } from "./app-text";
+import { Button } from "./button";
 
 const PLAIN_MS = 3_000;
 const WITH_ACTION_MS = 8_000;

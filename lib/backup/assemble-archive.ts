@@ -3,11 +3,11 @@ import {
   MAX_TRANSFERS_PER_PERIOD,
 } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
-import { backupCopy } from "@/constants/copy/backup";
+import { backupCopy } from "@/constants/copy/en/backup";
 import { compareDates } from "@/lib/engine/basics/days";
 import { sumOfCategories } from "@/lib/engine/basics/money";
-import { buildReport } from "@/lib/engine/periods/report";
 import { sharesOf } from "@/lib/engine/categories/shares";
+import { buildReport } from "@/lib/engine/periods/report";
 import type { Archive, Ledger, Period, PeriodReport } from "@/types";
 
 import type { Backup } from "./backup-format";

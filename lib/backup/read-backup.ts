@@ -1,7 +1,7 @@
 import type * as z from "zod";
 
 import { MAX_BACKUP_MEGABYTES } from "@/constants/bounds";
-import { backupCopy } from "@/constants/copy/backup";
+import { backupCopy } from "@/constants/copy/en/backup";
 import type { Archive } from "@/types";
 
 import { assembleArchive } from "./assemble-archive";

@@ -1,24 +1,15 @@
-import dayjs from "dayjs";
+import { dayOfMonth, weekdayOf } from "@/lib/engine/basics/days";
+import type { Day, Month } from "@/types";
 
-import type { DayRange } from "@/lib/engine/basics/days";
-import type { Day, Month, PeriodOutline } from "@/types";
+export const yearOf = (date: Day | Month): number => Number(date.slice(0, 4));
 
-// Noon exists on every day; midnight does not, where clocks change then.
-const show = (day: Day, pattern: string): string =>
-  dayjs(`${day}T12:00`).format(pattern);
+/** 1 to 12. */
+export const monthNumber = (date: Day | Month): number =>
+  Number(date.slice(5, 7));
 
-export const shortDate = (day: Day): string => show(day, "D MMM");
-export const fullDate = (day: Day): string => show(day, "D MMM YYYY");
-export const weekdayAndDate = (day: Day): string => show(day, "ddd D MMM");
-export const weekdayName = (day: Day): string => show(day, "ddd");
-
-export const monthAndYear = (month: Month): string =>
-  show(`${month}-01`, "MMMM YYYY");
-export const shortMonth = (month: Month): string => show(`${month}-01`, "MMM");
-
-/** For days of one month. */
-export const daysOfMonth = ({ first, last }: DayRange): string =>
-  first === last ? shortDate(last) : `${show(first, "D")}–${shortDate(last)}`;
-
-export const periodDates = (period: PeriodOutline): string =>
-  `${shortDate(period.startDate)} – ${fullDate(period.nextIncomeDate)}`;
+export const partsOf = (day: Day) => ({
+  year: yearOf(day),
+  month: monthNumber(day),
+  date: dayOfMonth(day),
+  weekday: weekdayOf(day),
+});

@@ -1,11 +1,11 @@
 import { TYPICAL_ANSWERS, type Answers } from "@/lib/engine/categories/coach";
-import { suggestFirstIncomeDate } from "@/lib/engine/periods/payday";
-import type { PlanChange } from "@/lib/engine/periods/plan";
 import {
   DEFAULT_SHARES,
   sharesOf,
   type Shares,
 } from "@/lib/engine/categories/shares";
+import { suggestFirstIncomeDate } from "@/lib/engine/periods/payday";
+import type { PlanChange } from "@/lib/engine/periods/plan";
 import type { Budget, Day } from "@/types";
 
 import {

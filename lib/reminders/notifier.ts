@@ -1,16 +1,16 @@
 import {
   AndroidImportance,
-  SchedulableTriggerInputTypes,
   cancelAllScheduledNotificationsAsync,
   getPermissionsAsync,
   requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationChannelAsync,
   setNotificationHandler,
 } from "expo-notifications";
 import { Platform } from "react-native";
 
-import { settingsCopy } from "@/constants/copy/settings";
+import { settingsCopy } from "@/constants/copy/en/settings";
 
 const CHANNEL = "reminders";
 const { notification } = settingsCopy;

@@ -1,5 +1,5 @@
-import { digestOf } from "@/lib/engine/periods/history";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import { digestOf } from "@/lib/engine/periods/history";
 import { oneAtATime, type TaskRunner } from "@/lib/one-at-a-time";
 import type {
   Archive,

@@ -1,11 +1,16 @@
 import { readClock } from "@/lib/clock";
-import { closePeriod, type CloseInput } from "@/lib/engine/periods/closing";
+import {
+  moveBudget,
+  undoTransfer,
+  type TransferInput,
+} from "@/lib/engine/categories/transfers";
 import {
   addExpense,
   deleteExpense,
   editExpense,
   type ExpenseInput,
 } from "@/lib/engine/entries/expenses";
+import { closePeriod, type CloseInput } from "@/lib/engine/periods/closing";
 import { postponeIncome } from "@/lib/engine/periods/payday";
 import {
   changePlan,
@@ -13,11 +18,6 @@ import {
   type PlanChange,
 } from "@/lib/engine/periods/plan";
 import { settle } from "@/lib/engine/periods/settle";
-import {
-  moveBudget,
-  undoTransfer,
-  type TransferInput,
-} from "@/lib/engine/categories/transfers";
 import { newId } from "@/lib/new-id";
 import type { Budget, Settings } from "@/types";
 

@@ -2,18 +2,18 @@ import { expect, test } from "@jest/globals";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { standings } from "@/lib/engine/categories/standings";
-import { closeOutlook, closePeriod } from "@/lib/engine/periods/closing";
-import { recommendShares } from "@/lib/engine/categories/coach";
-import { planDays } from "@/lib/engine/limits/daily-limits";
-import { digestOf } from "@/lib/engine/periods/history";
 import { perCategory } from "@/lib/engine/basics/money";
-import { summariseMonth } from "@/lib/engine/summaries/month-summary";
-import { remaining } from "@/lib/engine/periods/period";
+import { recommendShares } from "@/lib/engine/categories/coach";
 import {
   DEFAULT_SHARES,
   newCategoryBudgets,
 } from "@/lib/engine/categories/shares";
+import { standings } from "@/lib/engine/categories/standings";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { closeOutlook, closePeriod } from "@/lib/engine/periods/closing";
+import { digestOf } from "@/lib/engine/periods/history";
+import { remaining } from "@/lib/engine/periods/period";
+import { summariseMonth } from "@/lib/engine/summaries/month-summary";
 import { closeInput, EVEN, on } from "@/tests/support/budgets";
 
 const casesIn = (name) =>

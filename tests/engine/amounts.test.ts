@@ -1,7 +1,7 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { shortDigits, won } from "@/lib/format/won";
+import { amountCopy, won } from "@/constants/copy/en/formats";
 import { readAmount, readSignedAmount } from "@/lib/input/read-amount";
 import { readWeight } from "@/lib/input/read-weight";
 import { problemOf } from "@/tests/support/problems";
@@ -73,7 +73,7 @@ test("a calendar cell's amount is short, and never rounded up", () => {
   const amounts = [
     999_999, 1_000_000, 1_259_999, 99_999_999, 100_000_000, 9_999_999_999,
   ];
-  expect(amounts.map(shortDigits)).toEqual([
+  expect(amounts.map(amountCopy.short)).toEqual([
     "999,999",
     "1M",
     "1.25M",

@@ -1,19 +1,19 @@
 import { describe, expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { calendarDays, countClosedDays } from "@/lib/engine/summaries/calendar";
+import { addDays } from "@/lib/engine/basics/days";
+import { sumBy } from "@/lib/engine/basics/money";
+import { deleteExpense, editExpense } from "@/lib/engine/entries/expenses";
+import { planDays } from "@/lib/engine/limits/daily-limits";
 import {
   closeOutlook,
   closePeriod,
   goalParts,
   lowerGoal,
 } from "@/lib/engine/periods/closing";
-import { planDays } from "@/lib/engine/limits/daily-limits";
-import { addDays } from "@/lib/engine/basics/days";
-import { deleteExpense, editExpense } from "@/lib/engine/entries/expenses";
-import { sumBy } from "@/lib/engine/basics/money";
 import { postponeIncome } from "@/lib/engine/periods/payday";
 import { remaining } from "@/lib/engine/periods/period";
+import { calendarDays, countClosedDays } from "@/lib/engine/summaries/calendar";
 import {
   closed,
   closeInput,

@@ -1,14 +1,14 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
-import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
 import { addDays, listDays, weekOf } from "@/lib/engine/basics/days";
-import { limitTerms } from "@/lib/engine/limits/limit-terms";
 import { sumBy } from "@/lib/engine/basics/money";
+import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
+import { limitTerms } from "@/lib/engine/limits/limit-terms";
+import { todayFigures } from "@/lib/engine/limits/today";
 import { plannedRange, remaining } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
-import { todayFigures } from "@/lib/engine/limits/today";
+import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
 import { anyMorning } from "@/tests/support/arbitraries";
 import { on, spend } from "@/tests/support/budgets";
 

@@ -1,9 +1,9 @@
 import { expect, test } from "@jest/globals";
 
-import { calendarDays } from "@/lib/engine/summaries/calendar";
 import { addDays, daysBetween, isDay } from "@/lib/engine/basics/days";
-import { expenseEffect } from "@/lib/engine/limits/expense-effect";
 import { addExpense, editExpense } from "@/lib/engine/entries/expenses";
+import { expenseEffect } from "@/lib/engine/limits/expense-effect";
+import { calendarDays } from "@/lib/engine/summaries/calendar";
 import {
   expenseInput,
   MONDAY,

@@ -1,14 +1,14 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { closedWithin, monthsWithData } from "@/lib/engine/periods/history";
 import { sumBy, sumOfCategories } from "@/lib/engine/basics/money";
+import { listMonths } from "@/lib/engine/basics/months";
+import { closedWithin, monthsWithData } from "@/lib/engine/periods/history";
 import {
   summariseMonth,
   summaryRange,
 } from "@/lib/engine/summaries/month-summary";
 import { monthTrend } from "@/lib/engine/summaries/month-trend";
-import { listMonths } from "@/lib/engine/basics/months";
 import { closed, spend, started } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { anyLifetime, live } from "@/tests/support/lifetimes";

@@ -1,10 +1,10 @@
 import { expect, test } from "@jest/globals";
 
 import { recommendShares } from "@/lib/engine/categories/coach";
+import { DEFAULT_SHARES } from "@/lib/engine/categories/shares";
 import { planDays } from "@/lib/engine/limits/daily-limits";
 import { changePlan, sampleLimits } from "@/lib/engine/periods/plan";
 import { settle } from "@/lib/engine/periods/settle";
-import { DEFAULT_SHARES } from "@/lib/engine/categories/shares";
 import {
   closed,
   MONDAY,

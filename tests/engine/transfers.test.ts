@@ -1,12 +1,9 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { pacedStandings, standings } from "@/lib/engine/categories/standings";
-import { planDays } from "@/lib/engine/limits/daily-limits";
 import { perCategory, sumOfCategories } from "@/lib/engine/basics/money";
-import { changePlan } from "@/lib/engine/periods/plan";
 import { attempt } from "@/lib/engine/basics/refusal";
-import { settle } from "@/lib/engine/periods/settle";
+import { pacedStandings, standings } from "@/lib/engine/categories/standings";
 import {
   moveBudget,
   moveShortcuts,
@@ -14,6 +11,9 @@ import {
   undoOverrun,
   undoTransfer,
 } from "@/lib/engine/categories/transfers";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { changePlan } from "@/lib/engine/periods/plan";
+import { settle } from "@/lib/engine/periods/settle";
 import { anyCategory, anyMorning } from "@/tests/support/arbitraries";
 import {
   closed,

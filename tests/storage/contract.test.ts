@@ -2,8 +2,8 @@ import { beforeEach, describe, expect, test } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage/jest/async-storage-mock";
 
 import { writeBackup } from "@/lib/backup/backup-format";
-import { closePeriod } from "@/lib/engine/periods/closing";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import { closePeriod } from "@/lib/engine/periods/closing";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { memoryValues } from "@/lib/storage/memory-values";
 import {

@@ -1,23 +1,23 @@
 import { describe, expect, test } from "@jest/globals";
 
 import { writeBackup } from "@/lib/backup/backup-format";
-import { closePeriod } from "@/lib/engine/periods/closing";
+import { moveBudget, undoTransfer } from "@/lib/engine/categories/transfers";
 import {
   addExpense,
   deleteExpense,
   editExpense,
 } from "@/lib/engine/entries/expenses";
+import { closePeriod } from "@/lib/engine/periods/closing";
 import { postponeIncome } from "@/lib/engine/periods/payday";
 import { changePlan } from "@/lib/engine/periods/plan";
 import { settle } from "@/lib/engine/periods/settle";
-import { moveBudget, undoTransfer } from "@/lib/engine/categories/transfers";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import {
   closeInput,
+  EVEN,
   expenseInput,
   on,
   started,
-  EVEN,
 } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { blankDisk, PLATFORMS } from "@/tests/support/simulated-devices";

@@ -1,10 +1,10 @@
 import { CATEGORIES, METHODS } from "@/constants/categories";
 import { addDays, listDays } from "@/lib/engine/basics/days";
-import { addExpense } from "@/lib/engine/entries/expenses";
 import { addMonths } from "@/lib/engine/basics/months";
+import { moveBudget } from "@/lib/engine/categories/transfers";
+import { addExpense } from "@/lib/engine/entries/expenses";
 import { spendable } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
-import { moveBudget } from "@/lib/engine/categories/transfers";
 
 import {
   closed,

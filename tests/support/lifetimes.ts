@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { addDays, daysBetween } from "@/lib/engine/basics/days";
+import { attempt } from "@/lib/engine/basics/refusal";
 import {
   deleteExpense,
   editExpense,
@@ -9,7 +10,6 @@ import {
 import { postponeIncome, postponementsLeft } from "@/lib/engine/periods/payday";
 import { isIncomeDue } from "@/lib/engine/periods/period";
 import { changePlan } from "@/lib/engine/periods/plan";
-import { attempt } from "@/lib/engine/basics/refusal";
 import { settle } from "@/lib/engine/periods/settle";
 
 import { anyCategory, anyWeights } from "./arbitraries";

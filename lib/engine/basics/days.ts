@@ -1,5 +1,5 @@
 import { FIRST_YEAR, LAST_YEAR } from "@/constants/bounds";
-import type { Day } from "@/types";
+import type { Day, DayRange } from "@/types";
 
 // Days are counted in UTC, where none is longer or shorter than another.
 // Plain Date calls, because these run inside the per-day loops.
@@ -7,11 +7,6 @@ const DAY_MS = 86_400_000;
 const EPOCH_WEEKDAY = 3;
 
 export const DAYS_IN_WEEK = 7;
-
-export interface DayRange {
-  first: Day;
-  last: Day;
-}
 
 const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 

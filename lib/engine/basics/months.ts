@@ -1,9 +1,7 @@
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc";
 
-import type { Day, Month } from "@/types";
-
-import type { DayRange } from "./days";
+import type { Day, DayRange, Month } from "@/types";
 
 dayjs.extend(utc);
 

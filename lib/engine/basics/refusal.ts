@@ -1,6 +1,6 @@
-import type { Day, Expense } from "@/types";
+import type { Day, DayRange, Expense } from "@/types";
 
-import { isDay, isWithin, type DayRange } from "./days";
+import { isDay, isWithin } from "./days";
 
 /** The input that a refusal is shown beside; "form" is none in particular. */
 export type Field =

@@ -1,6 +1,6 @@
+import { toPercents } from "@/lib/engine/basics/money";
 import type { CoachAnswers } from "@/types";
 
-import { toPercents } from "@/lib/engine/basics/money";
 import { DEFAULT_SHARES, type Shares } from "./shares";
 
 export type Answers = Omit<CoachAnswers, "answeredAt">;

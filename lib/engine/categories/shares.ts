@@ -1,12 +1,11 @@
 import { CATEGORIES } from "@/constants/categories";
-import type { CategoryBudget, Ledger, PerCategory } from "@/types";
-
 import {
   perCategory,
   portion,
   sumOfCategories,
 } from "@/lib/engine/basics/money";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import type { CategoryBudget, Ledger, PerCategory } from "@/types";
 
 /** Whole percents. Records hold them as fractions, as a backup does. */
 export type Shares = PerCategory<number>;

@@ -1,5 +1,3 @@
-import type { Budget, Category, Day, Ledger, PerCategory } from "@/types";
-
 import { daysBetween } from "@/lib/engine/basics/days";
 import {
   perCategory,
@@ -8,14 +6,16 @@ import {
   totalOf,
   totalsByCategory,
 } from "@/lib/engine/basics/money";
+import { weighDays } from "@/lib/engine/limits/weights";
 import {
   billsIn,
   daysUntilIncome,
   plannedRange,
   spendable,
 } from "@/lib/engine/periods/period";
+import type { Budget, Category, Day, Ledger, PerCategory } from "@/types";
+
 import { allot, sharesOf } from "./shares";
-import { weighDays } from "@/lib/engine/limits/weights";
 
 export interface Outcome {
   category: Category;

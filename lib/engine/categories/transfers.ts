@@ -1,9 +1,9 @@
 import { MAX_TRANSFERS_PER_PERIOD } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
+import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
 import type { Budget, Category, Ledger, Moment, Transfer } from "@/types";
 
 import { newOverrun, standings } from "./standings";
-import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
 
 export type TransferInput = Omit<Transfer, "periodId" | "createdAt">;
 export type Route = Pick<Transfer, "fromCategory" | "toCategory">;

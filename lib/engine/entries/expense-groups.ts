@@ -1,11 +1,6 @@
-import type { Category, Day, Expense, Ledger, Method } from "@/types";
-
-import {
-  compareDates,
-  isWithin,
-  type DayRange,
-} from "@/lib/engine/basics/days";
+import { compareDates, isWithin } from "@/lib/engine/basics/days";
 import { totalOf } from "@/lib/engine/basics/money";
+import type { Category, Day, DayRange, Expense, Ledger, Method } from "@/types";
 
 export interface ExpenseFilter {
   category?: Category;

@@ -3,15 +3,14 @@ import {
   MAX_EXPENSES_PER_PERIOD,
   MAX_MEMO_LENGTH,
 } from "@/constants/bounds";
-import type { Budget, Day, Expense, Moment, Period } from "@/types";
-
-import { later, type DayRange } from "@/lib/engine/basics/days";
-import { isBill, plannedRange } from "@/lib/engine/periods/period";
+import { later } from "@/lib/engine/basics/days";
 import {
   Refusal,
   requireAmount,
   requireDay,
 } from "@/lib/engine/basics/refusal";
+import { isBill, plannedRange } from "@/lib/engine/periods/period";
+import type { Budget, Day, DayRange, Expense, Moment, Period } from "@/types";
 
 export type ExpenseInput = Omit<
   Expense,

@@ -1,9 +1,9 @@
-import type { Budget, Day } from "@/types";
-
-import { EMPTY_DAY, totalsByDay, type DayTotals } from "./day-totals";
 import { DAYS_IN_WEEK, listDays, weekdayOf } from "@/lib/engine/basics/days";
 import { portion, sumBy } from "@/lib/engine/basics/money";
 import { plannedRange, spendable } from "@/lib/engine/periods/period";
+import type { Budget, Day } from "@/types";
+
+import { EMPTY_DAY, totalsByDay, type DayTotals } from "./day-totals";
 import { TENTHS, weighDays } from "./weights";
 
 export interface PlannedDay extends DayTotals {

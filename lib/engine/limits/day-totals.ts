@@ -1,6 +1,5 @@
-import type { Day, Expense } from "@/types";
-
 import { isBill } from "@/lib/engine/periods/period";
+import type { Day, Expense } from "@/types";
 
 export interface DayTotals {
   /** Ordinary spending: what counts against the day's limit. */

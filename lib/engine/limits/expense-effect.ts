@@ -1,9 +1,9 @@
-import type { Budget, Day } from "@/types";
-
-import { isOver, planDays, type PlannedDay } from "./daily-limits";
 import { weekOf } from "@/lib/engine/basics/days";
 import { sumBy } from "@/lib/engine/basics/money";
 import { remaining } from "@/lib/engine/periods/period";
+import type { Budget, Day } from "@/types";
+
+import { isOver, planDays, type PlannedDay } from "./daily-limits";
 
 export type ExpenseEffect =
   | { kind: "overdrawn"; by: number }

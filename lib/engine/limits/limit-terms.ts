@@ -1,12 +1,12 @@
-import type { Budget, Day } from "@/types";
-
-import { planToday } from "./daily-limits";
 import { totalOf } from "@/lib/engine/basics/money";
 import {
   billsIn,
   daysUntilIncome,
   spendable,
 } from "@/lib/engine/periods/period";
+import type { Budget, Day } from "@/types";
+
+import { planToday } from "./daily-limits";
 import { TENTHS } from "./weights";
 
 /**

@@ -1,9 +1,9 @@
-import type { Budget, Day } from "@/types";
-
-import { isOver, planDays, planToday, type PlannedDay } from "./daily-limits";
 import { addDays, listDays, weekOf } from "@/lib/engine/basics/days";
 import { sumBy } from "@/lib/engine/basics/money";
 import { daysUntilIncome, remaining } from "@/lib/engine/periods/period";
+import type { Budget, Day } from "@/types";
+
+import { isOver, planDays, planToday, type PlannedDay } from "./daily-limits";
 
 export interface WeekDay {
   date: Day;

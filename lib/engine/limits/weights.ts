@@ -1,14 +1,12 @@
 import { MAX_WEIGHT } from "@/constants/bounds";
-import type { Weights } from "@/types";
-
 import {
   DAYS_IN_WEEK,
   daysBetween,
   isWeekend,
   weekdayOf,
-  type DayRange,
 } from "@/lib/engine/basics/days";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import type { DayRange, Weights } from "@/types";
 
 export const DEFAULT_WEIGHTS: Weights = {
   weekdayWeight: 1,

@@ -1,8 +1,17 @@
 import { MAX_BALANCE } from "@/constants/bounds";
+import { addDays, dayOfMonth, earlier, later } from "@/lib/engine/basics/days";
+import {
+  Refusal,
+  requireAmount,
+  requireDay,
+} from "@/lib/engine/basics/refusal";
+import { newCategoryBudgets, sharesOf } from "@/lib/engine/categories/shares";
+import { finalLimits } from "@/lib/engine/limits/stored-limits";
 import type {
   BudgetWithHistory,
   ClosedLedger,
   Day,
+  DayRange,
   Expense,
   Ledger,
   Moment,
@@ -10,23 +19,9 @@ import type {
   Revision,
 } from "@/types";
 
-import {
-  addDays,
-  dayOfMonth,
-  earlier,
-  later,
-  type DayRange,
-} from "@/lib/engine/basics/days";
 import { incomeDateRange, paydayOf, suggestNextIncomeDate } from "./payday";
 import { lastExpenseDay, remaining } from "./period";
-import {
-  Refusal,
-  requireAmount,
-  requireDay,
-} from "@/lib/engine/basics/refusal";
 import { buildReport, savingsKept } from "./report";
-import { newCategoryBudgets, sharesOf } from "@/lib/engine/categories/shares";
-import { finalLimits } from "@/lib/engine/limits/stored-limits";
 
 export interface CloseInput {
   /** The period the user was looking at, so that no other is closed. */

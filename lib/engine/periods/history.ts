@@ -1,15 +1,15 @@
+import { monthOf } from "@/lib/engine/basics/months";
+import { expenseDateRange } from "@/lib/engine/entries/expenses";
+import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
 import type {
   BudgetWithHistory,
   Day,
+  DayRange,
   Ledger,
   Month,
   PeriodDigest,
 } from "@/types";
 
-import type { DayRange } from "@/lib/engine/basics/days";
-import { expenseDateRange } from "@/lib/engine/entries/expenses";
-import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
-import { monthOf } from "@/lib/engine/basics/months";
 import { lastExpenseDay, remaining } from "./period";
 
 export interface MonthSpan {

@@ -1,15 +1,10 @@
 import { MAX_DAYS_AHEAD, MAX_POSTPONEMENTS } from "@/constants/bounds";
-import type { Budget, Day, Moment, Period } from "@/types";
-
-import {
-  addDays,
-  dayOfMonth,
-  later,
-  type DayRange,
-} from "@/lib/engine/basics/days";
+import { addDays, dayOfMonth, later } from "@/lib/engine/basics/days";
 import { addMonths, dayInMonth, monthOf } from "@/lib/engine/basics/months";
-import { isIncomeDue } from "./period";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import type { Budget, Day, DayRange, Moment, Period } from "@/types";
+
+import { isIncomeDue } from "./period";
 
 /** The commonest payday in Korea; offered at setup. */
 const COMMON_PAYDAY = 25;

@@ -1,12 +1,13 @@
-import type { Day, Expense, Ledger, Period } from "@/types";
-
-import {
-  addDays,
-  daysBetween,
-  later,
-  type DayRange,
-} from "@/lib/engine/basics/days";
+import { addDays, daysBetween, later } from "@/lib/engine/basics/days";
 import { totalOf } from "@/lib/engine/basics/money";
+import type {
+  Day,
+  DayRange,
+  Expense,
+  Ledger,
+  Period,
+  PeriodOutline,
+} from "@/types";
 
 type Funds = Pick<Period, "startBalance" | "savingsGoal">;
 
@@ -47,3 +48,9 @@ export const billsIn = (expenses: readonly Expense[], today: Day): Expense[] =>
 
 export const lastExpenseDay = (expenses: readonly Expense[], from: Day): Day =>
   expenses.reduce((last, expense) => later(last, expense.date), from);
+
+/** From a period's start to its income date, as it is named on screen. */
+export const periodSpan = (period: PeriodOutline): DayRange => ({
+  first: period.startDate,
+  last: period.nextIncomeDate,
+});

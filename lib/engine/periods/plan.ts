@@ -1,24 +1,24 @@
 import { MAX_BALANCE } from "@/constants/bounds";
-import type { Budget, Day, Ledger, Moment, Period, Weights } from "@/types";
-
-import type { Answers } from "@/lib/engine/categories/coach";
-import { planDays } from "@/lib/engine/limits/daily-limits";
 import { dayOfMonth, isWeekend, weekdayOf } from "@/lib/engine/basics/days";
-import { newestFirst } from "@/lib/engine/entries/expense-groups";
-import { incomeDateRange } from "./payday";
-import { spendable } from "./period";
 import {
   Refusal,
   requireAmount,
   requireDay,
 } from "@/lib/engine/basics/refusal";
+import type { Answers } from "@/lib/engine/categories/coach";
 import {
   DEFAULT_SHARES,
   newCategoryBudgets,
   requireShares,
   type Shares,
 } from "@/lib/engine/categories/shares";
+import { newestFirst } from "@/lib/engine/entries/expense-groups";
+import { planDays } from "@/lib/engine/limits/daily-limits";
 import { DEFAULT_WEIGHTS, requireWeights } from "@/lib/engine/limits/weights";
+import type { Budget, Day, Ledger, Moment, Period, Weights } from "@/types";
+
+import { incomeDateRange } from "./payday";
+import { spendable } from "./period";
 
 /** What setup, the coach and Settings can set. A missing key is left as is. */
 export interface PlanChange {

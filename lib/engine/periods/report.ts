@@ -1,8 +1,8 @@
 import { CATEGORIES } from "@/constants/categories";
+import { perCategory, totalOf } from "@/lib/engine/basics/money";
+import { standings, type Outcome } from "@/lib/engine/categories/standings";
 import type { Ledger, PeriodOutline, PeriodReport } from "@/types";
 
-import { standings, type Outcome } from "@/lib/engine/categories/standings";
-import { perCategory, totalOf } from "@/lib/engine/basics/money";
 import { remaining, spendable } from "./period";
 
 export const isGoalMet = (savedVsPlan: number): boolean => savedVsPlan >= 0;

@@ -1,8 +1,8 @@
+import { refreshCategoryLimits } from "@/lib/engine/categories/standings";
+import { storeTodaysLimit } from "@/lib/engine/limits/stored-limits";
 import type { Budget, Moment } from "@/types";
 
-import { refreshCategoryLimits } from "@/lib/engine/categories/standings";
 import { todayIn } from "./period";
-import { storeTodaysLimit } from "@/lib/engine/limits/stored-limits";
 
 /** Brings the stored, derived figures up to date. Follows every change. */
 export function settle<Changed extends Budget>(

@@ -1,14 +1,13 @@
-import type { Budget, Day } from "@/types";
-
-import { planDays } from "@/lib/engine/limits/daily-limits";
-import { EMPTY_DAY, totalsByDay } from "@/lib/engine/limits/day-totals";
 import {
   addDays,
   daysBetween,
   later,
   listDays,
 } from "@/lib/engine/basics/days";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { EMPTY_DAY, totalsByDay } from "@/lib/engine/limits/day-totals";
 import { lastExpenseDay } from "@/lib/engine/periods/period";
+import type { Budget, Day } from "@/types";
 
 export interface BalanceFlow {
   /** Each morning's balance, from the start to the income date. */

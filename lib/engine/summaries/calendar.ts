@@ -1,20 +1,21 @@
-import type { Budget, ClosedLedger, Day, Ledger, Period } from "@/types";
-
+import { addDays, isWithin, listDays } from "@/lib/engine/basics/days";
+import { sumBy } from "@/lib/engine/basics/money";
+import { expenseDateRange } from "@/lib/engine/entries/expenses";
 import { isOver, planDays } from "@/lib/engine/limits/daily-limits";
 import {
   EMPTY_DAY,
   totalsByDay,
   type DayTotals,
 } from "@/lib/engine/limits/day-totals";
-import {
-  addDays,
-  isWithin,
-  listDays,
-  type DayRange,
-} from "@/lib/engine/basics/days";
-import { expenseDateRange } from "@/lib/engine/entries/expenses";
-import { sumBy } from "@/lib/engine/basics/money";
 import { plannedRange } from "@/lib/engine/periods/period";
+import type {
+  Budget,
+  ClosedLedger,
+  Day,
+  DayRange,
+  Ledger,
+  Period,
+} from "@/types";
 
 /** One period's side of a day. An arrival day can have two. */
 export interface DayPart extends DayTotals {

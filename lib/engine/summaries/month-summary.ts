@@ -1,17 +1,4 @@
-import type {
-  BudgetWithHistory,
-  ClosedLedger,
-  Day,
-  Month,
-  PerCategory,
-  Period,
-  PeriodDigest,
-} from "@/types";
-
-import { calendarDays, countDays, type DayCounts } from "./calendar";
-import { dayOfMonth, type DayRange } from "@/lib/engine/basics/days";
-import { findExpenses } from "@/lib/engine/entries/expense-groups";
-import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
+import { dayOfMonth } from "@/lib/engine/basics/days";
 import {
   perCategory,
   portion,
@@ -27,7 +14,21 @@ import {
   monthOf,
   monthRange,
 } from "@/lib/engine/basics/months";
+import { findExpenses } from "@/lib/engine/entries/expense-groups";
+import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
 import { lastExpenseDay, plannedRange } from "@/lib/engine/periods/period";
+import type {
+  BudgetWithHistory,
+  ClosedLedger,
+  Day,
+  DayRange,
+  Month,
+  PerCategory,
+  Period,
+  PeriodDigest,
+} from "@/types";
+
+import { calendarDays, countDays, type DayCounts } from "./calendar";
 
 export interface Pay {
   date: Day;

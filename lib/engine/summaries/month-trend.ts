@@ -1,10 +1,10 @@
+import { earlier, later } from "@/lib/engine/basics/days";
+import { sumBy, totalOf } from "@/lib/engine/basics/money";
+import { addMonths, listMonths } from "@/lib/engine/basics/months";
+import { digestOf, monthsWithData } from "@/lib/engine/periods/history";
 import type { BudgetWithHistory, Day, Month } from "@/types";
 
-import { earlier, later } from "@/lib/engine/basics/days";
-import { digestOf, monthsWithData } from "@/lib/engine/periods/history";
-import { sumBy, totalOf } from "@/lib/engine/basics/money";
 import { paysIn } from "./month-summary";
-import { addMonths, listMonths } from "@/lib/engine/basics/months";
 
 export interface TrendMonth {
   month: Month;

@@ -1,6 +1,6 @@
-import { groupDigits } from "@/lib/format/won";
+import { groupDigits } from "@/lib/format/digits";
 
-import { counted } from "./common";
+import { counted } from "./formats";
 
 export const backupCopy = {
   title: "Backup",

@@ -1,5 +1,4 @@
 export const calendarCopy = {
-  weekdays: ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"],
   within: "Within the limit",
   over: "Over the limit",
   noSpend: "No-spend day",

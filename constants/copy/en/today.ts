@@ -1,4 +1,4 @@
-import { counted } from "./common";
+import { counted } from "./formats";
 
 export const todayCopy = {
   leftToday: "Left to spend today",

@@ -1,8 +1,7 @@
-import { groupDigits } from "@/lib/format/won";
+import { groupDigits } from "@/lib/format/digits";
 import type { Method, PerCategory } from "@/types";
 
-export const counted = (count: number, noun: string): string =>
-  `${groupDigits(count)} ${noun}${count === 1 ? "" : "s"}`;
+import { counted } from "./formats";
 
 export const commonCopy = {
   appName: "Paycheck Cycle Budget",
@@ -27,7 +26,7 @@ export const commonCopy = {
   save: "Save",
   retry: "Try again",
   loading: "Loading",
-  hiddenAmount: "••••",
+
   noAmount: "—",
   limit: "Limit",
   spent: "Spent",
@@ -37,7 +36,6 @@ export const commonCopy = {
   daysWithinLimit: "Days within the limit",
   noSpendDays: "No-spend days",
 
-  overBy: (amount: string) => `Over by ${amount}`,
   days: (count: number) => counted(count, "day"),
   daysAway: (date: string, count: number) =>
     `${date}, ${counted(count, "day")} from today`,

@@ -5,14 +5,10 @@ import {
   MAX_WEIGHT,
 } from "@/constants/bounds";
 import type { Field, Problem } from "@/lib/engine/basics/refusal";
-import { fullDate, shortDate } from "@/lib/format/dates";
-import { won } from "@/lib/format/won";
 
-import { commonCopy, counted } from "./common";
+import { commonCopy } from "./common";
+import { counted, dateCopy, won } from "./formats";
 import { periodCopy } from "./periods";
-
-export const SAVE_FAILED =
-  "Couldn't save. Nothing was changed. Check that the phone has free space, then try again.";
 
 const FIELD_NAMES: Record<Exclude<Field, "form">, string> = {
   amount: "the amount",
@@ -28,10 +24,14 @@ const FIELD_NAMES: Record<Exclude<Field, "form">, string> = {
   shares: "the shares",
 };
 
-export const pointTo = (field: Exclude<Field, "form">): string =>
-  `Check ${FIELD_NAMES[field]}.`;
+export const problemCopy = {
+  saveFailed:
+    "Couldn't save. Nothing was changed. Check that the phone has free space, then try again.",
+  pointTo: (field: Exclude<Field, "form">) => `Check ${FIELD_NAMES[field]}.`,
+  explain,
+};
 
-export function explain(problem: Problem): string {
+function explain(problem: Problem, money: (amount: number) => string): string {
   switch (problem.kind) {
     case "amountMissing":
       return "Enter an amount.";
@@ -50,13 +50,13 @@ export function explain(problem: Problem): string {
     case "moreThanSourceHas":
       return problem.max === 0
         ? "That category has nothing left to move. Choose another."
-        : `The most you can move is ${won(problem.max)}.`;
+        : `The most you can move is ${money(problem.max)}.`;
     case "dateOutOfRange":
-      return `Choose a date from ${fullDate(problem.first)} to ${fullDate(problem.last)}.`;
+      return `Choose a date from ${dateCopy.full(problem.first)} to ${dateCopy.full(problem.last)}.`;
     case "strandsExpense": {
       const { memo, category, amount, date } = problem.expense;
       const name = memo ?? commonCopy.categories[category];
-      return `“${name}” (${won(amount)} on ${shortDate(date)}) would fall outside the period. Choose a later date, or change that expense first.`;
+      return `“${name}” (${money(amount)} on ${dateCopy.short(date)}) would fall outside the period. Choose a later date, or change that expense first.`;
     }
     case "sharesTotal":
       return `The shares add up to ${problem.total}%. They must total 100%.`;
@@ -69,7 +69,7 @@ export function explain(problem: Problem): string {
     case "sameCategory":
       return "Choose two different categories.";
     case "nothingToSpend":
-      return "That leaves nothing to spend. The savings goal must be less than the balance.";
+      return "That leaves nothing to spend. The savings must be less than the balance.";
     case "badWeight":
       return `Enter a weight from 0 to ${MAX_WEIGHT}, in steps of 0.1.`;
     case "bothWeightsZero":

@@ -1,6 +1,6 @@
 import { MAX_POSTPONEMENTS } from "@/constants/bounds";
 
-import { counted } from "./common";
+import { counted } from "./formats";
 
 export const periodCopy = {
   dueTitle: "Has your income arrived?",
