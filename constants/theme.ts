@@ -1,5 +1,4 @@
 import type MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { DarkTheme, type Theme } from "@react-navigation/native";
 
 import type { Method, PerCategory } from "@/types";
 
@@ -32,8 +31,6 @@ export const radius = { control: 12, card: 16, sheet: 24 } as const;
 export const TOUCH_SIZE = 48;
 /** The web build is centred at this width. */
 export const MAX_APP_WIDTH = 480;
-/** Room under a list, so that the add button never covers its last row. */
-export const ADD_BUTTON_CLEARANCE = 88;
 
 export const categoryLook: PerCategory<{ icon: IconName; color: string }> = {
   food: { icon: "silverware-fork-knife", color: palette.orange },
@@ -48,32 +45,4 @@ export const methodIcons: Record<Method, IconName> = {
   check: "credit-card-check-outline",
   credit: "credit-card-clock-outline",
   cash: "cash",
-};
-
-// Not built on MD3DarkTheme, whose import would bundle all of Paper.
-export const paperTheme = {
-  dark: true,
-  colors: {
-    primary: palette.green,
-    primaryContainer: palette.green,
-    onPrimaryContainer: palette.background,
-    background: palette.background,
-    surface: palette.surface,
-    onSurface: palette.text,
-    onSurfaceVariant: palette.muted,
-    backdrop: palette.scrim,
-    elevation: Object.fromEntries(
-      [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, palette.surface])
-    ),
-  },
-};
-
-export const navigationTheme: Theme = {
-  ...DarkTheme,
-  colors: {
-    ...DarkTheme.colors,
-    primary: palette.green,
-    background: palette.background,
-    card: palette.surface,
-  },
 };

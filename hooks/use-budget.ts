@@ -4,12 +4,18 @@ import { todayIn } from "@/lib/engine/periods/period";
 import { useAppStore } from "@/lib/store";
 import type { BudgetWithHistory, Day, Moment } from "@/types";
 
+/** The clock's day, or the open period's first if the clock is before it. */
+export const useToday = (): Day =>
+  useAppStore(({ budget, clockDay }) =>
+    budget ? todayIn(budget.open.period, clockDay) : clockDay
+  );
+
 /** For screens that are shown only once there is a budget. */
 export function useBudget(): { budget: BudgetWithHistory; today: Day } {
   const budget = useAppStore((state) => state.budget);
-  const clockDay = useAppStore((state) => state.clockDay);
+  const today = useToday();
   if (!budget) throw new Error("There is no budget yet");
-  return { budget, today: todayIn(budget.open.period, clockDay) };
+  return { budget, today };
 }
 
 /** For the tabs that look back: after a save, they redraw once Today has. */
@@ -18,5 +24,8 @@ export function useDeferredBudget(): ReturnType<typeof useBudget> {
   return { budget: useDeferredValue(budget), today: useDeferredValue(today) };
 }
 
-/** For a change that is only previewed, whose stamps are never stored. */
-export const previewMoment = (today: Day): Moment => ({ today, now: today });
+/** A preview runs the change that Save will, and then throws it away. */
+export const previewMoment = (today: Day): Moment => ({
+  today,
+  now: `${today}T00:00:00Z`,
+});

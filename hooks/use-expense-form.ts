@@ -70,8 +70,10 @@ export function useExpenseForm(existing?: Expense, startIn?: Category) {
       ),
       action: {
         label: copy.category.move,
-        run: () =>
-          navigation.navigate("Category", { category, isMoving: true }),
+        run() {
+          navigation.navigate("Category", { category });
+          actions.showSheet({ name: "move", category });
+        },
       },
     });
   };

@@ -73,14 +73,19 @@ export function useIncomeForm() {
   const close = () =>
     form.submit(async () => {
       await actions.closePeriod(readInput());
-      actions.showSheet(undefined);
-      navigation.navigate("Report", { periodId: period.id, isFresh: true });
+      navigation.reset({
+        index: 1,
+        routes: [
+          { name: "Tabs" },
+          { name: "Report", params: { periodId: period.id, isFresh: true } },
+        ],
+      });
     });
 
   const postpone = () =>
     postponement.run(async () => {
       await actions.postponeIncome();
-      actions.showSheet(undefined);
+
       actions.showToast({ message: copy.period.postponed });
     });
 

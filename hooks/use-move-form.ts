@@ -19,7 +19,7 @@ import { useDraft } from "./use-draft";
 import { useForm } from "./use-form";
 import { useMoney } from "./use-money";
 
-export function useMoveForm(category: Category, onMoved: () => void) {
+export function useMoveForm(category: Category) {
   const copy = useCopy();
   const money = useMoney();
   const { budget, today } = useBudget();
@@ -46,7 +46,7 @@ export function useMoveForm(category: Category, onMoved: () => void) {
     form.submit(async () => {
       const input = readInput();
       await actions.moveBudget(input);
-      onMoved();
+      actions.showSheet(undefined);
       const target = copy.categories[input.toCategory];
       actions.showToast({
         message: copy.category.moved(money.won(input.amount), target),

@@ -1,42 +1,102 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { CalendarScreen } from "@/app/screens/calendar-screen";
 import { FlowScreen } from "@/app/screens/flow-screen";
 import { TodayScreen } from "@/app/screens/today-screen";
-import { IncomeSheet } from "@/components/periods/income-sheet";
-import { WhySheet } from "@/components/today/why-sheet";
-import { Inert } from "@/components/ui/inert";
-import { useBudget } from "@/hooks/use-budget";
-import { isIncomeDue } from "@/lib/engine/periods/period";
-import { useAppStore } from "@/lib/store";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { palette, space, TOUCH_SIZE, type IconName } from "@/constants/theme";
+import { useToday } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
 
-import { inFocusOnly } from "./in-focus-only";
+import { HEADER_OPTIONS, HeaderButtons } from "./header-parts";
+import { tabLayout } from "./screen-layouts";
 import { TabBar } from "./tab-bar";
 
 const Tab = createBottomTabNavigator();
 
-/** The three tabs, and the sheets that cover them and their bar. */
-export function MainTabs(): ReactElement {
-  const { budget, today } = useBudget();
-  const { period } = budget.open;
-  const opened = useAppStore((state) => state.sheet);
-  const sheet = isIncomeDue(period, today) ? "income" : opened;
+const tabOptions = (
+  name: string,
+  icon: IconName,
+  label: string
+): BottomTabNavigationOptions => ({
+  title: label,
+  tabBarLabel: label,
+  tabBarAccessibilityLabel: label,
+  tabBarButtonTestID: `tab-${name}`,
+  tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+});
+
+function TodayButtons(): ReactElement {
+  const copy = useCopy();
+  const navigation = useNavigation();
   return (
-    <>
-      <Inert isInert={sheet !== undefined}>
-        <Tab.Navigator
-          screenOptions={{ headerShown: false }}
-          screenLayout={inFocusOnly}
-          tabBar={(props) => <TabBar {...props} />}
-        >
-          <Tab.Screen name="Today" component={TodayScreen} />
-          <Tab.Screen name="Calendar" component={CalendarScreen} />
-          <Tab.Screen name="Flow" component={FlowScreen} />
-        </Tab.Navigator>
-      </Inert>
-      {sheet === "income" && <IncomeSheet key={period.id} />}
-      {sheet === "why" && <WhySheet />}
-    </>
+    <HeaderButtons>
+      <IconButton
+        icon="history"
+        label={copy.period.history}
+        onPress={() => navigation.navigate("History")}
+        testID="open-history"
+      />
+      <IconButton
+        icon="cog"
+        label={copy.settings.title}
+        onPress={() => navigation.navigate("Settings")}
+        testID="open-settings"
+      />
+    </HeaderButtons>
   );
 }
+
+export function MainTabs(): ReactElement {
+  const { tabs, dates } = useCopy();
+  const today = useToday();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        headerTitleAllowFontScaling: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: styles.bar,
+        tabBarItemStyle: styles.tab,
+        tabBarLabelStyle: styles.label,
+      }}
+      screenLayout={tabLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen
+        name="Today"
+        component={TodayScreen}
+        options={{
+          ...tabOptions("today", "wallet", tabs.Today),
+          title: dates.withWeekday(today),
+          headerRight: () => <TodayButtons />,
+        }}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={tabOptions("calendar", "calendar-month", tabs.Calendar)}
+      />
+      <Tab.Screen
+        name="Flow"
+        component={FlowScreen}
+        options={tabOptions("flow", "chart-line", tabs.Flow)}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as its labels, which grow with the text size.
+  bar: { height: "auto", flexGrow: 1, borderTopWidth: 0, elevation: 0 },
+  tab: { minHeight: TOUCH_SIZE, paddingTop: space.sm },
+  label: { fontSize: 12, lineHeight: 16 },
+});

@@ -5,27 +5,34 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { CategoryScreen } from "@/app/screens/category-screen";
 import { CoachScreen } from "@/app/screens/coach-screen";
-import { ExpenseScreen } from "@/app/screens/expense-screen";
+import { EntryScreen } from "@/app/screens/entry-screen";
 import { ExpensesScreen } from "@/app/screens/expenses-screen";
 import { HistoryScreen } from "@/app/screens/history-screen";
 import { OnboardingScreen } from "@/app/screens/onboarding-screen";
+import { PaydayScreen } from "@/app/screens/payday-screen";
 import { PlanScreen } from "@/app/screens/plan-screen";
+import { RecoveryScreen } from "@/app/screens/recovery-screen";
 import { ReportScreen } from "@/app/screens/report-screen";
 import { AppSettingsScreen } from "@/app/screens/settings-screen";
-import { navigationTheme, palette } from "@/constants/theme";
+import { navigationTheme } from "@/constants/library-themes";
+import { palette } from "@/constants/theme";
+import { useCopy } from "@/hooks/use-copy";
 
-import { inFocusOnly } from "./in-focus-only";
+import { BackButton, eyeInHeader, HEADER_OPTIONS } from "./header-parts";
 import { MainTabs } from "./main-tabs";
+import { navigationRef } from "./navigation-ref";
 import type { Routes } from "./routes";
+import { stackLayout } from "./screen-layouts";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const OPTIONS: NativeStackNavigationOptions = {
-  headerShown: false,
+  ...HEADER_OPTIONS,
+  headerLeft: ({ canGoBack }) => canGoBack && <BackButton />,
+  headerBackVisible: false,
   contentStyle: { backgroundColor: palette.background },
   // On the web, a FlashList on a hidden screen mounts every row. On phones,
   // a native modal would cover the sheets and the dialog.
@@ -33,38 +40,95 @@ const OPTIONS: NativeStackNavigationOptions = {
 };
 
 interface RootStackProps {
-  hasBudget: boolean;
+  stage: "setup" | "budget" | "recovery";
 }
 
-export function RootStack({ hasBudget }: RootStackProps): ReactElement {
-  const isStill = useReducedMotion();
+export function RootStack({ stage }: RootStackProps): ReactElement {
+  const copy = useCopy();
+  const form = (title: string) => ({ title, headerRight: eyeInHeader });
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator
-        screenOptions={{ ...OPTIONS, animation: isStill ? "none" : "default" }}
-        screenLayout={inFocusOnly}
-      >
-        {hasBudget ? (
+      <Stack.Navigator screenOptions={OPTIONS} screenLayout={stackLayout}>
+        {stage === "setup" && (
+          <Stack.Screen
+            name="Setup"
+            component={OnboardingScreen}
+            options={{ title: copy.appName }}
+          />
+        )}
+        {stage === "budget" && (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen
-              name="Expense"
-              component={ExpenseScreen}
-              options={{ animation: isStill ? "none" : "slide_from_bottom" }}
+              name="Tabs"
+              component={MainTabs}
+              options={{ headerShown: false }}
             />
-            <Stack.Screen name="Expenses" component={ExpensesScreen} />
-            <Stack.Screen name="Category" component={CategoryScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="Report" component={ReportScreen} />
-            <Stack.Screen name="Settings" component={AppSettingsScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
-            <Stack.Screen name="Coach" component={CoachScreen} />
+            <Stack.Screen
+              name="Entry"
+              component={EntryScreen}
+              options={({ route: { params } }) => ({
+                ...form(params.expense ? copy.expense.edit : copy.expense.add),
+                animation: "slide_from_bottom",
+              })}
+            />
+            <Stack.Screen
+              name="Expenses"
+              component={ExpensesScreen}
+              options={({ route: { params } }) => ({
+                title: params
+                  ? copy.dates.month(params.month)
+                  : copy.expense.listTitle,
+              })}
+            />
+            <Stack.Screen
+              name="Category"
+              component={CategoryScreen}
+              options={({ route }) => ({
+                title: copy.categories[route.params.category],
+              })}
+            />
+            <Stack.Screen
+              name="Payday"
+              component={PaydayScreen}
+              options={form(copy.today.incomeArrived)}
+            />
+            <Stack.Screen
+              name="History"
+              component={HistoryScreen}
+              options={{ title: copy.period.history }}
+            />
+            <Stack.Screen
+              name="Report"
+              component={ReportScreen}
+              options={{ title: copy.period.report }}
+            />
+            <Stack.Screen
+              name="Settings"
+              component={AppSettingsScreen}
+              options={{ title: copy.settings.title }}
+            />
+            <Stack.Screen
+              name="Plan"
+              component={PlanScreen}
+              options={form(copy.settings.changePlan)}
+            />
+            <Stack.Screen
+              name="Coach"
+              component={CoachScreen}
+              options={form(copy.setup.replayTitle)}
+            />
           </>
-        ) : (
-          <Stack.Screen name="Setup" component={OnboardingScreen} />
+        )}
+        {stage !== "setup" && (
+          <Stack.Screen
+            name="Recovery"
+            component={RecoveryScreen}
+            options={{ title: copy.recovery.title }}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,10 +6,12 @@ export type Routes = {
   Setup: undefined;
   Tabs: { screen: "Today" } | undefined;
   /** Edits the expense if there is one; otherwise adds one. */
-  Expense: { expense?: Expense; category?: Category };
+  Entry: { expense?: Expense; category?: Category };
   /** The open period's, unless a month is given. */
   Expenses: { month: Month; category: Category } | undefined;
-  Category: { category: Category; isMoving?: boolean };
+  Category: { category: Category };
+  Payday: undefined;
+  Recovery: undefined;
   History: undefined;
   Report: { periodId: string; isFresh?: boolean };
   Settings: undefined;

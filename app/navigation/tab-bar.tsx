@@ -1,59 +1,33 @@
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+} from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
-import { Touchable } from "@/components/ui/touchable";
-import { palette, radius, space, tint } from "@/constants/theme";
-import { useCopy } from "@/hooks/use-copy";
+import { AddButton } from "@/components/expenses/add-expense";
+import { palette, space } from "@/constants/theme";
 
-const TABS = [
-  { name: "Today", icon: "wallet" },
-  { name: "Calendar", icon: "calendar-month" },
-  { name: "Flow", icon: "chart-line" },
-] as const;
-
-/** Grows with the text size, which the navigator's own bar does not. */
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
-  const copy = useCopy();
-  const insets = useSafeAreaInsets();
+/** The navigator's own bar, with the add button docked where it hides nothing. */
+export function TabBar(props: BottomTabBarProps): ReactElement {
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, icon }) => {
-        const isCurrent = state.routes[state.index]?.name === name;
-        const color = isCurrent ? palette.green : palette.muted;
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={copy.tabs[name]}
-            aria-selected={isCurrent}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-            testID={`tab-${name.toLowerCase()}`}
-          >
-            <View style={[styles.pill, isCurrent && styles.current]}>
-              <Icon name={icon} color={color} />
-            </View>
-            <AppText maxFontSizeMultiplier={1.8} kind="caption" color={color}>
-              {copy.tabs[name]}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View style={styles.bar}>
+      <View style={styles.tabs}>
+        <BottomTabBar {...props} />
+      </View>
+      <View style={styles.dock}>
+        <AddButton />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", backgroundColor: palette.surface },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: space.sm },
-  pill: {
-    paddingHorizontal: space.lg,
-    paddingVertical: 2,
-    borderRadius: radius.card,
+  tabs: { flex: 1 },
+  dock: {
+    paddingVertical: space.sm,
+    paddingRight: space.lg,
+    paddingLeft: space.xs,
   },
-  current: { backgroundColor: tint(palette.green) },
 });

@@ -8,7 +8,7 @@ import { ExpenseList } from "@/components/expenses/expense-list";
 import { HistoryPending } from "@/components/recovery/history-pending";
 import { AppText } from "@/components/ui/app-text";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { space } from "@/constants/theme";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
@@ -37,7 +37,7 @@ export function CalendarScreen(): ReactElement {
     days?.find(({ date }) => date === today);
 
   return (
-    <ScreenFrame isTab title={copy.tabs.Calendar}>
+    <Screen>
       <ExpenseList
         expenses={
           ledgers && day ? expensesOn([...ledgers, budget.open], day.date) : []
@@ -67,7 +67,7 @@ export function CalendarScreen(): ReactElement {
         </View>
         {day && <DayCard day={day} />}
       </ExpenseList>
-    </ScreenFrame>
+    </Screen>
   );
 }
 

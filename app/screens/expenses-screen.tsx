@@ -2,15 +2,16 @@ import { useState, type ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import {
-  AddExpenseButton,
+  AddEntryButton,
   NoExpensesYet,
 } from "@/components/expenses/add-expense";
 import { ExpenseFilters } from "@/components/expenses/expense-filters";
 import { ExpenseList } from "@/components/expenses/expense-list";
+import { FormFooter } from "@/components/form/form-footer";
 import { HistoryPending } from "@/components/recovery/history-pending";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { ValueRow } from "@/components/ui/value-row";
 import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
@@ -26,7 +27,6 @@ import { closedWithin } from "@/lib/engine/periods/history";
 
 export function ExpensesScreen({
   route: { params },
-  navigation,
 }: ScreenProps<"Expenses">): ReactElement {
   const copy = useCopy();
   const text = copy.expense;
@@ -57,9 +57,17 @@ export function ExpensesScreen({
   }
 
   return (
-    <ScreenFrame
-      title={params ? copy.dates.month(params.month) : text.listTitle}
-      onBack={navigation.goBack}
+    <Screen
+      footer={
+        !params && (
+          <FormFooter>
+            <AddEntryButton
+              start={{ category: filter.category }}
+              testID="list-add"
+            />
+          </FormFooter>
+        )
+      }
     >
       <ExpenseList expenses={expenses} empty={empty}>
         <ExpenseFilters filter={filter} onChange={setFilter} />
@@ -74,9 +82,6 @@ export function ExpensesScreen({
           />
         )}
       </ExpenseList>
-      {!params && (
-        <AddExpenseButton category={filter.category} testID="list-add" />
-      )}
-    </ScreenFrame>
+    </Screen>
   );
 }

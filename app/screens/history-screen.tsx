@@ -1,13 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
-import { ScreenFrame } from "@/components/ui/screen-frame";
-import { space } from "@/constants/theme";
+import { SafeList } from "@/components/ui/safe-list";
+import { Screen } from "@/components/ui/screen";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 
@@ -17,8 +15,8 @@ export function HistoryScreen({
   const text = useCopy().period;
   const { history } = useBudget().budget;
   return (
-    <ScreenFrame title={text.history} onBack={navigation.goBack}>
-      <FlashList
+    <Screen>
+      <SafeList
         data={[...history].reverse()}
         keyExtractor={({ period }) => period.id}
         renderItem={({ item }) => <ClosedPeriodRow digest={item} />}
@@ -35,12 +33,7 @@ export function HistoryScreen({
             />
           </EmptyList>
         }
-        contentContainerStyle={styles.list}
       />
-    </ScreenFrame>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: space.lg },
-});

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import type { ScreenProps } from "@/app/navigation/routes";
 import { AmountField } from "@/components/form/amount-field";
 import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
@@ -10,19 +9,17 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { useCopy } from "@/hooks/use-copy";
 import { usePlanForm } from "@/hooks/use-plan-form";
 
-export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
+export function PlanScreen(): ReactElement {
   const copy = useCopy();
   const text = copy.settings;
   const { today, draft, form, limitsNow, limitsAfter, save } = usePlanForm();
   const { values } = draft;
   return (
-    <ScreenFrame
-      title={text.changePlan}
-      onBack={navigation.goBack}
+    <Screen
       footer={
         <FormFooter error={form.error}>
           <Button
@@ -68,6 +65,6 @@ export function PlanScreen({ navigation }: ScreenProps<"Plan">): ReactElement {
           />
         </TitledCard>
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }

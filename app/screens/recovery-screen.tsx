@@ -9,18 +9,14 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { Notice } from "@/components/ui/notice";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { ErrorNotice } from "@/components/ui/notice";
+import { Screen } from "@/components/ui/screen";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import type { Fault } from "@/lib/storage/storage-errors";
-import { actions } from "@/lib/store";
+import { actions, useAppStore } from "@/lib/store";
 
-interface RecoveryScreenProps {
-  fault: Fault;
-}
-
-export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
+export function RecoveryScreen(): ReactElement {
+  const fault = useAppStore((state) => state.fault) ?? "damaged";
   const copy = useCopy();
   const text = copy.recovery;
   const [hasRetried, setRetried] = useState(false);
@@ -30,7 +26,7 @@ export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
     setRetried(true);
   };
   return (
-    <ScreenFrame title={text.title}>
+    <Screen>
       <CardStack>
         <TitledCard
           icon="database-alert"
@@ -47,7 +43,7 @@ export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
           onPress={() => void retry()}
           testID="recovery-retry"
         />
-        {hasRetried && <Notice tone="error" text={text.stillUnreadable} />}
+        {hasRetried && <ErrorNotice text={text.stillUnreadable} />}
         <ImportButton />
         <ExportButton
           title={text.salvage}
@@ -56,6 +52,6 @@ export function RecoveryScreen({ fault }: RecoveryScreenProps): ReactElement {
         />
         <DeleteAllButton title={text.reset} />
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { ReportCards } from "@/components/periods/report-cards";
 import { HistoryPending } from "@/components/recovery/history-pending";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
 import { useCopy } from "@/hooks/use-copy";
@@ -23,9 +23,7 @@ export function ReportScreen({
   );
   const ledger = ledgers?.[0];
   return (
-    <ScreenFrame
-      title={copy.period.report}
-      onBack={navigation.goBack}
+    <Screen
       footer={
         isFresh && (
           <FormFooter>
@@ -46,6 +44,6 @@ export function ReportScreen({
           <HistoryPending failure={failure} />
         )}
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 
-import type { ScreenProps } from "@/app/navigation/routes";
 import {
   DeleteAllButton,
   ExportButton,
@@ -11,18 +10,16 @@ import { ReminderCard } from "@/components/settings/reminder-card";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
 
-export function AppSettingsScreen({
-  navigation,
-}: ScreenProps<"Settings">): ReactElement {
+export function AppSettingsScreen(): ReactElement {
   const copy = useCopy();
   const text = copy.settings;
   return (
-    <ScreenFrame title={text.title} onBack={navigation.goBack}>
+    <Screen>
       <CardStack>
         <PlanCard />
         <ReminderCard />
@@ -40,6 +37,6 @@ export function AppSettingsScreen({
           <DeleteAllButton title={text.deleteAll} />
         </TitledCard>
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { AddExpenseButton } from "@/components/expenses/add-expense";
 import { CategoriesCard } from "@/components/today/categories-card";
 import { LimitCard } from "@/components/today/limit-card";
 import { PeriodTiles } from "@/components/today/period-tiles";
@@ -9,40 +8,24 @@ import { TodaysExpensesCard } from "@/components/today/todays-expenses-card";
 import { WeekCard } from "@/components/today/week-card";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
-import { IconButton } from "@/components/ui/icon-button";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { todayFigures } from "@/lib/engine/limits/today";
-import { actions } from "@/lib/store";
+import { isIncomeDue } from "@/lib/engine/periods/period";
+
+import { PaydayScreen } from "./payday-screen";
 
 export function TodayScreen(): ReactElement {
   const copy = useCopy();
   const navigation = useNavigation();
   const { budget, today } = useBudget();
   const figures = todayFigures(budget, today);
+  if (isIncomeDue(budget.open.period, today))
+    return <PaydayScreen key={budget.open.period.id} />;
   return (
-    <ScreenFrame
-      isTab
-      title={copy.dates.withWeekday(today)}
-      actions={
-        <>
-          <IconButton
-            icon="history"
-            label={copy.period.history}
-            onPress={() => navigation.navigate("History")}
-            testID="open-history"
-          />
-          <IconButton
-            icon="cog"
-            label={copy.settings.title}
-            onPress={() => navigation.navigate("Settings")}
-            testID="open-settings"
-          />
-        </>
-      }
-    >
-      <CardStack hasAddButton>
+    <Screen>
+      <CardStack>
         <LimitCard figures={figures} />
         <PeriodTiles period={budget.open.period} figures={figures} />
         <WeekCard figures={figures} today={today} />
@@ -52,11 +35,10 @@ export function TodayScreen(): ReactElement {
           look="outlined"
           icon="cash-plus"
           title={copy.today.incomeArrived}
-          onPress={() => actions.showSheet("income")}
+          onPress={() => navigation.navigate("Payday")}
           testID="income-arrived"
         />
       </CardStack>
-      <AddExpenseButton testID="add-expense" />
-    </ScreenFrame>
+    </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { ChoiceChips } from "@/components/form/choice-chips";
 import { categoryChoices } from "@/components/form/common-choices";
 import { FormFooter } from "@/components/form/form-footer";
 import { Button } from "@/components/ui/button";
+import { EyeButton } from "@/components/ui/eye-button";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
 import { space } from "@/constants/theme";
@@ -18,17 +19,14 @@ import { CategoryProgress } from "./category-progress";
 
 interface MoveSheetProps {
   category: Category;
-  onClose(): void;
 }
 
-export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
+export function MoveSheet({ category }: MoveSheetProps): ReactElement {
   const copy = useCopy();
   const text = copy.category;
   const money = useMoney();
-  const { draft, form, now, afterMove, shortcuts, save } = useMoveForm(
-    category,
-    onClose
-  );
+  const { draft, form, now, afterMove, shortcuts, save } =
+    useMoveForm(category);
   const { fromCategory, toCategory, amount } = draft.values;
   const choices = (idPrefix: string) =>
     categoryChoices(idPrefix, copy).map((choice) => ({
@@ -49,8 +47,7 @@ export function MoveSheet({ category, onClose }: MoveSheetProps): ReactElement {
   return (
     <Sheet
       title={text.move}
-      height={720}
-      onClose={onClose}
+      action={<EyeButton />}
       footer={
         <FormFooter error={form.error}>
           <Button

@@ -5,19 +5,15 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { FoldedList } from "@/components/ui/folded-list";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useTask } from "@/hooks/use-task";
 import { localDayOf } from "@/lib/clock";
 import { transfersOf, undoOverrun } from "@/lib/engine/categories/transfers";
-import { pause } from "@/lib/pause";
 import { actions } from "@/lib/store";
 import type { Category, Ledger, Transfer } from "@/types";
-
-/** The next row slides under the finger, where a double tap would undo it too. */
-const DOUBLE_TAP_MS = 400;
 
 interface TransfersCardProps {
   ledger: Ledger;
@@ -49,7 +45,6 @@ export function TransfersCard({
       if (overrun > 0 && !(await actions.confirm(question))) return;
       await actions.undoTransfer(transfer.id);
       actions.showToast({ message: text.undone });
-      await pause(DOUBLE_TAP_MS);
     });
 
   const renderTransfer = (transfer: Transfer) => {
@@ -83,7 +78,7 @@ export function TransfersCard({
 
   return (
     <TitledCard icon="swap-horizontal" title={text.transfers}>
-      <Notice tone="error" text={error} />
+      <ErrorNotice text={error} />
       <FoldedList items={transfers} renderItem={renderTransfer} />
     </TitledCard>
   );

@@ -12,8 +12,8 @@ import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { palette, space, tintBorder } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
+import { useMeasuredWidth } from "@/hooks/use-measured-width";
 import { useMoney } from "@/hooks/use-money";
-import { useMeasuredWidth } from "@/hooks/use-width";
 import type { BalanceFlow } from "@/lib/engine/summaries/balance-flow";
 
 const HEIGHT = 150;

@@ -11,7 +11,7 @@ import { useDerivedValue } from "react-native-reanimated";
 
 import { palette } from "@/constants/theme";
 import { useEased } from "@/hooks/use-eased";
-import { useMeasuredWidth } from "@/hooks/use-width";
+import { useMeasuredWidth } from "@/hooks/use-measured-width";
 
 import { barGeometry, type BarFigures, type BarGeometry } from "./bar-geometry";
 

@@ -1,59 +1,65 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 
+import type { Routes } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Icon } from "@/components/ui/icon";
-import { palette, space } from "@/constants/theme";
+import { shielded } from "@/components/ui/tap-shield";
+import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import type { Category } from "@/types";
 
 const PlusIcon = () => <Icon name="plus" color={palette.background} />;
 
-interface AddExpenseProps {
-  /** The category that the form starts in. */
-  category?: Category;
-}
-
-export function AddExpenseButton({
-  category,
-  testID,
-}: AddExpenseProps & { testID: string }): ReactElement {
-  const copy = useCopy();
+export function AddButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <FAB
       icon={PlusIcon}
       mode="flat"
-      accessibilityLabel={copy.expense.add}
-      onPress={() => navigation.navigate("Expense", { category })}
-      style={styles.button}
-      testID={testID}
+      accessibilityLabel={useCopy().expense.add}
+      onPress={shielded(() => navigation.navigate("Entry", {}))}
+      testID="add-expense"
     />
   );
 }
 
-export function NoExpensesYet({ category }: AddExpenseProps): ReactElement {
-  const copy = useCopy();
+interface AddEntryButtonProps {
+  /** What the form starts with. */
+  start: Routes["Entry"];
+  title?: string;
+  look?: "filled" | "outlined";
+  testID: string;
+}
+
+export function AddEntryButton({
+  start,
+  title,
+  ...button
+}: AddEntryButtonProps): ReactElement {
   const navigation = useNavigation();
+  const copy = useCopy();
   return (
-    <EmptyList icon="receipt-text-outline" title={copy.expense.empty}>
-      <Button
-        icon="plus"
-        title={copy.expense.add}
-        onPress={() => navigation.navigate("Expense", { category })}
-        testID="empty-add"
-      />
-    </EmptyList>
+    <Button
+      {...button}
+      grows
+      icon="plus"
+      title={title ?? copy.expense.add}
+      onPress={() => navigation.navigate("Entry", start)}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    position: "absolute",
-    right: space.lg,
-    bottom: space.lg,
-  },
-});
+interface NoExpensesYetProps {
+  category?: Category;
+}
+
+export function NoExpensesYet({ category }: NoExpensesYetProps): ReactElement {
+  return (
+    <EmptyList icon="receipt-text-outline" title={useCopy().expense.empty}>
+      <AddEntryButton start={{ category }} testID="empty-add" />
+    </EmptyList>
+  );
+}

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
-import { ADD_BUTTON_CLEARANCE, palette, space } from "@/constants/theme";
+import { SafeList } from "@/components/ui/safe-list";
+import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { groupByDay, type DayGroup } from "@/lib/engine/entries/expense-groups";
@@ -39,16 +39,13 @@ export function ExpenseList({
     ...group.expenses,
   ]);
   return (
-    <FlashList
+    <SafeList
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={empty}
-      // Or a new expense would be added above the top of the screen.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.list}
     />
   );
 }
@@ -73,7 +70,6 @@ function DayHeading({ group }: { group: DayGroup }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { padding: space.lg, paddingBottom: ADD_BUTTON_CLEARANCE },
   header: { gap: space.md, paddingBottom: space.sm },
   heading: { paddingVertical: space.sm, paddingHorizontal: space.xs },
 });

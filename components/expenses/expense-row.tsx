@@ -36,7 +36,7 @@ export function ExpenseRow({ expense, isBare }: ExpenseRowProps): ReactElement {
       amount={money.won(expense.amount)}
       isBare={isBare}
       onPress={
-        isOpen ? () => navigation.navigate("Expense", { expense }) : undefined
+        isOpen ? () => navigation.navigate("Entry", { expense }) : undefined
       }
       testID={isBare ? "today-expense" : "expense-row"}
     />

@@ -13,11 +13,9 @@ import { CATEGORIES } from "@/constants/categories";
 import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { useCardWidth } from "@/hooks/use-width";
 import type { MonthSummary } from "@/lib/engine/summaries/month-summary";
 
 const DONUT_SIZE = 140;
-const LEGEND_WIDTH = 136;
 
 interface SpendingCardProps {
   summary: MonthSummary;
@@ -28,7 +26,7 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
   const text = copy.flow;
   const navigation = useNavigation();
   const money = useMoney();
-  const room = useCardWidth() - LEGEND_WIDTH - space.lg;
+
   const { month, spent, perCategory, percents } = summary;
 
   if (spent === 0) {
@@ -47,10 +45,7 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
       accent={palette.orange}
     >
       <Row wraps style={styles.chart}>
-        <CategoryDonut
-          amounts={perCategory}
-          size={Math.min(DONUT_SIZE, room)}
-        />
+        <CategoryDonut amounts={perCategory} size={DONUT_SIZE} />
         <View style={styles.legend}>
           {CATEGORIES.filter((name) => perCategory[name] > 0).map(
             (category) => {

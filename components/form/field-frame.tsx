@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 
 export interface FieldProps {
@@ -34,7 +34,7 @@ export function FieldFrame({
     <View style={styles.field}>
       {!hidesLabel && <AppText kind="caption">{label}</AppText>}
       {children}
-      <Notice tone="error" text={error} testID="field-error" />
+      <ErrorNotice text={error} testID="field-error" />
       {!error && hint && <AppText kind="caption">{hint}</AppText>}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { palette, space } from "@/constants/theme";
 
@@ -19,7 +19,7 @@ export function FormFooter({
   children,
 }: FormFooterProps): ReactElement {
   const message = error ? (
-    <Notice tone="error" text={error} testID="form-error" />
+    <ErrorNotice text={error} testID="form-error" />
   ) : (
     note
   );

@@ -39,6 +39,7 @@ export function Stepper({
       <View style={styles.title}>{children}</View>
       <Row style={styles.controls}>
         <IconButton
+          repeats
           icon="minus"
           label={copy.less(label)}
           disabled={value <= 0}
@@ -55,6 +56,7 @@ export function Stepper({
           testID={testID}
         />
         <IconButton
+          repeats
           icon="plus"
           label={copy.more(label)}
           disabled={value >= max}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native-paper";
 
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
 
@@ -17,7 +17,7 @@ export function HistoryPending({ failure }: HistoryPendingProps): ReactElement {
     return <ActivityIndicator aria-label={copy.loading} />;
   return (
     <>
-      <Notice tone="error" text={copy.recovery.historyUnreadable} />
+      <ErrorNotice text={copy.recovery.historyUnreadable} />
       <Button
         look="outlined"
         title={copy.recovery.open}

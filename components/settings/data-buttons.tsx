@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useImport } from "@/hooks/use-import";
@@ -24,7 +24,7 @@ export function ImportButton(): ReactElement {
         onPress={start}
         testID="backup-import"
       />
-      <Notice tone="error" text={error} testID="backup-error" />
+      <ErrorNotice text={error} testID="backup-error" />
     </>
   );
 }
@@ -50,7 +50,7 @@ export function ExportButton({
         isBusy={isBusy}
         onPress={() => run(write)}
       />
-      <Notice tone="error" text={error} />
+      <ErrorNotice text={error} />
     </>
   );
 }
@@ -76,7 +76,7 @@ export function DeleteAllButton({ title }: DeleteAllButtonProps): ReactElement {
         onPress={() => run(deleteAll)}
         testID="delete-all"
       />
-      <Notice tone="error" text={error} />
+      <ErrorNotice text={error} />
     </>
   );
 }

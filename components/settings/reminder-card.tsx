@@ -5,7 +5,7 @@ import { PickerField } from "@/components/form/picker-field";
 import { SwitchRow } from "@/components/form/switch-row";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useFailureToast } from "@/hooks/use-explain";
@@ -40,11 +40,10 @@ export function ReminderCard(): ReactElement {
         onChange={toggle}
         testID="reminder-switch"
       />
-      <Notice tone="error" text={error} />
+      <ErrorNotice text={error} />
       {canRemind && trouble && (
         <>
-          <Notice
-            tone="error"
+          <ErrorNotice
             text={text.reminderTrouble[trouble]}
             testID="reminder-hint"
           />

@@ -6,10 +6,10 @@ import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { Row } from "@/components/ui/row";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { palette, space } from "@/constants/theme";
-import { useAndroidBack } from "@/hooks/use-android-back";
 import { useCopy } from "@/hooks/use-copy";
+import { useStepBack } from "@/hooks/use-step-back";
 import { STEP_COUNT } from "@/lib/input/setup-values";
 
 import {
@@ -32,15 +32,12 @@ const STEP_CARDS = {
 };
 
 interface SetupStepsProps extends StepProps {
-  /** Where Back leads from the first step. */
-  onLeave?: () => void;
   /** Shown above and below the first step. */
   introduction?: ReactNode;
   children?: ReactNode;
 }
 
 export function SetupSteps({
-  onLeave,
   introduction,
   children,
   ...stepProps
@@ -52,12 +49,10 @@ export function SetupSteps({
   const isLast = step === "shares";
   const finish = isReplay ? copy.save : text.start;
   const StepCard = STEP_CARDS[step];
-  useAndroidBack(back);
+  useStepBack(back);
 
   return (
-    <ScreenFrame
-      title={isReplay ? text.replayTitle : copy.appName}
-      onBack={back ?? onLeave}
+    <Screen
       footer={
         <FormFooter error={form.error}>
           {step === "questions" && (
@@ -95,7 +90,7 @@ export function SetupSteps({
         <StepCard {...stepProps} />
         {index === 0 && children}
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }
 

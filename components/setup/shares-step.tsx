@@ -6,7 +6,7 @@ import { Stepper } from "@/components/form/stepper";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
-import { Notice } from "@/components/ui/notice";
+import { ErrorNotice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
@@ -71,7 +71,7 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
           value={copy.percent(sumOfCategories(shares))}
           color={error ? palette.red : palette.green}
         />
-        <Notice tone="error" text={error} testID="field-error" />
+        <ErrorNotice text={error} testID="field-error" />
       </TitledCard>
     </>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { LimitBar } from "@/components/charts/limit-bar";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
+import { EyeButton } from "@/components/ui/eye-button";
 import { Figure } from "@/components/ui/figure";
 import { Icon } from "@/components/ui/icon";
 import { Notice } from "@/components/ui/notice";
@@ -14,8 +15,6 @@ import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { TodayFigures } from "@/lib/engine/limits/today";
 import { actions } from "@/lib/store";
-
-import { EyeButton } from "./eye-button";
 
 interface LimitCardProps {
   figures: TodayFigures;
@@ -61,7 +60,7 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
         <Touchable
           label={`${text.limit}, ${limit}. ${text.why}`}
           disabled={!day}
-          onPress={() => actions.showSheet("why")}
+          onPress={() => actions.showSheet({ name: "why" })}
           style={[styles.half, styles.limit]}
         >
           <Row style={styles.why}>

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { DayGauge } from "@/components/charts/day-gauge";
 import { AppText } from "@/components/ui/app-text";
-import type { Copy } from "@/constants/copy";
 import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import { useMoney, type MoneyText } from "@/hooks/use-money";
+import { useMoney } from "@/hooks/use-money";
 import type { WeekDay } from "@/lib/engine/limits/today";
 import type { Day } from "@/types";
 
@@ -14,64 +13,52 @@ interface WeekDayCellProps {
   day: WeekDay;
   today: Day;
   scale: number;
-  isUpright: boolean;
-  fontSize: number;
-}
-
-function describe(
-  { date, plan }: WeekDay,
-  today: Day,
-  copy: Copy,
-  money: MoneyText
-): string {
-  const name = date === today ? copy.tabs.Today : copy.dates.withWeekday(date);
-  if (!plan) return copy.today.weekDayOutside(name);
-  const limit = money.won(plan.limit);
-  return date > today
-    ? copy.today.weekDayAhead(name, limit)
-    : copy.today.weekDaySoFar(name, money.won(plan.spent), limit, plan.isOver);
 }
 
 export function WeekDayCell({
-  day,
+  day: { date, plan },
   today,
   scale,
-  isUpright,
-  fontSize,
 }: WeekDayCellProps): ReactElement {
   const copy = useCopy();
+  const text = copy.today;
   const money = useMoney();
-  const { date, plan } = day;
   const isToday = date === today;
   const isAhead = date > today;
   const usual = isAhead || !plan ? palette.muted : palette.text;
+
+  const name = isToday ? copy.tabs.Today : copy.dates.withWeekday(date);
+  let label = text.weekDayOutside(name);
+  if (plan && isAhead) label = text.weekDayAhead(name, money.won(plan.limit));
+  else if (plan) {
+    label = text.weekDaySoFar(
+      name,
+      money.won(plan.spent),
+      money.won(plan.limit),
+      plan.isOver
+    );
+  }
+
   return (
     <View
       accessible
       role="img"
-      aria-label={describe(day, today, copy, money)}
-      style={[isUpright ? styles.column : styles.line, isToday && styles.today]}
+      aria-label={label}
+      style={[styles.column, isToday && styles.today]}
     >
-      <AppText
-        kind="caption"
-        color={isToday ? palette.text : undefined}
-        style={[
-          isUpright ? styles.centred : styles.name,
-          isToday && styles.bold,
-        ]}
-      >
+      <AppText kind="caption" color={isToday ? palette.text : undefined}>
         {isToday ? copy.tabs.Today : copy.dates.weekday(date)}
       </AppText>
       <DayGauge
         plan={plan}
         scale={scale}
         isAhead={isAhead}
-        isUpright={isUpright}
+        isPast={date < today}
       />
       <AppText
         kind="caption"
         color={plan?.isOver ? palette.red : usual}
-        style={[isUpright ? styles.centred : styles.amount, { fontSize }]}
+        style={styles.limit}
         testID={plan && `week-limit-${date}`}
       >
         {plan ? money.digits(plan.limit) : copy.noAmount}
@@ -82,21 +69,14 @@ export function WeekDayCell({
 
 const styles = StyleSheet.create({
   column: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: "13%",
+    maxWidth: "100%",
     alignItems: "center",
     gap: space.xs,
     paddingVertical: space.sm,
-  },
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: space.sm,
-    padding: space.xs,
+    paddingHorizontal: 2,
   },
   today: { backgroundColor: palette.hairline, borderRadius: space.sm },
-  bold: { fontWeight: "700" },
-  centred: { maxWidth: "100%", textAlign: "center" },
-  name: { minWidth: 40 },
-  amount: { minWidth: 84, marginLeft: "auto", textAlign: "right" },
+  limit: { maxWidth: "100%", fontSize: 11, letterSpacing: -0.3 },
 });

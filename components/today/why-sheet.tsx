@@ -9,7 +9,6 @@ import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { limitTerms } from "@/lib/engine/limits/limit-terms";
-import { actions } from "@/lib/store";
 
 export function WhySheet(): ReactElement | null {
   const copy = useCopy();
@@ -24,11 +23,7 @@ export function WhySheet(): ReactElement | null {
   );
 
   return (
-    <Sheet
-      title={copy.today.why}
-      height={debt > 0 ? 620 : 490}
-      onClose={() => actions.showSheet(undefined)}
-    >
+    <Sheet title={copy.today.why}>
       <ValueRow
         label={text.startBalance}
         value={money.won(terms.startBalance)}

@@ -1,15 +1,22 @@
-import { useState, type ReactElement } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { useEffect, useState, type ReactElement } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { Dialog } from "react-native-paper";
 
 import { TextField } from "@/components/form/text-field";
 import { palette, space } from "@/constants/theme";
+import { useBack } from "@/hooks/use-back";
 import { useCopy } from "@/hooks/use-copy";
 import type { OverlaySlice } from "@/lib/store/overlay-slice";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
-import { Row } from "./row";
+import { shielded } from "./tap-shield";
 
 interface ConfirmDialogProps {
   question: NonNullable<OverlaySlice["question"]>;
@@ -18,11 +25,16 @@ interface ConfirmDialogProps {
 /** The one dialog; `actions.confirm` asks through it. */
 export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
   const copy = useCopy();
-  const { title, body, yes, isDestructive, typed, answer } = question;
+  const { title, body, yes, other, isDestructive, typed, answer } = question;
   const [text, setText] = useState("");
+  const cancel = () => answer(undefined);
+  useBack(cancel);
+  // A keyboard that is already open would cover it, and type into the form behind.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
-      <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+      <Dialog visible onDismiss={shielded(cancel)} style={styles.dialog}>
         <ScrollView
           role="alertdialog"
           aria-label={title}
@@ -33,7 +45,7 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
           <AppText kind="screen" role="heading">
             {title}
           </AppText>
-          <AppText color={palette.muted}>{body}</AppText>
+          {body && <AppText color={palette.muted}>{body}</AppText>}
           {typed && (
             <TextField
               label={copy.typeToConfirm(typed)}
@@ -44,24 +56,34 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
             />
           )}
         </ScrollView>
-        <Row wraps style={styles.buttons}>
-          <Button
-            look="plain"
-            accent={palette.text}
-            title={copy.cancel}
-            onPress={() => answer(false)}
-            testID="confirm-no"
-          />
+        <View style={[styles.buttons, !other && styles.inLine]}>
           <Button
             title={yes}
             accent={isDestructive ? palette.red : palette.green}
             disabled={
-              typed !== undefined && text.trim().toUpperCase() !== typed
+              typed !== undefined &&
+              text.trim().normalize().toUpperCase() !== typed
             }
-            onPress={() => answer(true)}
+            onPress={() => answer("yes")}
             testID="confirm-yes"
           />
-        </Row>
+          {other && (
+            <Button
+              look="outlined"
+              title={other}
+              accent={isDestructive ? palette.red : palette.green}
+              onPress={() => answer("other")}
+              testID="confirm-other"
+            />
+          )}
+          <Button
+            look="plain"
+            accent={palette.text}
+            title={copy.cancel}
+            onPress={cancel}
+            testID="confirm-no"
+          />
+        </View>
       </Dialog>
     </KeyboardAvoidingView>
   );
@@ -70,5 +92,6 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
 const styles = StyleSheet.create({
   dialog: { maxHeight: "92%", marginHorizontal: space.lg },
   content: { paddingHorizontal: space.xl, gap: space.md },
-  buttons: { justifyContent: "flex-end", padding: space.lg },
+  buttons: { padding: space.lg, gap: space.sm },
+  inLine: { flexDirection: "row-reverse", flexWrap: "wrap" },
 });

@@ -1,12 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { useCardWidth } from "@/hooks/use-width";
+import { useShrinkToFit } from "@/hooks/use-shrink-to-fit";
 
 import { AppText } from "./app-text";
-
-/** A bold digit's width, as a part of the font size. */
-const DIGIT_WIDTH = 0.6;
 
 interface FigureProps {
   children: string;
@@ -15,25 +12,17 @@ interface FigureProps {
   testID?: string;
 }
 
-/** A large amount, made smaller where it would not fit across a card. */
-export function Figure({
-  children,
-  size = 22,
-  ...rest
-}: FigureProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fits = useCardWidth() / (children.length * DIGIT_WIDTH * fontScale);
-  const fontSize = Math.min(size, Math.floor(fits));
+/** A large amount, made smaller where it would not fit on its line. */
+export function Figure({ size = 22, ...text }: FigureProps): ReactElement {
   return (
     <AppText
-      {...rest}
+      {...text}
+      {...useShrinkToFit(text.children)}
       style={[
         styles.figure,
-        { fontSize, lineHeight: Math.round(fontSize * 1.25) },
+        { fontSize: size, lineHeight: Math.round(size * 1.25) },
       ]}
-    >
-      {children}
-    </AppText>
+    />
   );
 }
 

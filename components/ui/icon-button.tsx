@@ -12,6 +12,7 @@ interface IconButtonProps {
   onPress(): void;
   color?: string;
   disabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 

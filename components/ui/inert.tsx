@@ -3,13 +3,23 @@ import { StyleSheet, View } from "react-native";
 
 export interface InertProps {
   isInert: boolean;
+  /** Takes its content's size, not all the room there is. */
+  isInline?: boolean;
   children: ReactNode;
 }
 
 /** Keeps what lies under a screen, sheet or dialog from screen readers. */
-export function Inert({ isInert, children }: InertProps): ReactElement {
+export function Inert({
+  isInert,
+  isInline,
+  children,
+}: InertProps): ReactElement {
   return (
-    <View style={styles.fill} aria-hidden={isInert} collapsable={false}>
+    <View
+      style={!isInline && styles.fill}
+      aria-hidden={isInert}
+      collapsable={false}
+    >
       {children}
     </View>
   );

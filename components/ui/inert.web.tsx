@@ -3,9 +3,13 @@ import type { CSSProperties, ReactElement } from "react";
 import type { InertProps } from "./inert";
 
 /** `inert` also keeps the Tab key out, which aria-hidden does not. */
-export function Inert({ isInert, children }: InertProps): ReactElement {
+export function Inert({
+  isInert,
+  isInline,
+  children,
+}: InertProps): ReactElement {
   return (
-    <div inert={isInert} style={fill}>
+    <div inert={isInert} style={isInline ? undefined : fill}>
       {children}
     </div>
   );

@@ -45,6 +45,7 @@ export function MonthSwitcher({
     <View>
       <View style={styles.line}>
         <IconButton
+          repeats
           icon="chevron-left"
           label={copy.previousMonth}
           disabled={month <= span.first}
@@ -64,6 +65,7 @@ export function MonthSwitcher({
           <Icon name={isOpen ? "menu-up" : "menu-down"} color={palette.muted} />
         </Touchable>
         <IconButton
+          repeats
           icon="chevron-right"
           label={copy.nextMonth}
           disabled={month >= span.last}
@@ -75,6 +77,7 @@ export function MonthSwitcher({
         <View style={styles.year}>
           <Row style={styles.yearLine}>
             <IconButton
+              repeats
               icon="chevron-double-left"
               label={copy.previousYear}
               disabled={openYear <= yearOf(span.first)}
@@ -82,6 +85,7 @@ export function MonthSwitcher({
             />
             <AppText kind="strong">{copy.dates.year(openYear)}</AppText>
             <IconButton
+              repeats
               icon="chevron-double-right"
               label={copy.nextYear}
               disabled={openYear >= yearOf(span.last)}

@@ -1,9 +1,9 @@
 import BottomSheet, {
   BottomSheetBackdrop,
-  BottomSheetScrollView,
+  BottomSheetView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import {
   Platform,
   StyleSheet,
@@ -11,24 +11,25 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
-import { useAndroidBack } from "@/hooks/use-android-back";
+import { useBack } from "@/hooks/use-back";
 import { useCopy } from "@/hooks/use-copy";
 import { MOTION } from "@/hooks/use-eased";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { actions } from "@/lib/store";
 
 import { AppText } from "./app-text";
+import { CardStack } from "./card-stack";
 import { IconButton } from "./icon-button";
 import { Row } from "./row";
 
 interface SheetProps {
   title: string;
-  /** The height it would like; a small screen gives it less. */
-  height: number;
-  /** Without it, the sheet cannot be swiped, tapped or backed away. */
-  onClose?: () => void;
+  /** A control beside the close button. */
+  action?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -38,95 +39,91 @@ interface SheetProps {
 const UNSCROLLABLE = Platform.select({ web: { overflow: "clip" } }) as
   ViewStyle | undefined;
 
-const backdrop = (pressBehavior: "close" | "none") =>
-  function Backdrop(props: BottomSheetBackdropProps) {
-    return (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.65}
-        pressBehavior={pressBehavior}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel=""
-      />
-    );
-  };
-const ClosingBackdrop = backdrop("close");
-const FixedBackdrop = backdrop("none");
+const HANDLE_HEIGHT = 20;
 
-/** Open for as long as it is mounted. */
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+    />
+  );
+}
+
+/** Open for as long as it is mounted, and as tall as its content. */
 export function Sheet({
   title,
-  height,
-  onClose,
+  action,
   footer,
   children,
 }: SheetProps): ReactElement {
   const copy = useCopy();
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const wanted = height * window.fontScale + insets.bottom;
-  const close = () => onClose && sheet.current?.close();
-  useAndroidBack(close);
-  useEffect(() => actions.showToast(undefined), []);
+  const keyboard = useKeyboardHeight();
+  const room = useWindowDimensions().height - insets.top - keyboard;
+  const close = () => sheet.current?.close();
+  useBack(close);
 
   return (
-    <BottomSheet
-      ref={sheet}
-      snapPoints={[Math.min(wanted, window.height - insets.top - space.sm)]}
-      enableDynamicSizing={false}
-      enablePanDownToClose={onClose !== undefined}
-      enableContentPanningGesture={false}
-      onClose={onClose}
-      containerStyle={UNSCROLLABLE}
-      topInset={insets.top}
-      keyboardBlurBehavior="restore"
-      animationConfigs={MOTION}
-      backdropComponent={onClose ? ClosingBackdrop : FixedBackdrop}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      // Or VoiceOver reads the whole sheet as one element.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-    >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        style={[styles.body, { paddingBottom: insets.bottom }]}
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        ref={sheet}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        onClose={() => actions.showSheet(undefined)}
+        containerStyle={UNSCROLLABLE}
+        topInset={insets.top}
+        keyboardBlurBehavior="restore"
+        animationConfigs={MOTION}
+        backdropComponent={Backdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        // Or VoiceOver reads the whole sheet as one element.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
       >
-        <Row style={styles.header}>
-          <AppText
-            kind="screen"
-            role="heading"
-            aria-level={1}
-            style={styles.title}
+        <BottomSheetView>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={{
+              maxHeight: room - HANDLE_HEIGHT - space.sm,
+              // The keyboard covers the home bar.
+              paddingBottom: keyboard > 0 ? 0 : insets.bottom,
+            }}
+            testID="sheet"
           >
-            {title}
-          </AppText>
-          {onClose && (
-            <IconButton
-              icon="close"
-              label={copy.close}
-              onPress={close}
-              testID="sheet-close"
-            />
-          )}
-        </Row>
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </BottomSheetScrollView>
-        {footer}
-      </View>
-    </BottomSheet>
+            <Row style={styles.header}>
+              <AppText
+                kind="screen"
+                role="heading"
+                aria-level={1}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              {action}
+              <IconButton
+                icon="close"
+                label={copy.close}
+                onPress={close}
+                testID="sheet-close"
+              />
+            </Row>
+            <CardStack>{children}</CardStack>
+            {footer}
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
   );
 }
 
@@ -145,19 +142,22 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  handle: { alignItems: "center", paddingVertical: space.sm },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   grip: {
     width: 36,
     height: 4,
     borderRadius: 2,
     backgroundColor: palette.outline,
   },
-  body: { flex: 1 },
+
   header: {
     minHeight: TOUCH_SIZE,
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  title: { flex: 1, fontSize: 20, fontWeight: "600" },
-  content: { padding: space.lg, paddingTop: space.sm, gap: space.md },
+  title: { flex: 1 },
 });

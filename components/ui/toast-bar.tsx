@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { actions, useAppStore } from "@/lib/store";
 
 import { AppText } from "./app-text";
@@ -10,20 +11,18 @@ import { Button } from "./button";
 
 const PLAIN_MS = 3_000;
 const WITH_ACTION_MS = 8_000;
-/** Clear of the tab bar and the add button. */
-const LIFT = 148;
+/** Clear of the tab bar, and of a form's main button. */
+const LIFT = 88;
 
 /** Taps pass through it, so it never stands between the user and the app. */
 export function ToastBar(): ReactElement {
   const toast = useAppStore((state) => state.toast);
   const { bottom } = useSafeAreaInsets();
 
+  useAnnouncement(toast?.message);
+
   useEffect(() => {
     if (!toast) return undefined;
-    // iOS has no live regions.
-    if (Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-    }
     const timer = setTimeout(
       () => actions.showToast(undefined),
       toast.action ? WITH_ACTION_MS : PLAIN_MS
@@ -37,7 +36,12 @@ export function ToastBar(): ReactElement {
       {toast && (
         <View style={styles.toast}>
           <View style={styles.message}>
-            <AppText testID="toast">{toast.message}</AppText>
+            <AppText
+              color={toast.isWarning ? palette.red : undefined}
+              testID="toast"
+            >
+              {toast.message}
+            </AppText>
           </View>
           {action && (
             <Button
@@ -70,7 +74,9 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     padding: space.sm,
     borderRadius: radius.card,
-    backgroundColor: palette.raised,
+    backgroundColor: palette.surface,
+    borderWidth: 1,
+    borderColor: palette.outline,
     boxShadow: "0 4px 16px #00000099",
     pointerEvents: "box-none",
   },

@@ -9,7 +9,15 @@ import {
 
 import { TOUCH_SIZE } from "@/constants/theme";
 
-interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
+import { shielded } from "./tap-shield";
+
+interface TouchableProps extends Omit<
+  PressableProps,
+  "style" | "children" | "onPress"
+> {
+  onPress(): void;
+  /** Stays in place when pressed, so that quick taps all count. */
+  repeats?: boolean;
   /** What a screen reader says. No control compiles without one. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -19,6 +27,8 @@ interface TouchableProps extends Omit<PressableProps, "style" | "children"> {
 export function Touchable({
   label,
   role = "button",
+  repeats = role === "radio" || role === "switch",
+  onPress,
   style,
   ...rest
 }: TouchableProps): ReactElement {
@@ -26,6 +36,7 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
+      onPress={repeats ? () => onPress() : shielded(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,

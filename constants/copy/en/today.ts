@@ -22,7 +22,8 @@ export const todayCopy = {
   noGoal: "No savings goal",
   incomeArrived: "Income arrived",
 
-  week: "This week",
+  week: "Daily limits this week",
+  projectedKey: "If each day's limit is spent in full",
   cutKey: "Cut",
   weekCut: (amount: string) =>
     `Overspending took ${amount} off the rest of this week.`,

@@ -8,7 +8,7 @@ import { isOver, planDays, planToday, type PlannedDay } from "./daily-limits";
 export interface WeekDay {
   date: Day;
   /** Missing for a day outside the period. */
-  plan?: { limit: number; spent: number; cut: number; isOver: boolean };
+  plan?: { limit: number; spent: number; base: number; isOver: boolean };
 }
 
 export interface TodayFigures {
@@ -20,7 +20,7 @@ export interface TodayFigures {
   daysLeft: number;
   week: WeekDay[];
   weekLeft: number;
-  /** What this week's overspend takes from its later days. */
+  /** What this week's overspend takes from today and its later days. */
   weekCut: number;
 }
 
@@ -46,12 +46,12 @@ export function todayFigures(budget: Budget, today: Day): TodayFigures {
     daysLeft: daysUntilIncome(budget.open.period, today),
     week,
     weekLeft: sumBy(ahead, ({ limit, spent }) => Math.max(0, limit - spent)),
-    weekCut: sumBy(ahead.slice(1), ({ cut }) => cut),
+    weekCut: sumBy(ahead, ({ base, limit }) => base - limit),
   };
 }
 
 function weekPlan(day: PlannedDay | undefined): WeekDay["plan"] {
   if (!day) return undefined;
   const { limit, spent, base } = day;
-  return { limit, spent, cut: base - limit, isOver: isOver(day) };
+  return { limit, spent, base, isOver: isOver(day) };
 }

@@ -5,9 +5,12 @@ import { AmountField } from "@/components/form/amount-field";
 import { FormFooter } from "@/components/form/form-footer";
 import { IncomeDateField } from "@/components/form/income-date-field";
 import { PickerField } from "@/components/form/picker-field";
+import { MovingExpenses } from "@/components/periods/moving-expenses";
+import { NewPeriodCard } from "@/components/periods/new-period-card";
 import { Button } from "@/components/ui/button";
+import { CardStack } from "@/components/ui/card-stack";
 import { Notice } from "@/components/ui/notice";
-import { Sheet } from "@/components/ui/sheet";
+import { Screen } from "@/components/ui/screen";
 import { ValueRow } from "@/components/ui/value-row";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
@@ -16,12 +19,8 @@ import { useIncomeForm } from "@/hooks/use-income-form";
 import { useMoney } from "@/hooks/use-money";
 import { postponementsLeft } from "@/lib/engine/periods/payday";
 import { isIncomeDue } from "@/lib/engine/periods/period";
-import { actions } from "@/lib/store";
 
-import { MovingExpenses } from "./moving-expenses";
-import { NewPeriodCard } from "./new-period-card";
-
-export function IncomeSheet(): ReactElement {
+export function PaydayScreen(): ReactElement {
   const copy = useCopy();
   const text = copy.period;
   const money = useMoney();
@@ -33,10 +32,7 @@ export function IncomeSheet(): ReactElement {
   const notYets = postponementsLeft(budget.open.period);
 
   return (
-    <Sheet
-      title={isDue ? text.dueTitle : copy.today.incomeArrived}
-      height={900}
-      onClose={isDue ? undefined : () => actions.showSheet(undefined)}
+    <Screen
       footer={
         <FormFooter
           error={sheet.error}
@@ -70,61 +66,61 @@ export function IncomeSheet(): ReactElement {
         </FormFooter>
       }
     >
-      <Button
-        look="outlined"
-        icon="plus"
-        title={text.addMissing}
-        onPress={() => navigation.navigate("Expenses")}
-        testID="income-add-missing"
-      />
-      {isDue && notYets === 0 && <Notice text={text.noNotYets} />}
-      <AmountField
-        isInSheet
-        label={text.amount}
-        value={income.values.amount}
-        onChangeText={(amount) => income.set({ amount })}
-        error={form.errorFor("amount")}
-        testID="income-amount"
-      />
-      <PickerField
-        mode="date"
-        label={text.arrivedOn}
-        value={income.values.arrivedOn}
-        range={sheet.arrivalRange}
-        onChange={(arrivedOn) => income.set({ arrivedOn })}
-        error={form.errorFor("date")}
-        testID="income-arrived-on"
-      />
-      <MovingExpenses expenses={outlook.moving} />
-      <IncomeDateField
-        today={today}
-        value={plan.values.nextIncomeDate}
-        range={outlook.nextDateRange}
-        onChange={(nextIncomeDate) => plan.set({ nextIncomeDate })}
-        error={form.errorFor("nextIncomeDate")}
-        testID="income-next-date"
-      />
-      <AmountField
-        isInSheet
-        label={text.newGoal}
-        hint={
-          goalParts &&
-          text.goalParts(
-            money.won(goalParts.soFar),
-            money.won(goalParts.thisPeriod)
-          )
-        }
-        value={plan.values.savingsGoal}
-        onChangeText={(savingsGoal) => plan.set({ savingsGoal })}
-        error={form.errorFor("savingsGoal")}
-        testID="income-goal"
-      />
-      {opening && (
-        <NewPeriodCard
-          opening={opening}
-          onLowerGoal={(goal) => plan.set({ savingsGoal: String(goal) })}
+      <CardStack>
+        <Button
+          look="outlined"
+          icon="plus"
+          title={text.addMissing}
+          onPress={() => navigation.navigate("Expenses")}
+          testID="income-add-missing"
         />
-      )}
-    </Sheet>
+        {isDue && notYets === 0 && <Notice text={text.noNotYets} />}
+        <AmountField
+          label={text.amount}
+          value={income.values.amount}
+          onChangeText={(amount) => income.set({ amount })}
+          error={form.errorFor("amount")}
+          testID="income-amount"
+        />
+        <PickerField
+          mode="date"
+          label={text.arrivedOn}
+          value={income.values.arrivedOn}
+          range={sheet.arrivalRange}
+          onChange={(arrivedOn) => income.set({ arrivedOn })}
+          error={form.errorFor("date")}
+          testID="income-arrived-on"
+        />
+        <MovingExpenses expenses={outlook.moving} />
+        <IncomeDateField
+          today={today}
+          value={plan.values.nextIncomeDate}
+          range={outlook.nextDateRange}
+          onChange={(nextIncomeDate) => plan.set({ nextIncomeDate })}
+          error={form.errorFor("nextIncomeDate")}
+          testID="income-next-date"
+        />
+        <AmountField
+          label={text.newGoal}
+          hint={
+            goalParts &&
+            text.goalParts(
+              money.won(goalParts.soFar),
+              money.won(goalParts.thisPeriod)
+            )
+          }
+          value={plan.values.savingsGoal}
+          onChangeText={(savingsGoal) => plan.set({ savingsGoal })}
+          error={form.errorFor("savingsGoal")}
+          testID="income-goal"
+        />
+        {opening && (
+          <NewPeriodCard
+            opening={opening}
+            onLowerGoal={(goal) => plan.set({ savingsGoal: String(goal) })}
+          />
+        )}
+      </CardStack>
+    </Screen>
   );
 }

@@ -15,17 +15,13 @@ import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
-import { IconButton } from "@/components/ui/icon-button";
-import { ScreenFrame } from "@/components/ui/screen-frame";
+import { Screen } from "@/components/ui/screen";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useExpenseForm } from "@/hooks/use-expense-form";
 import { actions } from "@/lib/store";
 
-export function ExpenseScreen({
-  route,
-  navigation,
-}: ScreenProps<"Expense">): ReactElement {
+export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
   const copy = useCopy();
   const text = copy.expense;
   const { expense, category } = route.params;
@@ -35,25 +31,22 @@ export function ExpenseScreen({
   useEffect(() => actions.showToast(undefined), []);
 
   return (
-    <ScreenFrame
-      title={expense ? text.edit : text.add}
-      onBack={navigation.goBack}
-      actions={
-        expense && (
-          <IconButton
-            icon="delete"
-            color={palette.red}
-            label={text.delete}
-            onPress={() => void remove(expense)}
-            testID="expense-delete"
-          />
-        )
-      }
+    <Screen
       footer={
         <FormFooter
           error={error}
           note={effect && <EffectLine effect={effect} />}
         >
+          {expense && (
+            <Button
+              look="outlined"
+              accent={palette.red}
+              title={text.deleteYes}
+              label={text.delete}
+              onPress={() => void remove(expense)}
+              testID="expense-delete"
+            />
+          )}
           <Button
             grows
             title={copy.save}
@@ -118,6 +111,6 @@ export function ExpenseScreen({
           />
         </TitledCard>
       </CardStack>
-    </ScreenFrame>
+    </Screen>
   );
 }

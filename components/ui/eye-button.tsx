@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
-import { IconButton } from "@/components/ui/icon-button";
 import { useCopy } from "@/hooks/use-copy";
 import { useFailureToast } from "@/hooks/use-explain";
 import { useAmountsHidden } from "@/hooks/use-money";
 import { actions } from "@/lib/store";
+
+import { IconButton } from "./icon-button";
 
 interface EyeButtonProps {
   color?: string;
