@@ -25,6 +25,11 @@ const NETWORK_METHODS = [
 ];
 const MISSING_IN_HERMES = ["toSorted", "groupBy", "randomUUID"];
 
+const NO_TEXT = {
+  regex: "/copy(/|$)",
+  message: "Give a problem code; only the edge has words.",
+};
+
 const restrictedImports = (...patterns) => [
   "error",
   {
@@ -49,6 +54,12 @@ module.exports = defineConfig([
     files: SOURCE,
     rules: {
       "no-console": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      // Naming a field beside `...rest` is how it is left out.
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { ignoreRestSiblings: true, argsIgnorePattern: "^_" },
+      ],
       "no-restricted-globals": [
         "error",
         ...NETWORK_GLOBALS.map((name) => ({ name, message: NO_NETWORK })),
@@ -68,9 +79,22 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ["types/**"],
+    rules: {
+      "no-restricted-imports": restrictedImports(NO_TEXT, {
+        regex: "^@/(app|components|hooks|lib)/",
+        message: "Everything else builds on the schemas.",
+      }),
+    },
+  },
+  {
+    files: ["lib/{storage,recovery}/**"],
+    rules: { "no-restricted-imports": restrictedImports(NO_TEXT) },
+  },
+  {
     files: ["lib/engine/**"],
     rules: {
-      "no-restricted-imports": restrictedImports({
+      "no-restricted-imports": restrictedImports(NO_TEXT, {
         regex: "^(react|expo|zustand|@/(app|components|hooks|lib(?!/engine))/)",
         message: "The engine is pure.",
       }),

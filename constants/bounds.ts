@@ -6,9 +6,15 @@ export const MAX_STORED_AMOUNT = 90_000_000_000_000;
 
 export const MAX_EXPENSES_PER_PERIOD = 3_000;
 export const MAX_TRANSFERS_PER_PERIOD = 500;
+export const MAX_RECEIPTS_PER_PERIOD = 500;
+export const MAX_BILL_SERIES = 100;
+export const MIN_INSTALMENTS = 2;
+export const MAX_INSTALMENTS = 36;
 export const MAX_MEMO_LENGTH = 50;
 
 export const MAX_DAYS_AHEAD = 62;
+export const MAX_DAYS_AHEAD_IF_PAY_VARIES = 180;
+export const LAST_DAY_OF_MONTH = 31;
 export const MAX_POSTPONEMENTS = 7;
 export const MAX_WEIGHT = 10;
 

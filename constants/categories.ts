@@ -13,3 +13,6 @@ export const METHODS = ["check", "credit", "cash"] as const;
 export const TRANSPORT_ANSWERS = ["walk", "public", "car"] as const;
 export const SHOPPING_ANSWERS = ["rare", "sometimes", "often"] as const;
 export const CULTURE_ANSWERS = ["rare", "monthly", "weekly"] as const;
+
+export const RHYTHMS = ["monthly", "weekly", "fortnightly", "varies"] as const;
+export const LANGUAGES = ["ko", "en"] as const;

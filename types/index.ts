@@ -1,8 +1,14 @@
 import type * as z from "zod";
 
-import type { CATEGORIES, METHODS } from "@/constants/categories";
+import type {
+  CATEGORIES,
+  LANGUAGES,
+  METHODS,
+  RHYTHMS,
+} from "@/constants/categories";
 
-import type * as schemas from "./schemas";
+import type * as budget from "./budget";
+import type * as records from "./records";
 
 /** `YYYY-MM-DD` in the phone's local calendar. */
 export type Day = string;
@@ -16,60 +22,39 @@ export interface DayRange {
 
 export type Category = (typeof CATEGORIES)[number];
 export type Method = (typeof METHODS)[number];
+export type Rhythm = (typeof RHYTHMS)[number];
+export type Language = (typeof LANGUAGES)[number];
 export type PerCategory<Value> = Record<Category, Value>;
 
-export type Settings = z.infer<typeof schemas.settingsSchema>;
-export type Period = z.infer<typeof schemas.periodSchema>;
-export type CategoryBudget = z.infer<typeof schemas.categoryBudgetSchema>;
-export type Expense = z.infer<typeof schemas.expenseSchema>;
-export type Transfer = z.infer<typeof schemas.transferSchema>;
-export type DayLimit = z.infer<typeof schemas.dayLimitSchema>;
-export type CoachAnswers = z.infer<typeof schemas.coachAnswersSchema>;
-export type PeriodReport = z.infer<typeof schemas.reportSchema>;
+export type Settings = z.infer<typeof records.settingsSchema>;
+export type Period = z.infer<typeof records.periodSchema>;
+export type CloseChoices = z.infer<typeof records.closeChoicesSchema>;
+export type CategoryBudget = z.infer<typeof records.categoryBudgetSchema>;
+export type Expense = z.infer<typeof records.expenseSchema>;
+export type BillSeries = z.infer<typeof records.billSeriesSchema>;
+export type Receipt = z.infer<typeof records.receiptSchema>;
+export type Transfer = z.infer<typeof records.transferSchema>;
+export type DayLimit = z.infer<typeof records.dayLimitSchema>;
+export type CoachAnswers = z.infer<typeof records.coachAnswersSchema>;
+export type PeriodReport = z.infer<typeof records.reportSchema>;
+
+export type Ledger = z.infer<typeof budget.ledgerSchema>;
+export type ClosedLedger = z.infer<typeof budget.closedLedgerSchema>;
+export type Budget = z.infer<typeof budget.budgetSchema>;
+export type PeriodDigest = z.infer<typeof budget.digestSchema>;
 
 export type Weights = Pick<Settings, "weekdayWeight" | "weekendWeight">;
-
-/** One period with every record that belongs to it. */
-export interface Ledger {
-  period: Period;
-  categoryBudgets: CategoryBudget[];
-  expenses: Expense[];
-  transfers: Transfer[];
-  dayLimits: DayLimit[];
-}
-
-export interface ClosedLedger extends Ledger {
-  report: PeriodReport;
-}
-
-export type PeriodOutline = Pick<
-  Period,
-  "id" | "startDate" | "nextIncomeDate" | "savingsGoal" | "actualIncome"
->;
-
-/** What can be known of a period without reading its expenses. */
-export interface PeriodDigest {
-  period: PeriodOutline;
-  savedVsPlan: number;
-  creditTotal: number;
-  spentByMonth: Record<Month, number>;
-}
-
-/** Everything that can still be changed. */
-export interface Budget {
-  settings: Settings;
-  coachAnswers?: CoachAnswers;
-  open: Ledger;
-}
+export type PeriodOutline = PeriodDigest["period"];
 
 export interface BudgetWithHistory extends Budget {
   /** Closed periods, oldest first. */
   history: PeriodDigest[];
 }
 
-/** The result of a change. Only a close sets `justClosed`. */
+/** The result of a change. Only a close and its undo touch the history. */
 export interface Revision extends Budget {
   justClosed?: ClosedLedger;
+  justReopened?: boolean;
 }
 
 /** All of the user's data, as a backup holds it. */
@@ -83,3 +68,5 @@ export interface Moment {
   /** An ISO instant, for record stamps only. */
   now: string;
 }
+
+export type Change = (budget: BudgetWithHistory, moment: Moment) => Revision;

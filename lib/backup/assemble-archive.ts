@@ -1,130 +1,76 @@
-import {
-  MAX_EXPENSES_PER_PERIOD,
-  MAX_TRANSFERS_PER_PERIOD,
-} from "@/constants/bounds";
-import { CATEGORIES } from "@/constants/categories";
-import { backupCopy } from "@/constants/copy/en/backup";
-import { compareDates } from "@/lib/engine/basics/days";
-import { sumOfCategories } from "@/lib/engine/basics/money";
-import { sharesOf } from "@/lib/engine/categories/shares";
 import { buildReport } from "@/lib/engine/periods/report";
-import type { Archive, Ledger, Period, PeriodReport } from "@/types";
+import type { Archive, Ledger, Period } from "@/types";
+import { budgetPartsOf, emptyLists, LIST_NAMES } from "@/types/budget";
 
 import type { Backup } from "./backup-format";
 import { InvalidBackup } from "./invalid-backup";
-
-const { cause } = backupCopy;
+import { comparePeriods, identityOf, requireSoundArchive } from "./soundness";
 
 /** Sorts a backup's records into periods, checking that they fit together. */
 export function assembleArchive(backup: Backup): Archive {
   requireUniqueRecords(backup);
-  const ledgers = new Map<string, Ledger>();
-  for (const period of inOrder(backup.periods)) {
-    ledgers.set(period.id, {
-      period,
-      categoryBudgets: [],
-      expenses: [],
-      transfers: [],
-      dayLimits: [],
-    });
-  }
+  const ledgers = new Map<string, Ledger>(
+    inOrder(backup.periods).map((period) => [
+      period.id,
+      { period, ...emptyLists() },
+    ])
+  );
   const ledgerOf = ({ periodId }: { periodId: string }): Ledger => {
     const ledger = ledgers.get(periodId);
-    if (!ledger) throw new InvalidBackup(cause.unknownPeriod(periodId));
+    if (!ledger)
+      throw new InvalidBackup({ kind: "unknownPeriod", id: periodId });
     return ledger;
   };
-  for (const r of backup.categoryBudgets) ledgerOf(r).categoryBudgets.push(r);
-  for (const r of backup.expenses) ledgerOf(r).expenses.push(r);
-  for (const r of backup.transfers) ledgerOf(r).transfers.push(r);
-  for (const r of backup.dayLimits) ledgerOf(r).dayLimits.push(r);
-  const reports = new Map<Ledger, PeriodReport>(
+  for (const name of LIST_NAMES) {
+    for (const record of backup[name])
+      (ledgerOf(record)[name] as unknown[]).push(record);
+  }
+  const reports = new Map(
     backup.reports.map((report) => [ledgerOf(report), report])
   );
 
-  const closed = [...ledgers.values()];
-  closed.forEach(requireSoundLedger);
-  const open = closed.pop();
+  const earlierOnes = [...ledgers.values()];
+  const open = earlierOnes.pop();
   if (open?.period.status !== "open")
-    throw new InvalidBackup(cause.openNotLast);
-  if (reports.has(open)) throw new InvalidBackup(cause.reportOnOpen);
-  return {
-    settings: backup.settings,
-    coachAnswers: backup.coachAnswers,
-    open,
-    closed: closed.map((ledger) => ({
-      ...ledger,
-      report: reports.get(ledger) ?? buildReport(ledger),
-    })),
-  };
+    throw new InvalidBackup({ kind: "openNotLast" });
+  if (reports.has(open)) throw new InvalidBackup({ kind: "reportOnOpen" });
+  const closed = earlierOnes.map((ledger) => ({
+    ...ledger,
+    report: reports.get(ledger) ?? buildReport(ledger),
+  }));
+  const archive = { ...budgetPartsOf({ ...backup, open }), closed };
+  requireSoundArchive(archive);
+  return archive;
 }
 
 function requireUniqueRecords(backup: Backup): void {
-  const ids = (records: { id: string }[]) => records.map(({ id }) => id);
   const lists = {
-    periods: ids(backup.periods),
-    expenses: ids(backup.expenses),
-    transfers: ids(backup.transfers),
-    categoryBudgets: ids(backup.categoryBudgets),
-    dayLimits: backup.dayLimits.map((r) => `${r.periodId} ${r.date}`),
-    reports: backup.reports.map(({ periodId }) => periodId),
+    ...backup,
+    expenses: [...backup.expenses, ...backup.waitingBills],
   };
-  for (const [list, keys] of Object.entries(lists)) {
+  for (const [list, records] of Object.entries(lists)) {
     const seen = new Set<string>();
-    for (const key of keys) {
-      if (seen.has(key)) throw new InvalidBackup(cause.repeated(list, key));
-      seen.add(key);
+    for (const record of Array.isArray(records) ? records : []) {
+      const id = identityOf(record);
+      if (seen.has(id)) throw new InvalidBackup({ kind: "repeated", list, id });
+      seen.add(id);
     }
   }
 }
 
 /** Oldest first. Periods may share an arrival day, or be zero days long. */
 function inOrder(periods: Period[]): Period[] {
-  const isOpen = (period: Period) => period.status === "open";
-  const openCount = periods.filter(isOpen).length;
-  if (openCount !== 1) throw new InvalidBackup(cause.openCount(openCount));
+  const count = periods.filter(({ status }) => status === "open").length;
+  if (count !== 1) throw new InvalidBackup({ kind: "openCount", count });
 
-  const sorted = [...periods].sort(
-    (a, b) =>
-      compareDates(a.startDate, b.startDate) ||
-      compareDates(a.nextIncomeDate, b.nextIncomeDate) ||
-      Number(isOpen(a)) - Number(isOpen(b))
-  );
+  const sorted = [...periods].sort(comparePeriods);
   sorted.forEach(({ id, startDate, nextIncomeDate }, index) => {
-    if (nextIncomeDate < startDate) {
-      throw new InvalidBackup(cause.endsBeforeStart(id));
-    }
+    if (nextIncomeDate < startDate)
+      throw new InvalidBackup({ kind: "endsBeforeStart", id });
     const before = sorted[index - 1];
     if (before && before.nextIncomeDate > startDate) {
-      throw new InvalidBackup(cause.overlap(before.id, id));
+      throw new InvalidBackup({ kind: "overlap", id: before.id, other: id });
     }
   });
   return sorted;
-}
-
-function requireSoundLedger(ledger: Ledger): void {
-  const { period, categoryBudgets, expenses, transfers } = ledger;
-  const categories = new Set(categoryBudgets.map(({ category }) => category));
-  if (
-    categoryBudgets.length !== CATEGORIES.length ||
-    categories.size !== CATEGORIES.length ||
-    sumOfCategories(sharesOf(ledger)) !== 100
-  ) {
-    throw new InvalidBackup(cause.shares(period.id));
-  }
-  if (expenses.length > MAX_EXPENSES_PER_PERIOD) {
-    throw new InvalidBackup(
-      cause.tooMany(period.id, MAX_EXPENSES_PER_PERIOD, "expenses")
-    );
-  }
-  if (transfers.length > MAX_TRANSFERS_PER_PERIOD) {
-    throw new InvalidBackup(
-      cause.tooMany(period.id, MAX_TRANSFERS_PER_PERIOD, "transfers")
-    );
-  }
-  const stray = expenses.find(
-    ({ date }) =>
-      date < period.startDate ||
-      (period.status === "closed" && date > period.nextIncomeDate)
-  );
-  if (stray) throw new InvalidBackup(cause.outsidePeriod(stray.id, stray.date));
 }

@@ -1,46 +1,67 @@
 import * as z from "zod";
 
-import type { Archive } from "@/types";
+import { MAX_BACKUP_MEGABYTES } from "@/constants/bounds";
+import type { Archive, Ledger } from "@/types";
 import {
-  categoryBudgetSchema,
-  coachAnswersSchema,
-  dayLimitSchema,
-  expenseSchema,
-  periodSchema,
-  reportSchema,
-  settingsSchema,
-  transferSchema,
-} from "@/types/schemas";
+  budgetPartsOf,
+  lastingParts,
+  LIST_NAMES,
+  periodLists,
+  type ListName,
+} from "@/types/budget";
+import { periodSchema, reportSchema } from "@/types/records";
 
 export const BACKUP_VERSION = 1;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
-export const backupSchema = z.object({
+export const backupSchema = z.strictObject({
   version: z.literal(BACKUP_VERSION),
-  settings: settingsSchema,
+  ...lastingParts,
   periods: z.array(periodSchema),
-  expenses: z.array(expenseSchema),
-  transfers: z.array(transferSchema),
-  categoryBudgets: z.array(categoryBudgetSchema),
-  dayLimits: z.array(dayLimitSchema),
+  ...periodLists,
   reports: z.array(reportSchema),
-  coachAnswers: coachAnswersSchema.optional(),
 });
 
 export type Backup = z.infer<typeof backupSchema>;
 
+const REQUIRED_LISTS = [
+  "periods",
+  "expenses",
+  "transfers",
+  "categoryBudgets",
+  "dayLimits",
+  "reports",
+];
+
+/** Every list added since version 1 began. A file has one only if it is not empty. */
+export const OPTIONAL_LISTS = Object.entries(backupSchema.shape)
+  .filter(
+    ([name, schema]) =>
+      schema instanceof z.ZodArray && !REQUIRED_LISTS.includes(name)
+  )
+  .map(([name]) => name);
+
+export function toBackup({ closed, ...budget }: Archive): Backup {
+  const { open, exportedOn, ...lasting } = budgetPartsOf(budget);
+  const ledgers: Ledger[] = [...closed, open];
+  const lists = LIST_NAMES.map((name) => [
+    name,
+    ledgers.flatMap<unknown>((ledger) => ledger[name]),
+  ]);
+  return {
+    version: BACKUP_VERSION,
+    ...lasting,
+    periods: ledgers.map(({ period }) => period),
+    ...(Object.fromEntries(lists) as Pick<Backup, ListName>),
+    reports: closed.map(({ report }) => report),
+  };
+}
+
 /** Passes through the schema, so equal data always gives an equal file. */
 export function writeBackup(archive: Archive): string {
-  const ledgers = [...archive.closed, archive.open];
-  const backup: Backup = {
-    version: BACKUP_VERSION,
-    settings: archive.settings,
-    periods: ledgers.map(({ period }) => period),
-    expenses: ledgers.flatMap(({ expenses }) => expenses),
-    transfers: ledgers.flatMap(({ transfers }) => transfers),
-    categoryBudgets: ledgers.flatMap(({ categoryBudgets }) => categoryBudgets),
-    dayLimits: ledgers.flatMap(({ dayLimits }) => dayLimits),
-    reports: archive.closed.map(({ report }) => report),
-    coachAnswers: archive.coachAnswers,
-  };
-  return JSON.stringify(backupSchema.parse(backup));
+  const parts = Object.entries(backupSchema.parse(toBackup(archive))).filter(
+    ([name, part]) =>
+      !OPTIONAL_LISTS.includes(name) || (part as unknown[]).length > 0
+  );
+  return JSON.stringify(Object.fromEntries(parts));
 }

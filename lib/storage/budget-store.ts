@@ -1,33 +1,30 @@
 import { Refusal } from "@/lib/engine/basics/refusal";
 import { digestOf } from "@/lib/engine/periods/history";
+import { withGoalSplit } from "@/lib/engine/periods/savings";
 import { oneAtATime, type TaskRunner } from "@/lib/one-at-a-time";
-import type {
-  Archive,
-  Budget,
-  BudgetWithHistory,
-  ClosedLedger,
-  Revision,
-} from "@/types";
+import type { Archive, Budget, ClosedLedger, Revision } from "@/types";
 
 import type { StorageDevice } from "./device";
-import { Documents, newDocument } from "./documents";
 import {
-  parseClosed,
-  parseIndex,
-  parseRoot,
-  STORED_FORMAT,
-  type IndexEntry,
-  type RootDocument,
-} from "./stored-format";
-
-interface Snapshot {
-  rootKey: string;
-  indexKey?: string;
-  budget: Budget & { history: IndexEntry[] };
-}
+  Documents,
+  newDocument,
+  type Dump,
+  type NewDocument,
+} from "./documents";
+import {
+  allKeysOf,
+  draftSnapshot,
+  readSnapshot,
+  replacedKeys,
+  type Snapshot,
+} from "./snapshot";
+import type { IndexEntry, StoredBudget } from "./stored-format";
 
 const changedElsewhere = () =>
   new Refusal("form", { kind: "changedElsewhere" });
+
+/** Closed periods by their keys; null for one that cannot be read. */
+export type ClosedByKey = ReadonlyMap<string, ClosedLedger | null>;
 
 /**
  * All of the user's data. Calls run one at a time, and each change is saved
@@ -46,61 +43,87 @@ export class BudgetStore {
   }
 
   /** Null on a first launch. Throws where data exists but can't be read. */
-  load(): Promise<BudgetWithHistory | null> {
+  load(): Promise<StoredBudget | null> {
     return this.inTurn(async () => (await this.latest())?.budget ?? null);
   }
 
-  create(budget: Budget): Promise<BudgetWithHistory> {
+  create(budget: Budget): Promise<StoredBudget> {
     return this.inTurn(async () => {
       if (await this.latest()) throw changedElsewhere();
-      return this.write(budget, [], null);
+      return this.write(budget, [], [], null);
     });
   }
 
   /** The change is given what is stored now, which another tab may have set. */
-  update(
-    change: (budget: BudgetWithHistory) => Revision
-  ): Promise<BudgetWithHistory> {
+  update(change: (budget: StoredBudget) => Revision): Promise<StoredBudget> {
     return this.inTurn(async () => {
       const before = await this.existing();
       const revision = change(before.budget);
       if (revision === before.budget) return before.budget;
       await this.documents.requireNothingDropped();
-      const { justClosed } = revision;
-      const saved = await this.write(
-        revision,
-        justClosed ? [justClosed] : [],
-        before
-      );
-      const replaced = [before.rootKey];
-      if (justClosed && before.indexKey) replaced.push(before.indexKey);
-      void this.inTurn(() => this.documents.discard(replaced));
-      return saved;
+
+      let { history } = before.budget;
+      if (revision.justReopened) history = history.slice(0, -1);
+      const closed = revision.justClosed && toStored(revision.justClosed);
+      if (closed) history = [...history, closed.entry];
+      return this.write(revision, history, closed?.documents ?? [], before);
     });
   }
 
-  readClosed(periodIds: readonly string[]): Promise<ClosedLedger[]> {
-    return this.inTurn(async () => {
-      const { history } = (await this.existing()).budget;
-      return this.readLedgers(
-        history.filter(({ period }) => periodIds.includes(period.id))
-      );
-    });
+  readClosed(entries: readonly IndexEntry[]): Promise<ClosedByKey> {
+    return this.inTurn(() => this.readLedgers(entries));
   }
 
-  exportAll(): Promise<Archive> {
+  /** Everything, less the closed periods that cannot be read. */
+  exportAll(): Promise<{ archive: Archive; unreadable: IndexEntry[] }> {
     return this.inTurn(async () => {
       const { history, ...budget } = (await this.existing()).budget;
-      return { ...budget, closed: await this.readLedgers(history) };
+      const ledgers = await this.readLedgers(history);
+      return {
+        archive: {
+          ...budget,
+          closed: history.flatMap(({ key }) => ledgers.get(key) ?? []),
+        },
+        unreadable: history.filter(({ key }) => !ledgers.get(key)),
+      };
     });
   }
 
-  /** Works on unreadable data too, which stays until the import is saved. */
-  importAll(archive: Archive): Promise<BudgetWithHistory> {
+  /**
+   * Works on unreadable data too, which stays until the import is saved.
+   * Periods that are stored already, under `keys`, need no second copy.
+   */
+  importAll(
+    archive: Archive,
+    keys?: ReadonlyMap<ClosedLedger, string>
+  ): Promise<StoredBudget> {
     return this.inTurn(async () => {
-      const saved = await this.write(archive, archive.closed, null);
+      const closed = archive.closed.map((ledger) =>
+        toStored(ledger, keys?.get(ledger))
+      );
+      const history = closed.map(({ entry }) => entry);
+      const saved = await this.write(
+        archive,
+        history,
+        closed.flatMap(({ documents }) => documents),
+        null
+      );
       await this.sweep(this.snapshot);
       return saved;
+    });
+  }
+
+  /** Their documents go first, since a full store has no room for the new index. */
+  removeClosed(entries: readonly IndexEntry[]): Promise<StoredBudget> {
+    return this.inTurn(async () => {
+      const before = await this.existing();
+      const keys = entries.map(({ key }) => key);
+      await this.documents.requireNothingDropped(keys);
+      await this.documents.discard(keys);
+      const history = before.budget.history.filter(
+        ({ key }) => !keys.includes(key)
+      );
+      return this.write(withGoalSplit(before.budget), history, [], before);
     });
   }
 
@@ -117,24 +140,22 @@ export class BudgetStore {
     return this.inTurn(async () => this.sweep(await this.latest()));
   }
 
-  salvage(): Promise<Record<string, string | null>> {
+  /** Whatever is there, as it is stored. */
+  dump(): Promise<Dump> {
     return this.inTurn(() => this.documents.dump());
   }
 
   private async latest(): Promise<Snapshot | null> {
     const rootKey = await this.documents.readHead();
-    const known = this.snapshot;
-    if (rootKey === null) return (this.snapshot = null);
-    if (rootKey === known?.rootKey) return known;
-
-    const root = parseRoot(await this.documents.read(rootKey));
-    const { settings, coachAnswers, open, indexKey } = root;
-    let history: IndexEntry[] = [];
-    if (known && indexKey === known.indexKey) history = known.budget.history;
-    else if (indexKey)
-      history = parseIndex(await this.documents.read(indexKey));
-    const budget = { settings, coachAnswers, open, history };
-    return (this.snapshot = { rootKey, indexKey, budget });
+    if (rootKey === null) this.snapshot = null;
+    else if (rootKey !== this.snapshot?.rootKey) {
+      this.snapshot = await readSnapshot(
+        this.documents,
+        rootKey,
+        this.snapshot
+      );
+    }
+    return this.snapshot;
   }
 
   private async existing(): Promise<Snapshot> {
@@ -143,50 +164,44 @@ export class BudgetStore {
     return snapshot;
   }
 
-  private async readLedgers(entries: IndexEntry[]): Promise<ClosedLedger[]> {
-    const ledgers: ClosedLedger[] = [];
-    for (const { key } of entries) {
-      ledgers.push(parseClosed(await this.documents.read(key)));
-    }
-    return ledgers;
+  private async readLedgers(
+    entries: readonly IndexEntry[]
+  ): Promise<ClosedByKey> {
+    const read = async ({ key }: IndexEntry) =>
+      [
+        key,
+        await this.documents.read("closed", key).catch(() => null),
+      ] as const;
+    return new Map(await Promise.all(entries.map(read)));
   }
 
-  /** Closed periods and their index are written only when some are added. */
   private async write(
-    { settings, coachAnswers, open }: Budget,
-    newlyClosed: ClosedLedger[],
+    budget: Budget,
+    history: IndexEntry[],
+    closed: NewDocument[],
     before: Snapshot | null
-  ): Promise<BudgetWithHistory> {
-    let history = before?.budget.history ?? [];
-    let indexKey = before?.indexKey;
-    const others = [];
-    if (newlyClosed.length > 0) {
-      history = [...history];
-      for (const ledger of newlyClosed) {
-        const document = newDocument(ledger);
-        others.push(document);
-        history.push({ key: document.key, ...digestOf(ledger) });
-      }
-      const index = newDocument(history);
-      others.push(index);
-      indexKey = index.key;
-    }
-    const content = { settings, coachAnswers, open };
-    const root = newDocument({
-      format: STORED_FORMAT,
-      ...content,
-      indexKey,
-    } satisfies RootDocument);
-    await this.documents.commit(root, others);
-    const budget = { ...content, history };
-    this.snapshot = { rootKey: root.key, indexKey, budget };
-    return budget;
+  ): Promise<StoredBudget> {
+    const { snapshot, root, others } = draftSnapshot(budget, history, before);
+    await this.documents.commit(root, [...closed, ...others]);
+    this.snapshot = snapshot;
+    if (before)
+      void this.inTurn(() =>
+        this.documents.discard(replacedKeys(before, snapshot))
+      );
+    return snapshot.budget;
   }
 
   private sweep(snapshot: Snapshot | null): Promise<void> {
-    if (!snapshot) return this.documents.sweep([]);
-    const { rootKey, indexKey, budget } = snapshot;
-    const closedKeys = budget.history.map(({ key }) => key);
-    return this.documents.sweep([rootKey, indexKey ?? rootKey, ...closedKeys]);
+    return this.documents.sweep(snapshot ? allKeysOf(snapshot) : []);
   }
+}
+
+function toStored(
+  ledger: ClosedLedger,
+  knownKey?: string
+): { entry: IndexEntry; documents: NewDocument[] } {
+  const digest = digestOf(ledger);
+  if (knownKey) return { entry: { ...digest, key: knownKey }, documents: [] };
+  const document = newDocument("closed", ledger);
+  return { entry: { ...digest, key: document.key }, documents: [document] };
 }

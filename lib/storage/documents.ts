@@ -1,10 +1,16 @@
 import { newId } from "@/lib/new-id";
 
 import type { StorageDevice } from "./device";
-import { UnreadableData } from "./storage-errors";
+import { toWriteFailure, UnreadableData, WriteFailure } from "./storage-errors";
+import {
+  parseDocument,
+  writeDocument,
+  type Content,
+  type DocumentKind,
+} from "./stored-format";
 
 const NAMESPACE = "paycheck-cycle-budget:";
-const HEAD = `${NAMESPACE}head`;
+export const HEAD = `${NAMESPACE}head`;
 const DOCUMENT = `${NAMESPACE}doc:`;
 const NO_DATA = "none";
 /** Android saves a larger row, and then cannot read it. */
@@ -15,10 +21,22 @@ export interface NewDocument {
   text: string;
 }
 
-export function newDocument(content: unknown): NewDocument {
-  const text = JSON.stringify(content);
-  if (new TextEncoder().encode(text).length > MAX_DOCUMENT_BYTES) {
-    throw new RangeError("The document is too large to be read back");
+/** Every stored key of the app, with its text if that could be read. */
+export type Dump = Record<string, string | null>;
+
+export const isDocumentKey = (key: string): boolean => key.startsWith(DOCUMENT);
+
+export function newDocument<Kind extends DocumentKind>(
+  kind: Kind,
+  content: Content<Kind>
+): NewDocument {
+  const text = writeDocument(kind, content);
+  // A character is at most three bytes, so most texts need no count.
+  if (
+    text.length * 3 > MAX_DOCUMENT_BYTES &&
+    new TextEncoder().encode(text).length > MAX_DOCUMENT_BYTES
+  ) {
+    throw new WriteFailure("tooLarge");
   }
   return { key: DOCUMENT + newId(), text };
 }
@@ -42,15 +60,18 @@ export class Documents {
     return head === NO_DATA ? null : head;
   }
 
-  async read(key: string): Promise<string> {
-    const text = await this.get(key);
-    if (text === null) throw new UnreadableData("damaged");
-    return text;
+  async read<Kind extends DocumentKind>(
+    kind: Kind,
+    key: string
+  ): Promise<Content<Kind>> {
+    return parseDocument(kind, await this.textOf(key));
   }
 
-  /** For a change that builds on the stored documents. */
-  async requireNothingDropped(): Promise<void> {
-    for (const key of [...this.failedReads]) await this.read(key);
+  /** For a change that builds on the stored documents, except those it removes. */
+  async requireNothingDropped(except: string[] = []): Promise<void> {
+    for (const key of [...this.failedReads]) {
+      if (!except.includes(key)) await this.textOf(key);
+    }
   }
 
   async commit(root: NewDocument | null, others: NewDocument[]): Promise<void> {
@@ -58,16 +79,17 @@ export class Documents {
     const documents = root ? [...others, root] : others;
     // Unknown only when replacing data that cannot be read anyway.
     let previous = await this.get(HEAD).catch(() => undefined);
-    if (previous === null && (await this.isBlank())) {
-      // Or a first write that is cut off would look like a lost head.
-      await values.setItem(HEAD, (previous = NO_DATA));
-    }
     try {
+      if (previous === null && (await this.isBlank())) {
+        // Or a first write that is cut off would look like a lost head.
+        await values.setItem(HEAD, NO_DATA);
+        previous = NO_DATA;
+      }
       if (root) await values.multiSet(documents.map((d) => [d.key, d.text]));
       await values.setItem(HEAD, root?.key ?? NO_DATA);
     } catch (error) {
       await this.rollBack(previous, documents);
-      throw error;
+      throw toWriteFailure(error);
     }
     this.failedReads.clear();
     this.mark(root !== null);
@@ -82,13 +104,14 @@ export class Documents {
   async sweep(reachable: string[]): Promise<void> {
     const keep = new Set(reachable);
     const keys = await this.documentKeys().catch(() => []);
-    await this.discard(keys.filter((key) => !keep.has(key)));
+    const others = keys.filter((key) => !keep.has(key));
+    // Where a document is missing, its key may be garbled, and it may be among these.
+    if (keys.length - others.length === keep.size) await this.discard(others);
     this.mark(keep.size > 0);
   }
 
-  /** Whatever can still be read, as it is stored. */
-  async dump(): Promise<Record<string, string | null>> {
-    const found: Record<string, string | null> = {};
+  async dump(): Promise<Dump> {
+    const found: Dump = {};
     for (const key of [HEAD, ...(await this.documentKeys())]) {
       found[key] = await this.get(key).catch(() => null);
     }
@@ -108,6 +131,12 @@ export class Documents {
     if (head !== undefined && head !== keys.at(-1)) await this.discard(keys);
   }
 
+  private async textOf(key: string): Promise<string> {
+    const text = await this.get(key);
+    if (text === null) throw new UnreadableData("damaged");
+    return text;
+  }
+
   private async get(key: string): Promise<string | null> {
     try {
       const text = await this.device.values.getItem(key);
@@ -121,7 +150,7 @@ export class Documents {
 
   private async documentKeys(): Promise<string[]> {
     const keys = await this.device.values.getAllKeys();
-    return keys.filter((key) => key.startsWith(DOCUMENT));
+    return keys.filter(isDocumentKey);
   }
 
   private async isBlank(): Promise<boolean> {

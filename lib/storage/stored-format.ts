@@ -1,76 +1,98 @@
 import * as z from "zod";
 
-import { CATEGORIES } from "@/constants/categories";
+import type { Budget } from "@/types";
 import {
-  categoryBudgetSchema,
-  coachAnswersSchema,
-  dayLimitSchema,
-  daySchema,
-  expenseSchema,
-  periodSchema,
-  reportSchema,
-  settingsSchema,
-  transferSchema,
-} from "@/types/schemas";
+  budgetSchema,
+  closedLedgerSchema,
+  digestSchema,
+  periodLists,
+} from "@/types/budget";
+import { requirementOf } from "@/types/fields";
 
-import { UnreadableData } from "./storage-errors";
+import { UnreadableData, WriteFailure } from "./storage-errors";
 
 /** Raise it only with a migration from every earlier one: docs/formats.md. */
-export const STORED_FORMAT = 1;
+export const STORED_FORMAT = 2;
 
-const ledgerSchema = z.object({
-  period: periodSchema,
-  categoryBudgets: z.array(categoryBudgetSchema).length(CATEGORIES.length),
-  expenses: z.array(expenseSchema),
-  transfers: z.array(transferSchema),
-  dayLimits: z.array(dayLimitSchema),
-});
+const format = z.literal(STORED_FORMAT);
+const indexEntrySchema = digestSchema.extend({ key: z.string() });
 
-const rootSchema = z.object({
-  format: z.literal(STORED_FORMAT),
-  settings: settingsSchema,
-  coachAnswers: coachAnswersSchema.optional(),
-  open: ledgerSchema,
-  indexKey: z.string().optional(),
-});
+const DOCUMENTS = {
+  root: budgetSchema.extend({
+    format,
+    /** The open period's older expenses, which come before the root's own. */
+    pageKeys: z.array(z.string()),
+    indexKey: z.string().nullable(),
+    /** So that an index which has lost an entry is seen to be damaged. Null from format 1. */
+    closedCount: z.number().nullable(),
+  }),
+  page: z.strictObject({ format, expenses: periodLists.expenses }),
+  index: z.strictObject({ format, entries: z.array(indexEntrySchema) }),
+  closed: closedLedgerSchema.extend({ format }),
+};
 
-// Read at every launch, so it holds no more than lists and trends need.
-const indexSchema = z.array(
-  z.object({
-    key: z.string(),
-    period: z.object({
-      id: z.string(),
-      startDate: daySchema,
-      nextIncomeDate: daySchema,
-      savingsGoal: z.number(),
-      actualIncome: z.number().optional(),
-    }),
-    savedVsPlan: z.number(),
-    creditTotal: z.number(),
-    spentByMonth: z.record(z.string(), z.number()),
-  })
-);
+export type DocumentKind = keyof typeof DOCUMENTS;
+export type Content<Kind extends DocumentKind> = Omit<
+  z.infer<(typeof DOCUMENTS)[Kind]>,
+  "format"
+>;
+export type IndexEntry = z.infer<typeof indexEntrySchema>;
 
-const closedSchema = ledgerSchema.extend({ report: reportSchema });
-const newerSchema = z.object({ format: z.number().gt(STORED_FORMAT) });
+export interface StoredBudget extends Budget {
+  history: IndexEntry[];
+}
 
-export type RootDocument = z.infer<typeof rootSchema>;
-export type IndexEntry = z.infer<typeof indexSchema>[number];
+type Json = Record<string, unknown>;
 
-function parser<Content>(schema: z.ZodType<Content>) {
-  return (text: string): Content => {
-    let json: unknown;
-    try {
-      json = JSON.parse(text);
-      // Compiling a schema costs more than it saves on one small document.
-      return schema.parse(json, { jitless: true });
-    } catch (error) {
-      const isNewer = newerSchema.safeParse(json).success;
-      throw new UnreadableData(isNewer ? "newerFormat" : "damaged", error);
-    }
+/** Format 1 is raised as it is read, so that opening it needs no room. */
+function migrate(kind: DocumentKind, json: Json): unknown {
+  if (kind === "index" && Array.isArray(json))
+    return { format: 2, entries: json };
+  if (kind === "closed" && !("format" in json))
+    return { format: 2, receipts: [], ...json };
+  if (kind !== "root" || json.format !== 1) return json;
+  return {
+    billSeries: [],
+    waitingBills: [],
+    pageKeys: [],
+    indexKey: null,
+    closedCount: null,
+    ...json,
+    format: 2,
+    open: { receipts: [], ...(json.open as Json) },
   };
 }
 
-export const parseRoot = parser(rootSchema);
-export const parseIndex = parser(indexSchema);
-export const parseClosed = parser(closedSchema);
+export function parseDocument<Kind extends DocumentKind>(
+  kind: Kind,
+  text: string
+): Content<Kind> {
+  let json: Json | undefined;
+  try {
+    json = JSON.parse(text) as Json;
+    // Compiling a schema pays only over the many records of closed periods.
+    const { format, ...content } = DOCUMENTS[kind].parse(migrate(kind, json), {
+      jitless: kind !== "closed",
+    });
+    return content as unknown as Content<Kind>;
+  } catch (error) {
+    const isNewer = Number(json?.format) > STORED_FORMAT;
+    throw new UnreadableData(isNewer ? "newerFormat" : "damaged", error);
+  }
+}
+
+/** Checked by the schema that will read it, so that whatever is saved opens. */
+export function writeDocument<Kind extends DocumentKind>(
+  kind: Kind,
+  content: Content<Kind>
+): string {
+  const result = DOCUMENTS[kind].safeParse({
+    format: STORED_FORMAT,
+    ...content,
+  });
+  if (result.success) return JSON.stringify(result.data);
+  const isDate = result.error.issues.some((issue) =>
+    ["date", "instant"].includes(requirementOf(issue).kind)
+  );
+  throw new WriteFailure(isDate ? "dateOutOfRange" : "unsound", result.error);
+}
