@@ -1,24 +1,40 @@
-import type { ClosedLedger } from "@/types";
+import type { StateCreator } from "zustand";
 
-import type { SliceOf } from "./types";
+import { oneAtATime } from "@/lib/one-at-a-time";
+import type { ClosedByKey } from "@/lib/storage/budget-store";
+import type { IndexEntry } from "@/lib/storage/stored-format";
+
+import type { SessionSlice } from "./session-slice";
 
 export interface HistorySlice {
-  /** The closed periods read so far, by id. */
-  closedLedgers: ReadonlyMap<string, ClosedLedger>;
-  loadClosed(periodIds: readonly string[]): Promise<void>;
+  /** Those read so far. A key is never written twice, so none goes stale. */
+  closedByKey: ClosedByKey;
+  /** With `again`, reads even those that it has tried before. */
+  loadClosed(entries: readonly IndexEntry[], again?: boolean): Promise<void>;
 }
 
-export const historySlice: SliceOf<HistorySlice> = (set, get) => ({
-  closedLedgers: new Map(),
+export const historySlice: StateCreator<
+  SessionSlice & HistorySlice,
+  [],
+  [],
+  HistorySlice
+> = (set, get) => {
+  const inTurn = oneAtATime();
+  return {
+    closedByKey: new Map(),
 
-  async loadClosed(periodIds) {
-    const { store, budget, closedLedgers } = get();
-    const unread = periodIds.filter((id) => !closedLedgers.has(id));
-    if (unread.length === 0) return;
-    const ledgers = await store.readClosed(unread);
-    // An import in the meantime may reuse these ids for other periods.
-    if (get().budget?.history !== budget?.history) return;
-    const entries = ledgers.map((each) => [each.period.id, each] as const);
-    set({ closedLedgers: new Map([...get().closedLedgers, ...entries]) });
-  },
-});
+    loadClosed: (entries, again) =>
+      inTurn(async () => {
+        const unread = entries.filter(
+          ({ key }) => again || !get().closedByKey.has(key)
+        );
+        if (unread.length === 0) return;
+        const read = await get().store.readClosed(unread);
+        const current = new Set(get().budget?.history.map(({ key }) => key));
+        const known = [...get().closedByKey].filter(([key]) =>
+          current.has(key)
+        );
+        set({ closedByKey: new Map([...known, ...read]) });
+      }),
+  };
+};

@@ -1,19 +1,26 @@
 import { create } from "zustand";
 
-import { backupSlice } from "./backup-slice";
-import { budgetSlice } from "./budget-slice";
-import { historySlice } from "./history-slice";
-import { overlaySlice } from "./overlay-slice";
-import { reminderSlice } from "./reminder-slice";
-import { sessionSlice } from "./session-slice";
-import type { AppStore } from "./types";
+import { readClock } from "@/lib/clock";
+import { BudgetStore } from "@/lib/storage/budget-store";
+import { thisDevice } from "@/lib/storage/this-device";
+
+import { budgetSlice, type BudgetSlice } from "./budget-slice";
+import { dataSlice, type DataSlice } from "./data-slice";
+import { historySlice, type HistorySlice } from "./history-slice";
+import { overlaySlice, type OverlaySlice } from "./overlay-slice";
+import { sessionSlice, type SessionSlice } from "./session-slice";
+
+export type AppStore = SessionSlice &
+  HistorySlice &
+  BudgetSlice &
+  DataSlice &
+  OverlaySlice;
 
 export const useAppStore = create<AppStore>()((...args) => ({
-  ...sessionSlice(...args),
-  ...budgetSlice(...args),
+  ...sessionSlice(new BudgetStore(thisDevice), readClock)(...args),
   ...historySlice(...args),
-  ...backupSlice(...args),
-  ...reminderSlice(...args),
+  ...budgetSlice(...args),
+  ...dataSlice(...args),
   ...overlaySlice(...args),
 }));
 

@@ -1,84 +1,69 @@
-import { readClock } from "@/lib/clock";
-import { todayIn } from "@/lib/engine/periods/period";
-import { settle } from "@/lib/engine/periods/settle";
+import type { StateCreator } from "zustand";
+
+import { applyChange, settle } from "@/lib/engine/periods/settle";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { UnreadableData, type Fault } from "@/lib/storage/storage-errors";
-import { thisDevice } from "@/lib/storage/this-device";
-import type { BudgetWithHistory, Day, Moment, Revision } from "@/types";
-
-import type { SliceOf } from "./types";
+import type { StoredBudget } from "@/lib/storage/stored-format";
+import type { Change, Day, Moment } from "@/types";
 
 export interface SessionSlice {
   store: BudgetStore;
+  readClock(): Moment;
   /** Undefined until launch has read it; null before setup. */
-  budget: BudgetWithHistory | null | undefined;
+  budget: StoredBudget | null | undefined;
+  /** Set while the data cannot be opened. */
   fault?: Fault;
   clockDay: Day;
-  launch(): Promise<void>;
-  /** Reads the clock and the store again, and stores the day's limit. */
+  /** Reads the clock and the store again, and stores the day's limits. */
   refresh(): Promise<void>;
-  /** Shows data that the store has confirmed. */
-  setBudget(budget: BudgetWithHistory | null): void;
+  /** Shows data that the store has confirmed, as of the clock's day. */
+  setBudget(budget: StoredBudget | null): void;
   /** Runs one change; the state follows only once it is saved. */
-  commit(
-    change: (budget: BudgetWithHistory, moment: Moment) => Revision
-  ): Promise<BudgetWithHistory>;
-  enterRecovery(error: unknown): void;
+  commit(change: Change): Promise<StoredBudget>;
 }
 
-const ignore = () => undefined;
+export const sessionSlice =
+  (store: BudgetStore, readClock: () => Moment): StateCreator<SessionSlice> =>
+  (set, get) => ({
+    store,
+    readClock,
+    budget: undefined,
+    clockDay: readClock().today,
 
-export const sessionSlice: SliceOf<SessionSlice> = (set, get) => ({
-  store: new BudgetStore(thisDevice),
-  budget: undefined,
-  clockDay: readClock().today,
+    async refresh() {
+      try {
+        const stored = await get().store.load();
+        // On a full disk the day's figures still show, and the next change stores them.
+        const settled =
+          stored &&
+          (await get()
+            .store.update((budget) => settle(budget, readClock()))
+            .catch(() => stored));
+        get().setBudget(settled);
+      } catch (error) {
+        set({
+          fault: error instanceof UnreadableData ? error.fault : "readFailed",
+        });
+      }
+    },
 
-  async launch() {
-    await get().refresh();
-    if (get().fault) return;
-    get().clearFiles();
-    await get().store.tidy().catch(ignore);
-  },
-
-  async refresh() {
-    try {
-      get().setBudget(await get().store.load());
-    } catch (error) {
-      return get().enterRecovery(error);
-    }
-    // On a full disk the limit still shows, and the next change stores it.
-    if (get().budget)
-      await get()
-        .commit((same) => same)
-        .catch(ignore);
-    void get().syncReminders();
-  },
-
-  setBudget(budget) {
-    const isSameHistory = budget?.history === get().budget?.history;
-    set({
-      budget,
-      fault: undefined,
-      clockDay: readClock().today,
-      ...(!isSameHistory && { closedLedgers: new Map() }),
-    });
-  },
-
-  async commit(change) {
-    const saved = await get().store.update((budget) => {
+    setBudget(budget) {
       const clock = readClock();
-      const today = todayIn(budget.open.period, clock.today);
-      // Settled first too: a close keeps today's limit as it stood.
-      const changed = change(settle(budget, clock), { ...clock, today });
-      return settle(changed, clock);
-    });
-    get().setBudget(saved);
-    return saved;
-  },
+      set({
+        budget: budget && settle(budget, clock),
+        fault: undefined,
+        clockDay: clock.today,
+      });
+    },
 
-  enterRecovery(error) {
-    set({
-      fault: error instanceof UnreadableData ? error.fault : "readFailed",
-    });
-  },
-});
+    async commit(change) {
+      let clockDay = get().clockDay;
+      const budget = await get().store.update((stored) => {
+        const clock = readClock();
+        clockDay = clock.today;
+        return applyChange(stored, change, clock);
+      });
+      set({ budget, clockDay });
+      return budget;
+    },
+  });

@@ -1,8 +1,11 @@
+import { addBill } from "@/lib/engine/bills/bills";
 import { addExpense } from "@/lib/engine/entries/expenses";
-import { closeOutlook, closePeriod } from "@/lib/engine/periods/closing";
+import { addReceipt } from "@/lib/engine/entries/receipts";
+import { closePeriod } from "@/lib/engine/periods/closing";
 import { digestOf } from "@/lib/engine/periods/history";
-import { startBudget } from "@/lib/engine/periods/plan";
-import { settle } from "@/lib/engine/periods/settle";
+import { changePlan, startBudget } from "@/lib/engine/periods/plan";
+import { applyChange, settle } from "@/lib/engine/periods/settle";
+import { undoClose } from "@/lib/engine/periods/undo-close";
 
 // Builds test data through the engine, as the app would.
 
@@ -17,17 +20,31 @@ export const nextId = () => `id${++lastId}`;
 
 /** Unless told otherwise: 100,000 over ten even days, so 10,000 a day. */
 export function started({ today = MONDAY, ...plan } = {}) {
-  const budget = startBudget(
-    nextId(),
-    {
-      startBalance: 100_000,
-      nextIncomeDate: "2027-01-14",
-      weights: EVEN,
-      ...plan,
-    },
+  const first = {
+    startBalance: 100_000,
+    nextIncomeDate: "2027-01-14",
+    weights: EVEN,
+    ...plan,
+  };
+  const budget = startBudget(nextId(), first, on(today));
+  return { ...settle(budget, on(today)), history: [], closed: [] };
+}
+
+/** Makes a change on a day, and keeps the closed periods as a store would. */
+export function changed(budget, today, change) {
+  const { justClosed, justReopened, ...next } = applyChange(
+    budget,
+    change,
     on(today)
   );
-  return { ...settle(budget, on(today)), history: [], closed: [] };
+  if (!justClosed && !justReopened) return next;
+  const closed = justClosed
+    ? [...budget.closed, justClosed]
+    : budget.closed.slice(0, -1);
+  const history = justClosed
+    ? [...budget.history, digestOf(justClosed)]
+    : budget.history.slice(0, -1);
+  return { ...next, closed, history };
 }
 
 export const expenseInput = (date, amount, rest = {}) => ({
@@ -42,29 +59,54 @@ export const expenseInput = (date, amount, rest = {}) => ({
 /** Records an expense; `today` is the day it is entered on. */
 export function spend(budget, date, amount, { today = date, ...rest } = {}) {
   const input = expenseInput(date, amount, rest);
-  return settle(addExpense(budget, input, on(today)), on(today));
+  return changed(budget, today, (b, at) => addExpense(b, input, at));
 }
 
-/** The Income sheet's input, with its suggestions where none is given. */
-export function closeInput(budget, today, { arrivedOn = today, ...rest } = {}) {
-  const outlook = closeOutlook(budget, arrivedOn, today);
-  return {
-    periodId: budget.open.period.id,
-    newPeriodId: nextId(),
-    actualIncome: 100_000,
-    arrivedOn,
-    nextIncomeDate: outlook.suggestedNextDate,
-    savingsGoal: outlook.suggestedGoal,
+export function billed(
+  budget,
+  date,
+  amount,
+  { today = MONDAY, repeat = "monthly", ...rest } = {}
+) {
+  const input = expenseInput(date, amount, {
+    category: "living",
+    repeat,
+    ...rest,
+  });
+  return changed(budget, today, (b, at) => addBill(b, input, at));
+}
+
+export function received(budget, date, amount, { today = date, ...rest } = {}) {
+  const input = {
+    id: nextId(),
+    kind: rest.expenseId ? "refund" : "income",
+    date,
+    amount,
     ...rest,
   };
+  return changed(budget, today, (b, at) => addReceipt(b, input, at));
 }
 
-export function closed(budget, today, choices = {}) {
-  const input = closeInput(budget, today, choices);
-  const { justClosed, ...next } = closePeriod(budget, input, on(today));
-  return {
-    ...settle(next, on(today)),
-    history: [...budget.history, digestOf(justClosed)],
-    closed: [...budget.closed, justClosed],
-  };
-}
+export const replanned = (budget, plan, today = MONDAY) =>
+  changed(budget, today, (b, at) => changePlan(b, plan, at));
+
+/** The payday form's input. Whatever else is given is a choice of the user's. */
+export const closeInput = (
+  budget,
+  today,
+  { arrivedOn = today, actualIncome = 100_000, ...choices } = {}
+) => ({
+  periodId: budget.open.period.id,
+  newPeriodId: nextId(),
+  actualIncome,
+  arrivedOn,
+  choices,
+});
+
+export const closed = (budget, today, given = {}) =>
+  changed(budget, today, (b, at) =>
+    closePeriod(b, closeInput(b, today, given), at)
+  );
+
+export const reopened = (budget, today) =>
+  changed(budget, today, (b) => undoClose(b, budget.closed.at(-1)));

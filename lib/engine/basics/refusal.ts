@@ -1,6 +1,7 @@
-import type { Day, DayRange, Expense } from "@/types";
+import type { Day, DayRange } from "@/types";
+import { fitsMemo, isDay } from "@/types/values";
 
-import { isDay, isWithin } from "./days";
+import { isWithin } from "./days";
 
 /** The input that a refusal is shown beside; "form" is none in particular. */
 export type Field =
@@ -12,7 +13,18 @@ export type Field =
   | "startBalance"
   | "nextIncomeDate"
   | "expectedIncome"
-  | "savingsGoal"
+  | "savedSoFar"
+  | "toSave"
+  | "payday"
+  | "instalments"
+  | "refundFor"
+  | "have"
+  | "elsewhere"
+  | "unpaid"
+  | "closingDay"
+  | "paymentDay"
+  | "mealsOut"
+  | "meetups"
   | "weekdayWeight"
   | "weekendWeight"
   | "shares";
@@ -22,7 +34,10 @@ export type Problem =
   | { kind: "amountTooLarge"; max: number }
   | { kind: "dateOutOfRange"; first: Day; last: Day }
   | { kind: "moreThanSourceHas"; max: number }
-  | { kind: "strandsExpense"; expense: Expense }
+  | { kind: "countOutOfRange"; min: number; max: number }
+  | { kind: "moreThanWasPaid"; max: number }
+  | { kind: "lessThanPaidBack"; min: number }
+  | { kind: "afterItsRefund"; date: Day }
   | { kind: "sharesTotal"; total: number }
   | {
       kind:
@@ -31,7 +46,15 @@ export type Problem =
         | "amountHasSign"
         | "amountHasLetters"
         | "amountBadlyGrouped"
+        | "amountAmbiguous"
         | "memoTooLong"
+        | "tooManyReceipts"
+        | "tooManySeries"
+        | "noBalance"
+        | "refundTargetMissing"
+        | "instalmentsAreFixed"
+        | "incomeIsDue"
+        | "nothingToUndo"
         | "tooManyExpenses"
         | "tooManyTransfers"
         | "sameCategory"
@@ -78,6 +101,24 @@ export function requireAmount(
   if (!Number.isInteger(amount)) {
     throw new Refusal(field, { kind: "amountHasDecimal" });
   }
+}
+
+export function requireCount(
+  field: Field,
+  count: number,
+  min: number,
+  max: number
+): void {
+  if (!Number.isInteger(count) || count < min || count > max) {
+    throw new Refusal(field, { kind: "countOutOfRange", min, max });
+  }
+}
+
+/** The memo as it is kept; undefined for an empty one. */
+export function checkedMemo(typed = ""): string | undefined {
+  const memo = typed.trim().normalize();
+  if (!fitsMemo(memo)) throw new Refusal("memo", { kind: "memoTooLong" });
+  return memo || undefined;
 }
 
 export function requireDay(field: Field, day: Day, range: DayRange): void {

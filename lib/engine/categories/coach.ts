@@ -1,4 +1,6 @@
+import { MAX_MEALS_OUT, MAX_MEETUPS } from "@/constants/bounds";
 import { toPercents } from "@/lib/engine/basics/money";
+import { requireCount } from "@/lib/engine/basics/refusal";
 import type { CoachAnswers } from "@/types";
 
 import { DEFAULT_SHARES, type Shares } from "./shares";
@@ -31,4 +33,9 @@ export function recommendShares(answers: Answers): Shares {
     shopping: shopping + SHOPPING_POINTS[answers.shopping],
     culture: culture + twoPointsEach(extraMeetups, 6),
   });
+}
+
+export function requireAnswers({ mealsOut, meetups }: Answers): void {
+  requireCount("mealsOut", mealsOut, 0, MAX_MEALS_OUT);
+  requireCount("meetups", meetups, 0, MAX_MEETUPS);
 }

@@ -4,7 +4,7 @@ import {
   portion,
   sumOfCategories,
 } from "@/lib/engine/basics/money";
-import { Refusal } from "@/lib/engine/basics/refusal";
+import { Refusal, requireCount } from "@/lib/engine/basics/refusal";
 import type { CategoryBudget, Ledger, PerCategory } from "@/types";
 
 /** Whole percents. Records hold them as fractions, as a backup does. */
@@ -21,9 +21,6 @@ export const DEFAULT_SHARES: Shares = {
 
 const toPercent = (share: number): number => Math.round(share * 100);
 
-export const isWholePercent = (share: number): boolean =>
-  share >= 0 && share <= 1 && Math.abs(share * 100 - toPercent(share)) < 1e-9;
-
 export function sharesOf(ledger: Pick<Ledger, "categoryBudgets">): Shares {
   const shares = perCategory(() => 0);
   for (const { category, share } of ledger.categoryBudgets) {
@@ -33,14 +30,13 @@ export function sharesOf(ledger: Pick<Ledger, "categoryBudgets">): Shares {
 }
 
 export function requireShares(shares: Shares): void {
+  for (const name of CATEGORIES) requireCount("shares", shares[name], 0, 100);
   const total = sumOfCategories(shares);
-  const areWhole = CATEGORIES.every((c) => isWholePercent(shares[c] / 100));
-  if (total !== 100 || !areWhole) {
+  if (total !== 100)
     throw new Refusal("shares", { kind: "sharesTotal", total });
-  }
 }
 
-/** Each category's part of the spendable amount, before transfers. */
+/** Each category's part of what the bills leave, before transfers. */
 export const allot = (amount: number, shares: Shares): PerCategory<number> =>
   perCategory((name) => portion(Math.max(0, amount), shares[name], 100));
 

@@ -1,17 +1,20 @@
+import { CATEGORIES } from "@/constants/categories";
 import { daysBetween } from "@/lib/engine/basics/days";
 import {
   perCategory,
   portion,
   sumBy,
+  sumOfCategories,
   totalOf,
   totalsByCategory,
 } from "@/lib/engine/basics/money";
-import { weighDays } from "@/lib/engine/limits/weights";
+import { costsOf } from "@/lib/engine/entries/costs";
+import { evenWeights, weighDays } from "@/lib/engine/limits/weights";
 import {
-  billsIn,
   daysUntilIncome,
   plannedRange,
   spendable,
+  withOpen,
 } from "@/lib/engine/periods/period";
 import type { Budget, Category, Day, Ledger, PerCategory } from "@/types";
 
@@ -27,38 +30,53 @@ export interface Outcome {
 
 export interface Standing extends Outcome {
   percent: number;
-  /** allotted + movedIn − movedOut = limit */
+  /** allotted + bills + movedIn − movedOut = limit */
   allotted: number;
+  bills: number;
   movedIn: number;
   movedOut: number;
+  /** What the bills leave of S, which the shares divide. */
+  shared: number;
+  /** The limit and the spending without the bills, which cancel in both. */
+  dayToDay: { limit: number; spent: number };
 }
 
 export interface PacedStanding extends Standing {
-  /** Where spending would be tonight at the period's weighted pace. */
+  /** Where day-to-day spending would be tonight at the period's weighted pace. */
   pace: number;
-  aheadOfPace: number;
+  overPace: number;
+  /** Never more than the whole period has left. */
   perDay: number;
 }
 
 export function standings(ledger: Ledger): PerCategory<Standing> {
+  const costs = costsOf(ledger);
+  const spending = totalsByCategory(costs);
+  const bills = totalsByCategory(costs.filter(({ fixed }) => fixed));
+  const shared = Math.max(0, spendable(ledger) - sumOfCategories(bills));
   const shares = sharesOf(ledger);
-  const allotments = allot(spendable(ledger.period), shares);
-  const spending = totalsByCategory(ledger.expenses);
+  const allotments = allot(shared, shares);
   return perCategory((category) => {
     const moved = (side: "fromCategory" | "toCategory") =>
       totalOf(ledger.transfers.filter((move) => move[side] === category));
     const movedIn = moved("toCategory");
     const movedOut = moved("fromCategory");
-    const limit = allotments[category] + movedIn - movedOut;
+    const dayToDay = {
+      limit: allotments[category] + movedIn - movedOut,
+      spent: spending[category] - bills[category],
+    };
     return {
       category,
       percent: shares[category],
       allotted: allotments[category],
+      bills: bills[category],
       movedIn,
       movedOut,
-      limit,
+      shared,
+      dayToDay,
+      limit: dayToDay.limit + bills[category],
       spent: spending[category],
-      left: limit - spending[category],
+      left: dayToDay.limit - dayToDay.spent,
     };
   });
 }
@@ -68,24 +86,28 @@ export function pacedStandings(
   today: Day
 ): PerCategory<PacedStanding> {
   const plain = standings(open);
-  const bills = totalsByCategory(billsIn(open.expenses, today));
+  const periodLeft =
+    spendable(open) - sumBy(CATEGORIES, (name) => plain[name].spent);
   const daysLeft = daysUntilIncome(open.period, today);
-  const weighed = weighDays(plannedRange(open.period), settings);
-  const weights = weighed.some(Boolean) ? weighed : weighed.map(() => 1);
-  const daysSoFar = daysBetween(open.period.startDate, today) + 1;
-  const weightSoFar = sumBy(weights.slice(0, daysSoFar), Number);
-  const wholeWeight = sumBy(weights, Number);
+  const range = plannedRange(open.period);
+  const end = daysBetween(range.first, range.last);
+  const tonight = Math.min(end, daysBetween(range.first, today));
+  const weighed = weighDays(range, settings);
+  const W = weighed(0, end) === 0 ? evenWeights : weighed;
 
   return perCategory((category) => {
     const standing = plain[category];
-    // Bills count at once, so that rent does not look like haste.
-    const dayToDay = Math.max(0, standing.limit - bills[category]);
-    const pace = bills[category] + portion(dayToDay, weightSoFar, wholeWeight);
+    const { limit, spent } = standing.dayToDay;
+    const pace = portion(Math.max(0, limit), W(0, tonight), W(0, end));
     return {
       ...standing,
       pace,
-      aheadOfPace: Math.max(0, standing.spent - pace),
-      perDay: portion(Math.max(0, standing.left), 1, daysLeft),
+      overPace: Math.max(0, spent - pace),
+      perDay: portion(
+        Math.max(0, Math.min(standing.left, periodLeft)),
+        1,
+        daysLeft
+      ),
     };
   });
 }
@@ -100,18 +122,18 @@ export function newOverrun(
   return left < Math.min(0, standings(before)[category].left) ? -left : 0;
 }
 
-/** Returns the same ledger if its stored limits are already right. */
-export function refreshCategoryLimits(ledger: Ledger): Ledger {
-  const current = standings(ledger);
-  const { categoryBudgets } = ledger;
-  if (categoryBudgets.every((b) => b.limit === current[b.category].limit)) {
-    return ledger;
-  }
-  return {
-    ...ledger,
+/** Returns the same budget if its stored category limits are already right. */
+export function storeCategoryLimits<Changed extends { open: Ledger }>(
+  budget: Changed
+): Changed {
+  const current = standings(budget.open);
+  const { categoryBudgets } = budget.open;
+  if (categoryBudgets.every((b) => b.limit === current[b.category].limit))
+    return budget;
+  return withOpen(budget, {
     categoryBudgets: categoryBudgets.map((record) => ({
       ...record,
       limit: current[record.category].limit,
     })),
-  };
+  });
 }

@@ -1,6 +1,7 @@
 import { MAX_TRANSFERS_PER_PERIOD } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
 import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
+import { withOpen } from "@/lib/engine/periods/period";
 import type { Budget, Category, Ledger, Moment, Transfer } from "@/types";
 
 import { newOverrun, standings } from "./standings";
@@ -59,18 +60,8 @@ export function moveBudget(
     throw new Refusal("amount", { kind: "moreThanSourceHas", max });
   }
   requireAmount("amount", amount, 1, max);
-  const transfer = {
-    id,
-    periodId: ledger.period.id,
-    fromCategory,
-    toCategory,
-    amount,
-    createdAt: now,
-  };
-  return {
-    ...budget,
-    open: { ...ledger, transfers: [...ledger.transfers, transfer] },
-  };
+  const transfer = { ...input, periodId: ledger.period.id, createdAt: now };
+  return withOpen(budget, { transfers: [...ledger.transfers, transfer] });
 }
 
 export function undoTransfer(budget: Budget, id: string): Budget {

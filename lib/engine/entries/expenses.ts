@@ -1,30 +1,86 @@
+import { MAX_EXPENSE, MAX_EXPENSES_PER_PERIOD } from "@/constants/bounds";
+import { dayOfMonth } from "@/lib/engine/basics/days";
+import { totalOf } from "@/lib/engine/basics/money";
+import { addMonths, dayInMonth, monthOf } from "@/lib/engine/basics/months";
 import {
-  MAX_EXPENSE,
-  MAX_EXPENSES_PER_PERIOD,
-  MAX_MEMO_LENGTH,
-} from "@/constants/bounds";
-import { later } from "@/lib/engine/basics/days";
-import {
+  checkedMemo,
   Refusal,
   requireAmount,
   requireDay,
 } from "@/lib/engine/basics/refusal";
-import { isBill, plannedRange } from "@/lib/engine/periods/period";
-import type { Budget, Day, DayRange, Expense, Moment, Period } from "@/types";
+import {
+  heldRange,
+  isBill,
+  withOpen,
+  withSettings,
+} from "@/lib/engine/periods/period";
+import type {
+  Budget,
+  Day,
+  DayRange,
+  Expense,
+  Ledger,
+  Moment,
+  Period,
+} from "@/types";
 
 export type ExpenseInput = Omit<
   Expense,
   "periodId" | "createdAt" | "updatedAt"
 >;
 
-/** Counts code points, so that an emoji is not two characters. */
-export const fitsMemo = (memo: string): boolean =>
-  memo.length <= MAX_MEMO_LENGTH || [...memo].length <= MAX_MEMO_LENGTH;
+/** From the period's start to a year after today. A later day makes a bill. */
+export const expenseDateRange = (period: Period, today: Day): DayRange => ({
+  first: period.startDate,
+  last: dayInMonth(addMonths(monthOf(today), 12), dayOfMonth(today)),
+});
 
-/** Runs through today while the income is overdue. */
-export function expenseDateRange(period: Period, today: Day): DayRange {
-  const { first, last } = plannedRange(period);
-  return { first, last: later(last, today) };
+/** The open period's expenses, and the bills that wait for a later one. */
+export const liveExpenses = ({ open, waitingBills }: Budget): Expense[] => [
+  ...open.expenses,
+  ...waitingBills,
+];
+
+export function requireExpense(budget: Budget, id: string): Expense {
+  const expense = liveExpenses(budget).find((each) => each.id === id);
+  if (!expense) throw new Refusal("form", { kind: "notInOpenPeriod" });
+  return expense;
+}
+
+/** Replaces each expense in place; one that becomes undefined goes, with its money back. */
+export function reviseExpenses(
+  budget: Budget,
+  revise: (expense: Expense) => Expense | undefined
+): Budget {
+  const gone = new Set<string | undefined>();
+  const revised = (expenses: Expense[]) =>
+    expenses.flatMap((expense) => {
+      const kept = revise(expense);
+      if (!kept) gone.add(expense.id);
+      else if (kept !== expense) requireRefundsFit(budget.open, kept);
+      return kept ?? [];
+    });
+  const [expenses, waitingBills] = [
+    revised(budget.open.expenses),
+    revised(budget.waitingBills),
+  ];
+  const receipts = budget.open.receipts.filter(
+    ({ expenseId }) => !gone.has(expenseId)
+  );
+  return { ...withOpen(budget, { expenses, receipts }), waitingBills };
+}
+
+function requireRefundsFit(
+  { receipts }: Ledger,
+  { id, amount, date }: Expense
+): void {
+  const refunds = receipts.filter(({ expenseId }) => expenseId === id);
+  const min = totalOf(refunds);
+  if (amount < min)
+    throw new Refusal("amount", { kind: "lessThanPaidBack", min });
+  const early = refunds.find((refund) => refund.date < date);
+  if (early)
+    throw new Refusal("date", { kind: "afterItsRefund", date: early.date });
 }
 
 function toRecord(
@@ -33,36 +89,18 @@ function toRecord(
   { today, now }: Moment,
   existing?: Expense
 ): Expense {
-  const { id, date, amount, category, method } = input;
-  const memo = input.memo?.trim() ?? "";
-  requireAmount("amount", amount, 1, MAX_EXPENSE);
-  if (date !== existing?.date) {
-    requireDay("date", date, expenseDateRange(period, today));
-  }
-  if (!fitsMemo(memo)) throw new Refusal("memo", { kind: "memoTooLong" });
+  requireAmount("amount", input.amount, 1, MAX_EXPENSE);
+  if (input.date !== existing?.date)
+    requireDay("date", input.date, expenseDateRange(period, today));
   return {
-    id,
+    createdAt: now,
+    ...existing,
+    ...input,
     periodId: period.id,
-    date,
-    amount,
-    category,
-    method,
-    ...(memo !== "" && { memo }),
-    ...(isBill(input, today) && { fixed: true }),
-    createdAt: existing?.createdAt ?? now,
+    memo: checkedMemo(input.memo),
+    fixed: isBill(input, today) || undefined,
     updatedAt: now,
   };
-}
-
-const withExpenses = (budget: Budget, expenses: Expense[]): Budget => ({
-  ...budget,
-  open: { ...budget.open, expenses },
-});
-
-function requireOpenExpense({ open }: Budget, id: string): Expense {
-  const expense = open.expenses.find((candidate) => candidate.id === id);
-  if (!expense) throw new Refusal("form", { kind: "notInOpenPeriod" });
-  return expense;
 }
 
 /** Adding the same id again replaces it, so a repeated save is one record. */
@@ -71,19 +109,22 @@ export function addExpense(
   input: ExpenseInput,
   moment: Moment
 ): Budget {
-  const others = budget.open.expenses.filter(({ id }) => id !== input.id);
-  if (others.length >= MAX_EXPENSES_PER_PERIOD) {
+  const { period, expenses } = budget.open;
+  const isRepeat = ({ id }: Expense) => id === input.id;
+  if (expenses.some(isRepeat) || budget.waitingBills.some(isRepeat)) {
+    return editExpense(budget, input, moment);
+  }
+  const expense = toRecord(period, input, moment);
+  const waits = expense.date > heldRange(period, moment.today).last;
+  if (
+    (waits ? budget.waitingBills : expenses).length >= MAX_EXPENSES_PER_PERIOD
+  ) {
     throw new Refusal("form", { kind: "tooManyExpenses" });
   }
-  const expense = toRecord(budget.open.period, input, moment);
-  return {
-    ...withExpenses(budget, [...others, expense]),
-    settings: {
-      ...budget.settings,
-      lastCategory: expense.category,
-      lastMethod: expense.method,
-    },
-  };
+  const added = waits
+    ? { ...budget, waitingBills: [...budget.waitingBills, expense] }
+    : withOpen(budget, { expenses: [...expenses, expense] });
+  return withSettings(added, { lastMethod: expense.method });
 }
 
 export function editExpense(
@@ -91,18 +132,14 @@ export function editExpense(
   input: ExpenseInput,
   moment: Moment
 ): Budget {
-  const existing = requireOpenExpense(budget, input.id);
+  const existing = requireExpense(budget, input.id);
   const edited = toRecord(budget.open.period, input, moment, existing);
-  return withExpenses(
-    budget,
-    budget.open.expenses.map((each) => (each === existing ? edited : each))
-  );
+  return reviseExpenses(budget, (each) => (each === existing ? edited : each));
 }
 
 export function deleteExpense(budget: Budget, id: string): Budget {
-  const existing = requireOpenExpense(budget, id);
-  return withExpenses(
-    budget,
-    budget.open.expenses.filter((each) => each !== existing)
+  const existing = requireExpense(budget, id);
+  return reviseExpenses(budget, (each) =>
+    each === existing ? undefined : each
   );
 }

@@ -1,10 +1,11 @@
 import { DAYS_IN_WEEK, listDays, weekdayOf } from "@/lib/engine/basics/days";
 import { portion, sumBy } from "@/lib/engine/basics/money";
+import { costsOf } from "@/lib/engine/entries/costs";
 import { plannedRange, spendable } from "@/lib/engine/periods/period";
 import type { Budget, Day } from "@/types";
 
 import { EMPTY_DAY, totalsByDay, type DayTotals } from "./day-totals";
-import { TENTHS, weighDays } from "./weights";
+import { evenWeights, weighDays } from "./weights";
 
 export interface PlannedDay extends DayTotals {
   date: Day;
@@ -14,62 +15,51 @@ export interface PlannedDay extends DayTotals {
   cut: number;
   /** What the day takes from the period: its limit too, unless it is past. */
   used: number;
-  /** The period's money that morning, with every bill set aside. */
-  left: number;
-  /** This week's overspend that was still unpaid that morning. */
-  debt: number;
-  /** In tenths: this day's weight, and that of all days from it to the end. */
-  weight: number;
-  weightToEnd: number;
+  morning: {
+    /** The period's money, with every bill set aside. */
+    left: number;
+    /** This week's overspend that is still unpaid. */
+    debt: number;
+    /** In tenths: this day's weight, and that of all days from it to the end. */
+    weight: number;
+    weightToEnd: number;
+  };
 }
 
-/** The limit of every day of the open period. See docs/money-rules.md. */
+/** The limit of every day of the open period, as docs/money-rules.md gives it. */
 export function planDays({ open, settings }: Budget, today: Day): PlannedDay[] {
   const range = plannedRange(open.period);
   const dates = listDays(range);
-  const weights = weighDays(range, settings);
-  const totals = totalsByDay(open.expenses, today);
+  const totals = totalsByDay(costsOf(open), today);
+  const totalsOn = (date: Day) => totals.get(date) ?? EMPTY_DAY;
   const stored = new Map(open.dayLimits.map((record) => [record.date, record]));
+  const weighed = weighDays(range, settings);
   const firstWeekday = weekdayOf(range.first);
+  const end = dates.length - 1;
 
-  let left =
-    spendable(open.period) - sumBy([...totals.values()], (day) => day.bills);
+  let left = spendable(open) - sumBy(dates, (date) => totalsOn(date).bills);
   let debt = 0;
-  let weightToEnd = sumBy(weights, Number);
-  let weightToSunday = 0;
 
-  return dates.map((date, index) => {
-    const weekday = (firstWeekday + index) % DAYS_IN_WEEK;
-    const onlySkippedDaysLeft = weightToEnd === 0;
-    if (onlySkippedDaysLeft) {
-      weights.fill(TENTHS, index);
-      weightToEnd = TENTHS * (dates.length - index);
-    }
-    const startsWeek = weekday === 0 || index === 0;
-    if (startsWeek) debt = 0;
-    if (startsWeek || onlySkippedDaysLeft) {
-      const nextMonday = index + DAYS_IN_WEEK - weekday;
-      weightToSunday = sumBy(weights.slice(index, nextMonday), Number);
-    }
-
-    const weight = weights[index] ?? 0;
+  return dates.map((date, d) => {
+    const weekday = (firstWeekday + d) % DAYS_IN_WEEK;
+    const sun = Math.min(end, d + DAYS_IN_WEEK - 1 - weekday);
+    const W = weighed(d, end) === 0 ? evenWeights : weighed;
+    const weight = W(d, d);
+    const { spent, bills } = totalsOn(date);
     const isPast = date < today;
-    const record = isPast ? stored.get(date) : undefined;
-    const base = record
-      ? (record.base ?? record.limit)
-      : portion(Math.max(0, left + debt), weight, weightToEnd);
-    const cut = portion(debt, weight, weightToSunday);
-    const limit = record?.limit ?? Math.max(0, Math.min(base - cut, left));
-    const { spent, bills } = totals.get(date) ?? EMPTY_DAY;
-    const used = isPast ? spent : Math.max(limit, spent);
-    // prettier-ignore
-    const day = { date, spent, bills, limit, base, cut, used, left, debt, weight, weightToEnd };
+    if (weekday === 0) debt = 0;
 
+    let base = portion(Math.max(0, left + debt), weight, W(d, end));
+    const cut = portion(debt, weight, W(d, sun));
+    let limit = Math.max(0, Math.min(base - cut, left));
+    const record = isPast && stored.get(date);
+    if (record) [limit, base] = [record.limit, record.base ?? record.limit];
+    const used = isPast ? spent : Math.max(limit, spent);
+
+    const morning = { left, debt, weight, weightToEnd: W(d, end) };
     left -= used;
     debt = Math.max(0, debt + used - base);
-    weightToEnd -= weight;
-    weightToSunday -= weight;
-    return day;
+    return { date, spent, bills, limit, base, cut, used, morning };
   });
 }
 

@@ -9,16 +9,17 @@ export interface DayTotals {
 
 export const EMPTY_DAY: DayTotals = { spent: 0, bills: 0 };
 
+/** Has only the days on which there is an expense. */
 export function totalsByDay(
-  expenses: readonly Expense[],
+  costs: readonly Expense[],
   today: Day
 ): Map<Day, DayTotals> {
   const days = new Map<Day, DayTotals>();
-  for (const expense of expenses) {
-    let totals = days.get(expense.date);
-    if (!totals) days.set(expense.date, (totals = { spent: 0, bills: 0 }));
-    if (isBill(expense, today)) totals.bills += expense.amount;
-    else totals.spent += expense.amount;
+  for (const cost of costs) {
+    let totals = days.get(cost.date);
+    if (!totals) days.set(cost.date, (totals = { spent: 0, bills: 0 }));
+    if (isBill(cost, today)) totals.bills += cost.amount;
+    else totals.spent += cost.amount;
   }
   return days;
 }

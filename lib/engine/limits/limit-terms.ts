@@ -1,7 +1,8 @@
 import { totalOf } from "@/lib/engine/basics/money";
+import { costsOf, extrasOf, type Extras } from "@/lib/engine/entries/costs";
 import {
-  billsIn,
   daysUntilIncome,
+  isBill,
   spendable,
 } from "@/lib/engine/periods/period";
 import type { Budget, Day } from "@/types";
@@ -10,13 +11,15 @@ import { planToday } from "./daily-limits";
 import { TENTHS } from "./weights";
 
 /**
- * startBalance − savingsGoal − bills − spentBefore = moneyLeft
- * floor(max(0, moneyLeft + debt) × weight / weightToEnd) = base
+ * startBalance − savingsGoal + extras − bills − spentBefore = moneyLeft
+ * floor((moneyLeft + debt) × weight / weightToEnd) = base
  * base − cut − shortfall = limit
+ * With no money left there is nothing to share, and all from debt on is 0.
  */
 export interface LimitTerms {
   startBalance: number;
   savingsGoal: number;
+  extras: Extras;
   bills: number;
   spentBefore: number;
   moneyLeft: number;
@@ -25,6 +28,8 @@ export interface LimitTerms {
   daysLeft: number;
   weight: number;
   weightToEnd: number;
+  /** Whether today gets a plain share of one day in `daysLeft`. */
+  isEven: boolean;
   base: number;
   cut: number;
   /** What is taken off because the period has no more than this. */
@@ -35,23 +40,28 @@ export interface LimitTerms {
 export function limitTerms(budget: Budget, today: Day): LimitTerms | undefined {
   const day = planToday(budget, today);
   if (!day) return undefined;
-  const { period, expenses } = budget.open;
-  const bills = totalOf(billsIn(expenses, today));
-  const cut = Math.min(day.cut, day.base);
+  const { open } = budget;
+  const { left, weight, weightToEnd } = day.morning;
+  const bills = totalOf(costsOf(open).filter((cost) => isBill(cost, today)));
+  const daysLeft = daysUntilIncome(open.period, today);
+  const [debt, base] = left > 0 ? [day.morning.debt, day.base] : [0, 0];
+  const cut = Math.min(day.cut, base);
   return {
-    startBalance: period.startBalance,
-    savingsGoal: period.savingsGoal,
+    startBalance: open.period.startBalance,
+    savingsGoal: open.period.savingsGoal,
+    extras: extrasOf(open.receipts),
     bills,
-    spentBefore: spendable(period) - bills - day.left,
-    moneyLeft: day.left,
-    debt: day.debt,
-    toShare: day.left + day.debt,
-    daysLeft: daysUntilIncome(period, today),
-    weight: day.weight / TENTHS,
-    weightToEnd: day.weightToEnd / TENTHS,
-    base: day.base,
+    spentBefore: spendable(open) - bills - left,
+    moneyLeft: left,
+    debt,
+    toShare: Math.max(0, left + debt),
+    daysLeft,
+    weight: weight / TENTHS,
+    weightToEnd: weightToEnd / TENTHS,
+    isEven: weight * daysLeft === weightToEnd,
+    base,
     cut,
-    shortfall: day.base - cut - day.limit,
+    shortfall: base - cut - day.limit,
     limit: day.limit,
   };
 }

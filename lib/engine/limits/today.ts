@@ -16,6 +16,8 @@ export interface TodayFigures {
   day?: { limit: number; spent: number; left: number; isOver: boolean };
   /** Tomorrow's limit if nothing more is spent. Missing on the last day. */
   tomorrow?: number;
+  /** Whether that is more than the week's own, which assumes today's is spent. */
+  tomorrowRises: boolean;
   periodLeft: number;
   daysLeft: number;
   week: WeekDay[];
@@ -34,6 +36,8 @@ export function todayFigures(budget: Budget, today: Day): TodayFigures {
   const ahead = week.flatMap(({ date, plan }) =>
     plan && date >= today ? [plan] : []
   );
+  const next = addDays(today, 1);
+  const tomorrow = planToday(budget, next)?.limit;
   return {
     day: day && {
       limit: day.limit,
@@ -41,7 +45,8 @@ export function todayFigures(budget: Budget, today: Day): TodayFigures {
       left: day.limit - day.spent,
       isOver: isOver(day),
     },
-    tomorrow: planToday(budget, addDays(today, 1))?.limit,
+    tomorrow,
+    tomorrowRises: tomorrow !== planned.get(next)?.limit,
     periodLeft: remaining(budget.open),
     daysLeft: daysUntilIncome(budget.open.period, today),
     week,

@@ -1,4 +1,3 @@
-import { MAX_WEIGHT } from "@/constants/bounds";
 import {
   DAYS_IN_WEEK,
   daysBetween,
@@ -7,6 +6,7 @@ import {
 } from "@/lib/engine/basics/days";
 import { Refusal } from "@/lib/engine/basics/refusal";
 import type { DayRange, Weights } from "@/types";
+import { isWeight } from "@/types/values";
 
 export const DEFAULT_WEIGHTS: Weights = {
   weekdayWeight: 1,
@@ -16,11 +16,6 @@ export const DEFAULT_WEIGHTS: Weights = {
 export const TENTHS = 10;
 
 const toTenths = (weight: number): number => Math.round(weight * TENTHS);
-
-export const isWeight = (weight: number): boolean =>
-  weight >= 0 &&
-  weight <= MAX_WEIGHT &&
-  Math.abs(weight * TENTHS - toTenths(weight)) < 1e-9;
 
 export function requireWeights(weights: Weights): void {
   for (const field of ["weekdayWeight", "weekendWeight"] as const) {
@@ -33,14 +28,24 @@ export function requireWeights(weights: Weights): void {
   }
 }
 
-/** Each day's weight in whole tenths, so that no sum meets a fraction. */
-export function weighDays(range: DayRange, weights: Weights): number[] {
+/** W(from..to): the weight of a run of a period's days, counted from 0. */
+export type WeightOf = (from: number, to: number) => number;
+
+/** In whole tenths, so that no sum meets a fraction. */
+export function weighDays(range: DayRange, weights: Weights): WeightOf {
   const firstWeekday = weekdayOf(range.first);
-  const weekday = toTenths(weights.weekdayWeight);
-  const weekend = toTenths(weights.weekendWeight);
-  return Array.from(
-    { length: daysBetween(range.first, range.last) + 1 },
-    (_, index) =>
-      isWeekend((firstWeekday + index) % DAYS_IN_WEEK) ? weekend : weekday
-  );
+  const before = [0];
+  for (
+    let day = 0, sum = 0, last = daysBetween(range.first, range.last);
+    day <= last;
+    day++
+  ) {
+    const isOff = isWeekend((firstWeekday + day) % DAYS_IN_WEEK);
+    sum += toTenths(isOff ? weights.weekendWeight : weights.weekdayWeight);
+    before.push(sum);
+  }
+  return (from, to) => (before[to + 1] ?? 0) - (before[from] ?? 0);
 }
+
+/** For days that all weigh 0: they count as 1 each. */
+export const evenWeights: WeightOf = (from, to) => TENTHS * (to - from + 1);

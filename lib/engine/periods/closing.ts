@@ -1,27 +1,37 @@
 import { MAX_BALANCE } from "@/constants/bounds";
-import { addDays, dayOfMonth, earlier, later } from "@/lib/engine/basics/days";
+import { earlier } from "@/lib/engine/basics/days";
 import {
   Refusal,
   requireAmount,
   requireDay,
 } from "@/lib/engine/basics/refusal";
+import { withoutFinishedSeries } from "@/lib/engine/bills/series";
 import { newCategoryBudgets, sharesOf } from "@/lib/engine/categories/shares";
-import { finalLimits } from "@/lib/engine/limits/stored-limits";
+import { storeCategoryLimits } from "@/lib/engine/categories/standings";
+import { usualCategory } from "@/lib/engine/entries/habits";
 import type {
   BudgetWithHistory,
+  CloseChoices,
   ClosedLedger,
   Day,
   DayRange,
-  Expense,
   Ledger,
   Moment,
   Period,
+  Receipt,
   Revision,
 } from "@/types";
+import { emptyLists } from "@/types/budget";
 
-import { incomeDateRange, paydayOf, suggestNextIncomeDate } from "./payday";
-import { lastExpenseDay, remaining } from "./period";
-import { buildReport, savingsKept } from "./report";
+import {
+  incomeDateRange,
+  scheduleOf,
+  suggestNextIncomeDate,
+  usualOn,
+} from "./payday";
+import { remaining, withSettings } from "./period";
+import { buildReport } from "./report";
+import { goalFields, goalParts, savingsKept, type GoalParts } from "./savings";
 
 export interface CloseInput {
   /** The period the user was looking at, so that no other is closed. */
@@ -29,20 +39,20 @@ export interface CloseInput {
   newPeriodId: string;
   actualIncome: number;
   arrivedOn: Day;
-  nextIncomeDate: Day;
-  savingsGoal: number;
+  /** Whatever is missing here is as suggested. */
+  choices: CloseChoices;
 }
+
+type Records = Pick<Ledger, "expenses" | "receipts">;
 
 /** What follows from the arrival day alone. */
 export interface CloseOutlook {
-  staying: Expense[];
-  moving: Expense[];
-  /** R of the old period, without the expenses that move. */
-  leftOver: number;
-  savedSoFar: number;
-  suggestedGoal: number;
-  nextDateRange: DayRange;
+  /** The old period without the records that move. */
+  closing: Ledger;
+  moving: Records;
+  suggestedGoal: GoalParts;
   suggestedNextDate: Day;
+  nextDateRange: DayRange;
 }
 
 export const arrivalRange = (period: Period, today: Day): DayRange => ({
@@ -53,111 +63,112 @@ export const arrivalRange = (period: Period, today: Day): DayRange => ({
 export const suggestArrival = (period: Period, today: Day): Day =>
   earlier(period.nextIncomeDate, today);
 
+/** The expected income, or else the last pay. */
+export const suggestIncome = ({
+  open,
+  history,
+}: BudgetWithHistory): number | undefined =>
+  open.period.expectedIncome ??
+  (history.at(-1)?.period.actualIncome || undefined);
+
 export function closeOutlook(
-  { open, history }: BudgetWithHistory,
+  budget: BudgetWithHistory,
   arrivedOn: Day,
   today: Day
 ): CloseOutlook {
-  const { period, expenses } = open;
+  const { period, expenses, receipts } = budget.open;
   requireDay("date", arrivedOn, arrivalRange(period, today));
-  const staying = expenses.filter(({ date }) => date <= arrivedOn);
-  const moving = expenses.filter(({ date }) => date > arrivedOn);
-  const leftOver = remaining({ ...open, expenses: staying });
+  // A period closed on its first day keeps that day, or its report would be empty.
+  const stays = ({ date }: { date: Day }) =>
+    date < arrivedOn || date === period.startDate;
+  const staying = expenses.filter(stays);
+  const stayingIds = new Set(staying.map(({ id }) => id));
+  const receiptStays = (receipt: Receipt) =>
+    receipt.expenseId ? stayingIds.has(receipt.expenseId) : stays(receipt);
 
-  const before = history.at(-1);
-  const keptBefore = before
-    ? savingsKept(before.period, before.savedVsPlan)
-    : 0;
-  const savedSoFar = savingsKept(period, leftOver);
-  const usualSaving = Math.max(0, period.savingsGoal - keptBefore);
-
-  const first = addDays(lastExpenseDay(moving, today), 1);
-  const last = later(first, incomeDateRange(today).last);
+  const schedule = scheduleOf(period);
+  const closing: Ledger = {
+    ...budget.open,
+    period: {
+      ...period,
+      ...schedule,
+      nextIncomeDate: arrivedOn,
+      plannedIncomeDate: period.nextIncomeDate,
+    },
+    expenses: staying,
+    receipts: receipts.filter(receiptStays),
+  };
   return {
-    staying,
-    moving,
-    leftOver,
-    savedSoFar,
-    suggestedGoal: Math.min(MAX_BALANCE, savedSoFar + usualSaving),
-    nextDateRange: { first, last },
-    suggestedNextDate: suggestNextIncomeDate(period, arrivedOn, {
-      first,
-      last,
-    }),
+    closing,
+    moving: {
+      expenses: expenses.filter((each) => !stays(each)),
+      receipts: receipts.filter((each) => !receiptStays(each)),
+    },
+    suggestedGoal: {
+      savedSoFar: savingsKept(closing),
+      toSave: goalParts(budget).toSave,
+    },
+    suggestedNextDate: suggestNextIncomeDate(schedule, arrivedOn, today),
+    nextDateRange: incomeDateRange(arrivedOn, today, schedule.rhythm),
   };
 }
+
+export const inPeriod = <Owned extends { periodId: string }>(
+  periodId: string,
+  records: readonly Owned[]
+): Owned[] => records.map((record) => ({ ...record, periodId }));
 
 export function closePeriod(
   budget: BudgetWithHistory,
   input: CloseInput,
-  moment: Moment
+  { today, now }: Moment
 ): Revision & { justClosed: ClosedLedger } {
-  const { open } = budget;
-  const { period } = open;
-  const { newPeriodId, actualIncome, arrivedOn, nextIncomeDate } = input;
-  if (input.periodId !== period.id) {
+  const { period } = budget.open;
+  const { newPeriodId: id, actualIncome, arrivedOn, choices } = input;
+  if (input.periodId !== period.id)
     throw new Refusal("form", { kind: "changedElsewhere" });
-  }
   requireAmount("amount", actualIncome, 0, MAX_BALANCE);
-  const outlook = closeOutlook(budget, arrivedOn, moment.today);
+  const { closing, moving, ...outlook } = closeOutlook(
+    budget,
+    arrivedOn,
+    today
+  );
+  const nextIncomeDate = choices.nextIncomeDate ?? outlook.suggestedNextDate;
   requireDay("nextIncomeDate", nextIncomeDate, outlook.nextDateRange);
-  requireAmount("savingsGoal", input.savingsGoal, 0, MAX_BALANCE);
 
-  const closed: Ledger = {
-    ...open,
-    period: {
-      ...period,
-      nextIncomeDate: arrivedOn,
-      status: "closed",
-      closedAt: moment.now,
-      actualIncome,
+  const { open: closed } = storeCategoryLimits<{ open: Ledger }>({
+    open: {
+      ...closing,
+      period: {
+        ...closing.period,
+        status: "closed",
+        closedAt: now,
+        actualIncome,
+        closeChoices: choices,
+      },
     },
-    expenses: outlook.staying,
-    dayLimits: finalLimits(budget, arrivedOn, moment),
-  };
-  const pickedADate = nextIncomeDate !== outlook.suggestedNextDate;
-  const next: Ledger = {
+  });
+  const open: Ledger = {
+    ...emptyLists(),
     period: {
-      id: newPeriodId,
+      id,
+      status: "open",
       startDate: arrivedOn,
       nextIncomeDate,
-      startBalance: outlook.leftOver + period.savingsGoal + actualIncome,
+      startBalance: remaining(closed) + period.savingsGoal + actualIncome,
       expectedIncome: period.expectedIncome,
-      savingsGoal: input.savingsGoal,
-      status: "open",
-      payday: pickedADate ? dayOfMonth(nextIncomeDate) : paydayOf(period),
+      ...goalFields(outlook.suggestedGoal, choices),
+      ...scheduleOf(period),
+      ...(choices.makesUsual && usualOn(nextIncomeDate)),
     },
-    categoryBudgets: newCategoryBudgets(newPeriodId, sharesOf(open)),
-    expenses: outlook.moving.map((each) => ({
-      ...each,
-      periodId: newPeriodId,
-    })),
-    transfers: [],
-    dayLimits: [],
+    categoryBudgets: newCategoryBudgets(id, sharesOf(closed)),
+    expenses: inPeriod(id, moving.expenses),
+    receipts: inPeriod(id, moving.receipts),
   };
-  return {
-    ...budget,
-    open: next,
+  return withoutFinishedSeries({
+    ...withSettings(budget, { lastCategory: usualCategory(budget) }),
+    open,
+    waitingBills: inPeriod(id, budget.waitingBills),
     justClosed: { ...closed, report: buildReport(closed) },
-  };
-}
-
-/** A goal as "saved so far + this period". */
-export function goalParts(
-  goal: number,
-  savedSoFar: number
-): { soFar: number; thisPeriod: number } {
-  const soFar = Math.min(goal, savedSoFar);
-  return { soFar, thisPeriod: goal - soFar };
-}
-
-/** The goal to offer a new period that has nothing to spend, if one helps. */
-export function lowerGoal(
-  next: Ledger,
-  savedSoFar: number
-): number | undefined {
-  const money = remaining(next) + next.period.savingsGoal;
-  return [savedSoFar, 0].find(
-    (goal) => goal < money && goal < next.period.savingsGoal
-  );
+  });
 }

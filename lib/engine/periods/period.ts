@@ -1,29 +1,42 @@
 import { addDays, daysBetween, later } from "@/lib/engine/basics/days";
 import { totalOf } from "@/lib/engine/basics/money";
+import { costsOf, extrasOf } from "@/lib/engine/entries/costs";
 import type {
+  Budget,
   Day,
   DayRange,
   Expense,
   Ledger,
   Period,
   PeriodOutline,
+  Settings,
 } from "@/types";
 
-type Funds = Pick<Period, "startBalance" | "savingsGoal">;
-
 /** S: what the period may spend in all. */
-export const spendable = (period: Funds): number =>
-  period.startBalance - period.savingsGoal;
+export const spendable = ({ period, receipts }: Ledger): number =>
+  period.startBalance - period.savingsGoal + extrasOf(receipts).total;
 
 /** R: what is left of S. Negative once the savings are being spent. */
 export const remaining = (ledger: Ledger): number =>
-  spendable(ledger.period) - totalOf(ledger.expenses);
+  spendable(ledger) - totalOf(costsOf(ledger));
+
+/** The money that the user should have now, savings included. */
+export const balanceNow = (ledger: Ledger, today: Day): number =>
+  remaining(ledger) +
+  ledger.period.savingsGoal +
+  totalOf(datedAfter(today, costsOf(ledger)));
 
 /** The days that have a limit: the start to the day before the income. */
 export const plannedRange = (period: Period): DayRange => ({
   first: period.startDate,
   last: addDays(period.nextIncomeDate, -1),
 });
+
+/** The days that the open period holds: through today while the income is due. */
+export function heldRange(period: Period, today: Day): DayRange {
+  const { first, last } = plannedRange(period);
+  return { first, last: later(last, today) };
+}
 
 /** A clock that is before the period's start reads as its first day. */
 export const todayIn = (period: Period, clockDay: Day): Day =>
@@ -43,11 +56,29 @@ export const isBill = (
   today: Day
 ): boolean => expense.fixed === true || mustBeBill(expense.date, today);
 
-export const billsIn = (expenses: readonly Expense[], today: Day): Expense[] =>
-  expenses.filter((expense) => isBill(expense, today));
+export const datedAfter = <Dated extends { date: Day }>(
+  day: Day,
+  records: readonly Dated[]
+): Dated[] => records.filter(({ date }) => date > day);
 
-export const lastExpenseDay = (expenses: readonly Expense[], from: Day): Day =>
-  expenses.reduce((last, expense) => later(last, expense.date), from);
+export const lastDayOf = (records: readonly { date: Day }[], from: Day): Day =>
+  records.reduce((last, { date }) => later(last, date), from);
+
+export const withOpen = <Changed extends { open: Ledger }>(
+  budget: Changed,
+  parts: Partial<Ledger>
+): Changed => ({
+  ...budget,
+  open: { ...budget.open, ...parts },
+});
+
+export const withSettings = <Changed extends Budget>(
+  budget: Changed,
+  settings: Partial<Settings>
+): Changed => ({
+  ...budget,
+  settings: { ...budget.settings, ...settings },
+});
 
 /** From a period's start to its income date, as it is named on screen. */
 export const periodSpan = (period: PeriodOutline): DayRange => ({

@@ -1,89 +1,121 @@
-import { MAX_BALANCE } from "@/constants/bounds";
-import { dayOfMonth, isWeekend, weekdayOf } from "@/lib/engine/basics/days";
+import { LAST_DAY_OF_MONTH, MAX_BALANCE } from "@/constants/bounds";
+import { ANY_DAY, isWeekend, weekdayOf } from "@/lib/engine/basics/days";
 import {
   Refusal,
   requireAmount,
+  requireCount,
   requireDay,
 } from "@/lib/engine/basics/refusal";
-import type { Answers } from "@/lib/engine/categories/coach";
+import { addBill, type BillInput } from "@/lib/engine/bills/bills";
+import { requireAnswers, type Answers } from "@/lib/engine/categories/coach";
 import {
   DEFAULT_SHARES,
   newCategoryBudgets,
   requireShares,
   type Shares,
 } from "@/lib/engine/categories/shares";
-import { newestFirst } from "@/lib/engine/entries/expense-groups";
 import { planDays } from "@/lib/engine/limits/daily-limits";
 import { DEFAULT_WEIGHTS, requireWeights } from "@/lib/engine/limits/weights";
-import type { Budget, Day, Ledger, Moment, Period, Weights } from "@/types";
+import type {
+  Budget,
+  BudgetWithHistory,
+  Day,
+  Ledger,
+  Moment,
+  Period,
+  Settings,
+  Weights,
+} from "@/types";
+import { emptyLists } from "@/types/budget";
 
-import { incomeDateRange } from "./payday";
-import { spendable } from "./period";
+import {
+  incomeDateRange,
+  scheduleOf,
+  usualOn,
+  type PaySchedule,
+} from "./payday";
+import { remaining, spendable } from "./period";
+import { goalFields, goalParts, type GoalParts } from "./savings";
 
 /** What setup, the coach and Settings can set. A missing key is left as is. */
-export interface PlanChange {
+export interface PlanChange extends Partial<GoalParts> {
   startBalance?: number;
+  /** A one-off, unless `makesUsual` is set. */
   nextIncomeDate?: Day;
+  makesUsual?: boolean;
+  schedule?: Partial<PaySchedule>;
   /** Null removes it. */
   expectedIncome?: number | null;
-  savingsGoal?: number;
   weights?: Weights;
   shares?: Shares;
   answers?: Answers;
 }
 
-/** The first period: a blank one from today, with the plan applied. */
+export interface FirstPlan extends PlanChange {
+  startBalance: number;
+  nextIncomeDate: Day;
+  bills?: BillInput[];
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  ...DEFAULT_WEIGHTS,
+  reminderEnabled: false,
+  reminderTime: "21:00",
+  lastMethod: "check",
+  coachDone: true,
+  billsAsked: true,
+};
+
+/** The first period, from today. Its income date sets the usual payday. */
 export function startBudget(
   periodId: string,
-  plan: PlanChange,
+  plan: FirstPlan,
   moment: Moment
 ): Budget {
-  if (plan.startBalance !== undefined) {
-    requireAmount("startBalance", plan.startBalance, 0, MAX_BALANCE);
-  }
-  const blank: Budget = {
-    settings: {
-      ...DEFAULT_WEIGHTS,
-      reminderEnabled: false,
-      reminderTime: "21:00",
-      lastMethod: "check",
-      coachDone: true,
-    },
+  const { startBalance, nextIncomeDate, bills = [] } = plan;
+  const { today } = moment;
+  requireAmount("startBalance", startBalance, 0, MAX_BALANCE);
+  if (startBalance === 0)
+    throw new Refusal("startBalance", { kind: "noBalance" });
+  requireDay("nextIncomeDate", nextIncomeDate, incomeDateRange(today, today));
+  const bare: BudgetWithHistory = {
+    settings: DEFAULT_SETTINGS,
+    billSeries: [],
+    waitingBills: [],
+    history: [],
     open: {
+      ...emptyLists(),
       period: {
         id: periodId,
-        startDate: moment.today,
-        nextIncomeDate: incomeDateRange(moment.today).first,
-        // Any S of 0 or less is lower than this, and so is refused.
-        startBalance: 1,
+        startDate: today,
+        nextIncomeDate,
+        startBalance,
         savingsGoal: 0,
         status: "open",
       },
       categoryBudgets: newCategoryBudgets(periodId, DEFAULT_SHARES),
-      expenses: [],
-      transfers: [],
-      dayLimits: [],
     },
   };
-  return changePlan(blank, plan, moment);
+  const planned = changePlan(bare, plan, moment);
+  return bills.reduce((budget, bill) => addBill(budget, bill, moment), planned);
 }
 
 export function changePlan(
-  budget: Budget,
+  budget: BudgetWithHistory,
   change: PlanChange,
   { today, now }: Moment
 ): Budget {
   const { open } = budget;
   const { weights, shares, answers } = change;
   if (weights) requireWeights(weights);
-  const period = {
+  if (answers) requireAnswers(answers);
+  const period: Period = {
     ...open.period,
     ...changedAmounts(open.period, change),
-    ...changedIncomeDate(open, change.nextIncomeDate, today),
+    ...changedPayday(open.period, change, today),
+    ...goalFields(goalParts(budget), change),
   };
-  if (spendable(period) <= 0 && spendable(period) < spendable(open.period)) {
-    throw new Refusal("savingsGoal", { kind: "nothingToSpend" });
-  }
+  requireSomethingToSpend(open, { ...open, period });
   if (shares) requireShares(shares);
   const categoryBudgets = open.categoryBudgets.map((record) =>
     shares ? { ...record, share: shares[record.category] / 100 } : record
@@ -96,38 +128,54 @@ export function changePlan(
   };
 }
 
-const LOWEST = {
-  startBalance: -MAX_BALANCE,
-  expectedIncome: 0,
-  savingsGoal: 0,
-};
-
+/** An amount that is kept is not checked: carry-over may pass the maximum. */
 function changedAmounts(period: Period, change: PlanChange): Partial<Period> {
-  const changed: Partial<Period> = {};
-  for (const field of Object.keys(LOWEST) as (keyof typeof LOWEST)[]) {
-    const amount = change[field];
-    // An amount that is kept is not checked: carry-over may pass the maximum.
-    if (amount === undefined || amount === period[field]) continue;
-    if (amount !== null) {
-      requireAmount(field, amount, LOWEST[field], MAX_BALANCE);
-    }
-    changed[field] = amount ?? undefined;
+  const {
+    startBalance = period.startBalance,
+    expectedIncome = period.expectedIncome,
+  } = change;
+  if (startBalance !== period.startBalance) {
+    requireAmount("startBalance", startBalance, -MAX_BALANCE, MAX_BALANCE);
   }
-  return changed;
+  if (expectedIncome && expectedIncome !== period.expectedIncome) {
+    requireAmount("expectedIncome", expectedIncome, 0, MAX_BALANCE);
+  }
+  return { startBalance, expectedIncome: expectedIncome ?? undefined };
 }
 
-function changedIncomeDate(
-  { period, expenses }: Ledger,
-  date: Day | undefined,
+function changedPayday(
+  period: Period,
+  change: PlanChange,
   today: Day
 ): Partial<Period> {
-  if (date === undefined || date === period.nextIncomeDate) return {};
-  requireDay("nextIncomeDate", date, incomeDateRange(today));
-  const [expense] = newestFirst(expenses.filter((each) => each.date >= date));
-  if (expense) {
-    throw new Refusal("nextIncomeDate", { kind: "strandsExpense", expense });
-  }
-  return { nextIncomeDate: date, payday: dayOfMonth(date) };
+  const { nextIncomeDate = period.nextIncomeDate, makesUsual } = change;
+  const schedule = { ...scheduleOf(period), ...change.schedule };
+  const isMoved = nextIncomeDate !== period.nextIncomeDate;
+  if (isMoved)
+    requireDay(
+      "nextIncomeDate",
+      nextIncomeDate,
+      incomeDateRange(today, today, schedule.rhythm)
+    );
+  if (makesUsual) Object.assign(schedule, usualOn(nextIncomeDate));
+  requireCount("payday", schedule.payday, 1, LAST_DAY_OF_MONTH);
+  requireDay("payday", schedule.usualPayDate, ANY_DAY);
+  // A new date is planned for, so the bills before it are not late.
+  return {
+    ...schedule,
+    nextIncomeDate,
+    firstDueDate: isMoved ? undefined : period.firstDueDate,
+  };
+}
+
+/** Refuses a change that lowers S to 0 or less, on the field that did it. */
+function requireSomethingToSpend(before: Ledger, after: Ledger): void {
+  const left = spendable(after);
+  if (left > 0 || left >= spendable(before)) return;
+  const isLowerBalance = after.period.startBalance < before.period.startBalance;
+  throw isLowerBalance && left + after.period.savingsGoal <= 0
+    ? new Refusal("startBalance", { kind: "noBalance" })
+    : new Refusal("toSave", { kind: "nothingToSpend" });
 }
 
 export interface SampleLimits {
@@ -135,6 +183,8 @@ export interface SampleLimits {
   /** The next such day after today, where the period has one. */
   weekday?: number;
   weekend?: number;
+  /** Whether every limit from now on is 0. */
+  isEmpty: boolean;
 }
 
 export function sampleLimits(budget: Budget, today: Day): SampleLimits {
@@ -147,5 +197,6 @@ export function sampleLimits(budget: Budget, today: Day): SampleLimits {
     today: days.find(({ date }) => date === today)?.limit,
     weekday: next(false),
     weekend: next(true),
+    isEmpty: remaining(budget.open) <= 0,
   };
 }

@@ -5,8 +5,7 @@ import {
   listDays,
 } from "@/lib/engine/basics/days";
 import { planDays } from "@/lib/engine/limits/daily-limits";
-import { EMPTY_DAY, totalsByDay } from "@/lib/engine/limits/day-totals";
-import { lastExpenseDay } from "@/lib/engine/periods/period";
+import { balanceNow } from "@/lib/engine/periods/period";
 import type { Budget, Day } from "@/types";
 
 export interface BalanceFlow {
@@ -14,7 +13,7 @@ export interface BalanceFlow {
   points: { date: Day; balance: number }[];
   /** Points up to this one are actual; the rest are projected. */
   todayIndex: number;
-  thisMorning: number;
+  now: number;
   atEnd: number;
   goal: number;
   /** The ends and the middle of the chart's scale. */
@@ -24,31 +23,42 @@ export interface BalanceFlow {
 }
 
 export function balanceFlow(budget: Budget, today: Day): BalanceFlow {
-  const { period, expenses } = budget.open;
-  const totals = totalsByDay(expenses, today);
-  const used = new Map(planDays(budget, today).map((d) => [d.date, d.used]));
-  const last = later(
-    period.nextIncomeDate,
-    addDays(lastExpenseDay(expenses, today), 1)
-  );
+  const { open } = budget;
+  const { period, expenses, receipts } = open;
+  // The line follows the money: a price leaves on its day, and comes back on another.
+  const moves = new Map<Day, number>();
+  const move = (date: Day, amount: number) =>
+    moves.set(date, (moves.get(date) ?? 0) + amount);
+  const own = new Set(expenses.map(({ id }) => id));
+  for (const { date, amount } of expenses) move(date, -amount);
+  for (const { date, amount, expenseId } of receipts) {
+    if (!expenseId || own.has(expenseId)) move(date, amount);
+  }
+  for (const { date, used, spent } of planDays(budget, today))
+    move(date, spent - used);
+  const last = addDays([...moves.keys()].reduce(later, today), 1);
 
   let balance = period.startBalance;
-  let thisMorning = balance;
   const points = listDays({ first: period.startDate, last }).map((date) => {
     const point = { date, balance };
-    if (date === today) thisMorning = balance;
-    const { spent, bills } = totals.get(date) ?? EMPTY_DAY;
-    balance -= (used.get(date) ?? spent) + bills;
+    balance += moves.get(date) ?? 0;
     return point;
   });
-  const lowest = Math.min(balance, period.savingsGoal);
-  const highest = Math.max(period.startBalance, period.savingsGoal);
+  const goal = period.savingsGoal;
+  const lowest = points.reduce(
+    (least, point) => Math.min(least, point.balance),
+    goal
+  );
+  const highest = points.reduce(
+    (most, point) => Math.max(most, point.balance),
+    goal
+  );
   return {
     points,
     todayIndex: daysBetween(period.startDate, today),
-    thisMorning,
+    now: balanceNow(open, today),
     atEnd: balance,
-    goal: period.savingsGoal,
+    goal,
     lowest,
     middle: Math.floor((lowest + highest) / 2),
     highest,

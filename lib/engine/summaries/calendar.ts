@@ -1,35 +1,20 @@
-import { addDays, isWithin, listDays } from "@/lib/engine/basics/days";
-import { sumBy } from "@/lib/engine/basics/money";
-import { expenseDateRange } from "@/lib/engine/entries/expenses";
+import { isWithin, listDays } from "@/lib/engine/basics/days";
+import { costsWithin } from "@/lib/engine/entries/costs";
 import { isOver, planDays } from "@/lib/engine/limits/daily-limits";
 import {
   EMPTY_DAY,
   totalsByDay,
   type DayTotals,
 } from "@/lib/engine/limits/day-totals";
-import { plannedRange } from "@/lib/engine/periods/period";
-import type {
-  Budget,
-  ClosedLedger,
-  Day,
-  DayRange,
-  Ledger,
-  Period,
-} from "@/types";
-
-/** One period's side of a day. An arrival day can have two. */
-export interface DayPart extends DayTotals {
-  period: Period;
-  /** Missing for a day past the planned end. */
-  limit?: number;
-  left?: number;
-}
+import { heldRange, plannedRange } from "@/lib/engine/periods/period";
+import type { Budget, ClosedLedger, Day, DayRange, Ledger } from "@/types";
 
 export interface CalendarDay extends DayTotals {
   date: Day;
-  /** Oldest first; empty for a day outside every period. */
-  parts: DayPart[];
+  isTracked: boolean;
+  /** Missing outside every period, and past a planned end. */
   limit?: number;
+  left?: number;
   verdict: "within" | "over" | "projected" | "none";
   isNoSpend: boolean;
 }
@@ -40,75 +25,69 @@ export interface DayCounts {
   noSpend: number;
 }
 
-type PartFinder = (date: Day) => DayPart[];
-
-function partFinder(
-  { period, expenses }: Ledger,
-  limitList: readonly { date: Day; limit: number }[],
-  ownDays: DayRange,
-  today: Day
-): PartFinder {
-  const totals = totalsByDay(expenses, today);
-  const limits = new Map(limitList.map(({ date, limit }) => [date, limit]));
-  return (date) => {
-    const found = totals.get(date);
-    if (!found && !isWithin(date, ownDays)) return [];
-    const { spent, bills } = found ?? EMPTY_DAY;
-    const limit = limits.get(date);
-    const left = limit === undefined ? undefined : limit - spent;
-    return [{ period, spent, bills, limit, left }];
-  };
+/** The days that a period holds, and its limits for them. */
+interface Holding {
+  range: DayRange;
+  limits: Map<Day, number>;
 }
 
-const closedFinder = (ledger: Ledger): PartFinder =>
-  partFinder(
-    ledger,
-    ledger.dayLimits,
-    plannedRange(ledger.period),
-    ledger.period.nextIncomeDate
-  );
+const holding = (
+  range: DayRange,
+  limits: readonly { date: Day; limit: number }[]
+): Holding => ({
+  range,
+  limits: new Map(limits.map(({ date, limit }) => [date, limit])),
+});
 
-function toCalendarDay(
-  date: Day,
-  finders: PartFinder[],
+/** The arrival day belongs to the next period, so limits from it on do not show. */
+const closedHolding = ({ period, dayLimits }: Ledger): Holding =>
+  holding(plannedRange(period), dayLimits);
+
+/** A day has the limit of the latest period that holds it, and all its spending. */
+function describeDays(
+  ledgers: readonly Ledger[],
+  holdings: Holding[],
+  range: DayRange,
   today: Day
-): CalendarDay {
-  const parts = finders.flatMap((find) => find(date));
-  const spent = sumBy(parts, (part) => part.spent);
-  const bills = sumBy(parts, (part) => part.bills);
-  const limited = parts.flatMap(({ spent, limit }) =>
-    limit === undefined ? [] : [{ spent, limit }]
+): CalendarDay[] {
+  const totals = totalsByDay(
+    ledgers.flatMap((ledger) => costsWithin(ledger, range)),
+    today
   );
-  let verdict: CalendarDay["verdict"] = "within";
-  if (limited.length === 0) verdict = "none";
-  else if (date > today) verdict = "projected";
-  else if (limited.some(isOver)) verdict = "over";
-  return {
-    date,
-    parts,
-    spent,
-    bills,
-    limit: limited.length ? sumBy(limited, ({ limit }) => limit) : undefined,
-    verdict,
-    isNoSpend: date < today && parts.length > 0 && spent + bills === 0,
-  };
+  const latestFirst = [...holdings].reverse();
+  return listDays(range).map((date) => {
+    const holder = latestFirst.find((each) => isWithin(date, each.range));
+    const limit = holder?.limits.get(date);
+    const { spent, bills } = totals.get(date) ?? EMPTY_DAY;
+    let verdict: CalendarDay["verdict"] = "none";
+    if (limit !== undefined)
+      verdict = isOver({ spent, limit }) ? "over" : "within";
+    if (limit !== undefined && date > today) verdict = "projected";
+    return {
+      date,
+      isTracked: holder !== undefined || totals.has(date),
+      spent,
+      bills,
+      limit,
+      left: limit === undefined ? undefined : limit - spent,
+      verdict,
+      isNoSpend: date < today && holder !== undefined && !totals.has(date),
+    };
+  });
 }
 
-/** `closed` holds at least the closed periods that overlap the range. */
+/** `closed` holds the closed periods that overlap the range, oldest first. */
 export function calendarDays(
   budget: Budget,
   closed: readonly ClosedLedger[],
   range: DayRange,
   today: Day
 ): CalendarDay[] {
-  const finders = closed.map(closedFinder);
-  const ownDays = expenseDateRange(budget.open.period, today);
-  if (ownDays.first <= range.last) {
-    finders.push(
-      partFinder(budget.open, planDays(budget, today), ownDays, today)
-    );
-  }
-  return listDays(range).map((date) => toCalendarDay(date, finders, today));
+  const holdings = closed.map(closedHolding);
+  const held = heldRange(budget.open.period, today);
+  if (held.first <= range.last)
+    holdings.push(holding(held, planDays(budget, today)));
+  return describeDays([...closed, budget.open], holdings, range, today);
 }
 
 /** Counts finished days only: today can still go either way. */
@@ -125,12 +104,7 @@ export function countDays(days: readonly CalendarDay[], today: Day): DayCounts {
 
 /** The day counts of a close report, from that period's own expenses. */
 export function countClosedDays(ledger: ClosedLedger): DayCounts {
-  const { startDate, nextIncomeDate } = ledger.period;
-  const finders = [closedFinder(ledger)];
-  const afterwards = addDays(nextIncomeDate, 1);
-  const days = listDays({ first: startDate, last: nextIncomeDate });
-  return countDays(
-    days.map((date) => toCalendarDay(date, finders, afterwards)),
-    afterwards
-  );
+  const arrival = ledger.period.nextIncomeDate;
+  const own = closedHolding(ledger);
+  return countDays(describeDays([ledger], [own], own.range, arrival), arrival);
 }

@@ -1,9 +1,29 @@
-import type { Expense, Method } from "@/types";
+import { totalOf } from "@/lib/engine/basics/money";
+import { costsOf } from "@/lib/engine/entries/costs";
+import type { Day, Ledger, Method } from "@/types";
 
-export function totalsByMethod(
-  expenses: readonly Expense[]
-): Record<Method, number> {
-  const totals = { check: 0, credit: 0, cash: 0 };
-  for (const { method, amount } of expenses) totals[method] += amount;
-  return totals;
+/** What each purchase put on the card, and, negative, what went back to it. */
+export function cardCharges({
+  expenses,
+  receipts,
+}: Ledger): { date: Day; amount: number }[] {
+  const toCard = receipts.filter((each) => each.toCard);
+  const purchases = expenses.filter(({ method }) => method === "credit");
+  return [
+    ...costsOf({ expenses: purchases, receipts: toCard }),
+    ...toCard
+      .filter(({ expenseId }) => !expenseId)
+      .map(({ date, amount }) => ({ date, amount: -amount })),
+  ];
+}
+
+/** What was paid by each method: money that came back to the user lowers none. */
+export function totalsByMethod(ledger: Ledger): Record<Method, number> {
+  const paidBy = (wanted: Method) =>
+    totalOf(ledger.expenses.filter(({ method }) => method === wanted));
+  return {
+    check: paidBy("check"),
+    credit: totalOf(cardCharges(ledger)),
+    cash: paidBy("cash"),
+  };
 }

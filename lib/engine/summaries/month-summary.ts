@@ -1,4 +1,4 @@
-import { dayOfMonth } from "@/lib/engine/basics/days";
+import { compareDates, dayOfMonth, isWithin } from "@/lib/engine/basics/days";
 import {
   perCategory,
   portion,
@@ -14,9 +14,10 @@ import {
   monthOf,
   monthRange,
 } from "@/lib/engine/basics/months";
-import { findExpenses } from "@/lib/engine/entries/expense-groups";
+import { costsWithin, extrasOf } from "@/lib/engine/entries/costs";
 import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
-import { lastExpenseDay, plannedRange } from "@/lib/engine/periods/period";
+import { scheduleOf } from "@/lib/engine/periods/payday";
+import { heldRange } from "@/lib/engine/periods/period";
 import type {
   BudgetWithHistory,
   ClosedLedger,
@@ -26,13 +27,16 @@ import type {
   PerCategory,
   Period,
   PeriodDigest,
+  Receipt,
 } from "@/types";
 
 import { calendarDays, countDays, type DayCounts } from "./calendar";
 
-export interface Pay {
+export interface Income {
   date: Day;
   amount: number;
+  /** Missing for the regular pay. */
+  receipt?: Receipt;
 }
 
 export interface MonthChange {
@@ -50,11 +54,18 @@ export interface MonthSummary {
   stage: "over" | "inProgress" | "upcoming";
   /** Set in the first month, where records start after its first day. */
   trackedFrom?: Day;
-  pays: Pay[];
+  /** Pay and extra income, oldest first. */
+  incomes: Income[];
+  /** The paydays, where there are more than the schedule usually brings in a month. */
+  unusualPays: Day[];
+  hasPay: boolean;
   /** The next income, in a month that is not over. */
   nextPay?: { date: Day; amount?: number };
   income: number;
   spent: number;
+  corrections: number;
+  earlierRefunds: number;
+  /** income − spent + corrections + earlierRefunds */
   saved: number;
   /** Set where something was saved. */
   savedPercent?: number;
@@ -70,6 +81,13 @@ export interface MonthSummary {
   openPeriod?: Period;
 }
 
+const USUAL_PAYS_IN_MONTH = {
+  monthly: 1,
+  fortnightly: 2,
+  weekly: 4,
+  varies: Infinity,
+};
+
 /** The days whose periods a summary reads: its month and the one before. */
 export const summaryRange = (month: Month): DayRange => ({
   first: monthRange(addMonths(month, -1)).first,
@@ -77,7 +95,10 @@ export const summaryRange = (month: Month): DayRange => ({
 });
 
 /** Only money that arrived is income; balances and expectations are not. */
-export const paysIn = (history: readonly PeriodDigest[], month: Month): Pay[] =>
+export const paysIn = (
+  history: readonly PeriodDigest[],
+  month: Month
+): Income[] =>
   history.flatMap(({ period: { nextIncomeDate, actualIncome } }) =>
     actualIncome && nextIncomeDate.startsWith(month)
       ? [{ date: nextIncomeDate, amount: actualIncome }]
@@ -94,36 +115,57 @@ export function summariseMonth(
   const range = monthRange(month);
   const stage = stageOf(month, today);
   const tracked = firstTrackedDay(budget);
-  const { period, expenses } = budget.open;
+  const { period } = budget.open;
+  const ledgers = [...closed, budget.open];
   const spentIn = (days: DayRange) =>
-    totalsByCategory(findExpenses([...closed, budget.open], { range: days }));
+    totalsByCategory(ledgers.flatMap((ledger) => costsWithin(ledger, days)));
 
   const totals = spentIn(range);
   const spent = sumOfCategories(totals);
+  const receipts = ledgers
+    .flatMap((ledger) => ledger.receipts)
+    .filter(({ date }) => isWithin(date, range));
+  const { corrections, earlierRefunds } = extrasOf(receipts);
   const pays = paysIn(budget.history, month);
-  const income = totalOf(pays);
-  const saved = income - spent;
+  const incomes = [
+    ...pays,
+    ...receipts
+      .filter(({ kind }) => kind === "income")
+      .map((receipt) => ({
+        date: receipt.date,
+        amount: receipt.amount,
+        receipt,
+      })),
+  ].sort((a, b) => compareDates(a.date, b.date));
+  const income = totalOf(incomes);
+  const saved = income - spent + corrections + earlierRefunds;
+  const isUnusual =
+    pays.length > USUAL_PAYS_IN_MONTH[scheduleOf(period).rhythm];
   const days = calendarDays(budget, closed, range, today);
   const dayToDay = sumBy(days, (day) => day.spent);
-  const daysSoFar = days.filter((d) => d.parts.length > 0 && d.date <= today);
+  const daysSoFar = days.filter((d) => d.isTracked && d.date <= today);
   const openOverlaps =
     period.startDate <= range.last &&
-    (plannedRange(period).last >= range.first ||
-      lastExpenseDay(expenses, today) >= range.first);
+    heldRange(period, today).last >= range.first;
 
   return {
     month,
     stage,
     trackedFrom: tracked > range.first ? tracked : undefined,
-    pays,
+    incomes,
+    unusualPays: isUnusual ? pays.map(({ date }) => date) : [],
+    hasPay: pays.length > 0,
     nextPay:
       stage === "over"
         ? undefined
         : { date: period.nextIncomeDate, amount: period.expectedIncome },
     income,
     spent,
+    corrections,
+    earlierRefunds,
     saved,
-    savedPercent: saved > 0 ? portion(saved, 100, income) : undefined,
+    savedPercent:
+      saved > 0 && saved <= income ? portion(saved, 100, income) : undefined,
     perCategory: totals,
     percents: toPercents(totals),
     bills: spent - dayToDay,

@@ -34,7 +34,12 @@ export function monthTrend(
     .filter((month) => month <= last)
     .map((month) => ({
       month,
-      income: totalOf(paysIn(budget.history, month)),
+      income:
+        totalOf(paysIn(budget.history, month)) +
+        sumBy(
+          digests,
+          ({ extraIncomeByMonth }) => extraIncomeByMonth?.[month] ?? 0
+        ),
       spent: sumBy(digests, ({ spentByMonth }) => spentByMonth[month] ?? 0),
     }));
 }
