@@ -1,30 +1,31 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 
+import type { IndexEntry } from "@/lib/storage/stored-format";
 import { actions, useAppStore } from "@/lib/store";
-import type { ClosedLedger, PeriodDigest } from "@/types";
+import type { ClosedLedger } from "@/types";
 
 export interface ClosedLedgers {
-  /** Missing until all have been read. */
-  ledgers?: ClosedLedger[];
-  failure?: unknown;
+  /** Those that could be read, oldest first. */
+  ledgers: ClosedLedger[];
+  unreadable: IndexEntry[];
+  isLoading: boolean;
 }
 
 /** Reads closed periods on demand, and no others. */
-export function useClosedLedgers(wanted: PeriodDigest[]): ClosedLedgers {
-  const known = useAppStore((state) => state.closedLedgers);
-  const [failed, setFailed] = useState<{ request: string; error: unknown }>();
-  const ids = wanted.map(({ period }) => period.id);
-  const ledgers = ids.flatMap((id) => known.get(id) ?? []);
-  const isComplete = ledgers.length === ids.length;
-  const request = JSON.stringify(ids);
-
+export function useClosedLedgers(wanted: readonly IndexEntry[]): ClosedLedgers {
+  const known = useAppStore((state) => state.closedByKey);
+  const isLoading = wanted.some(({ key }) => !known.has(key));
   useEffect(() => {
-    if (isComplete) return;
-    actions
-      .loadClosed(JSON.parse(request) as string[])
-      .catch((error: unknown) => setFailed({ request, error }));
-  }, [request, isComplete, known]);
+    if (isLoading) void actions.loadClosed(wanted);
+  }, [isLoading, wanted]);
 
-  if (isComplete) return { ledgers };
-  return { failure: failed?.request === request ? failed.error : undefined };
+  return {
+    ledgers: wanted.flatMap(({ key }) => known.get(key) ?? []),
+    unreadable: wanted.filter(({ key }) => known.get(key) === null),
+    isLoading,
+  };
 }
+
+/** Whether a total worked out from them would be the true one. */
+export const isComplete = ({ isLoading, unreadable }: ClosedLedgers): boolean =>
+  !isLoading && unreadable.length === 0;

@@ -1,4 +1,5 @@
 import { Refusal, type Problem } from "@/lib/engine/basics/refusal";
+import { WriteFailure } from "@/lib/storage/storage-errors";
 import { actions } from "@/lib/store";
 
 import { useCopy } from "./use-copy";
@@ -17,8 +18,12 @@ export function useExplain(): Explainer {
   const problem = (code: Problem) => problems.explain(code, money.won);
   return {
     problem,
-    failure: (error) =>
-      error instanceof Refusal ? problem(error.problem) : problems.saveFailed,
+    failure(error) {
+      if (error instanceof Refusal) return problem(error.problem);
+      return problems.notSaved[
+        error instanceof WriteFailure ? error.fault : "failed"
+      ];
+    },
   };
 }
 

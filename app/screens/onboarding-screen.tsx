@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ImportButton } from "@/components/settings/data-buttons";
+import { ImportButton } from "@/components/data/import-buttons";
 import { SetupSteps } from "@/components/setup/setup-steps";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";

@@ -2,9 +2,11 @@ import type { ReactElement } from "react";
 
 import {
   DeleteAllButton,
-  ExportButton,
-  ImportButton,
-} from "@/components/settings/data-buttons";
+  MakeRoomButton,
+} from "@/components/data/delete-buttons";
+import { CsvButton, ExportButton } from "@/components/data/export-buttons";
+import { ImportButton } from "@/components/data/import-buttons";
+import { LanguageCard } from "@/components/settings/language-card";
 import { PlanCard } from "@/components/settings/plan-card";
 import { ReminderCard } from "@/components/settings/reminder-card";
 import { AppText } from "@/components/ui/app-text";
@@ -13,7 +15,6 @@ import { CardStack } from "@/components/ui/card-stack";
 import { Screen } from "@/components/ui/screen";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import { actions } from "@/lib/store";
 
 export function AppSettingsScreen(): ReactElement {
   const copy = useCopy();
@@ -23,14 +24,13 @@ export function AppSettingsScreen(): ReactElement {
       <CardStack>
         <PlanCard />
         <ReminderCard />
+        <LanguageCard />
         <TitledCard icon="content-save" title={copy.backup.title}>
           <AppText color={palette.muted}>{copy.backup.about}</AppText>
-          <ExportButton
-            title={copy.backup.export}
-            write={actions.exportBackup}
-            testID="backup-export"
-          />
+          <ExportButton />
           <ImportButton />
+          <CsvButton />
+          <MakeRoomButton />
         </TitledCard>
         <TitledCard icon="shield-lock" title={text.privacy}>
           <AppText color={palette.muted}>{text.privacyBody}</AppText>

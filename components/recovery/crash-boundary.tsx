@@ -2,7 +2,7 @@ import { Component, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ExportButton } from "@/components/settings/data-buttons";
+import { ExportButton } from "@/components/data/export-buttons";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { EmptyList } from "@/components/ui/empty-list";
@@ -48,11 +48,7 @@ function CrashNotice({ onBack }: { onBack(): void }): ReactElement {
           onPress={onBack}
           testID="crash-back"
         />
-        <ExportButton
-          title={copy.backup.export}
-          write={actions.exportBackup}
-          testID="backup-export"
-        />
+        <ExportButton />
       </CardStack>
     </View>
   );

@@ -1,27 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native-paper";
 
 import { Button } from "@/components/ui/button";
-import { ErrorNotice } from "@/components/ui/notice";
+import { Notice } from "@/components/ui/notice";
+import type { ClosedLedgers } from "@/hooks/use-closed-ledgers";
 import { useCopy } from "@/hooks/use-copy";
-import { actions } from "@/lib/store";
+import { periodNames } from "@/lib/format/names";
 
 interface HistoryPendingProps {
-  failure: unknown;
+  closed: ClosedLedgers;
 }
 
-/** Stands in for figures whose closed periods are being read, or cannot be. */
-export function HistoryPending({ failure }: HistoryPendingProps): ReactElement {
+/** Says that closed periods are being read, or names those that cannot be. */
+export function HistoryPending({
+  closed: { isLoading, unreadable },
+}: HistoryPendingProps): ReactElement | null {
   const copy = useCopy();
-  if (failure === undefined)
-    return <ActivityIndicator aria-label={copy.loading} />;
+  const navigation = useNavigation();
+  if (isLoading) return <ActivityIndicator aria-label={copy.loading} />;
+  if (unreadable.length === 0) return null;
   return (
     <>
-      <ErrorNotice text={copy.recovery.historyUnreadable} />
+      <Notice
+        tone="warning"
+        text={copy.recovery.historyUnreadable(
+          periodNames(unreadable, copy.dates)
+        )}
+        testID="history-unreadable"
+      />
       <Button
         look="outlined"
         title={copy.recovery.open}
-        onPress={() => actions.enterRecovery(failure)}
+        onPress={() => navigation.navigate("Recovery")}
         testID="open-recovery"
       />
     </>

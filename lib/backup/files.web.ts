@@ -1,19 +1,29 @@
 import { getDocumentAsync } from "expo-document-picker";
 
+import { FILE_TYPES, type OutgoingFile } from "./outgoing-file";
 import type { PickedFile } from "./read-backup";
 
 let lastDownload = "";
 
-export async function shareFile(name: string, text: string): Promise<void> {
+export const offersFolder: boolean = false;
+
+export async function shareFile({
+  name,
+  type,
+  text,
+}: OutgoingFile): Promise<void> {
   clearCachedFiles();
   lastDownload = URL.createObjectURL(
-    new Blob([text], { type: "application/json" })
+    new Blob([text], { type: FILE_TYPES[type].mimeType })
   );
   const link = document.createElement("a");
   link.href = lastDownload;
   link.download = name;
   link.click();
 }
+
+export const saveToFolder = (file: OutgoingFile): Promise<boolean> =>
+  shareFile(file).then(() => true);
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const { assets } = await getDocumentAsync({ type: "*/*", base64: false });
