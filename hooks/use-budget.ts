@@ -1,8 +1,10 @@
 import { useDeferredValue } from "react";
 
 import { todayIn } from "@/lib/engine/periods/period";
+import { applyChange } from "@/lib/engine/periods/settle";
+import type { StoredBudget } from "@/lib/storage/stored-format";
 import { useAppStore } from "@/lib/store";
-import type { BudgetWithHistory, Day, Moment } from "@/types";
+import type { Budget, BudgetWithHistory, Change, Day, Moment } from "@/types";
 
 /** The clock's day, or the open period's first if the clock is before it. */
 export const useToday = (): Day =>
@@ -11,7 +13,7 @@ export const useToday = (): Day =>
   );
 
 /** For screens that are shown only once there is a budget. */
-export function useBudget(): { budget: BudgetWithHistory; today: Day } {
+export function useBudget(): { budget: StoredBudget; today: Day } {
   const budget = useAppStore((state) => state.budget);
   const today = useToday();
   if (!budget) throw new Error("There is no budget yet");
@@ -29,3 +31,9 @@ export const previewMoment = (today: Day): Moment => ({
   today,
   now: `${today}T00:00:00Z`,
 });
+
+export const preview = (
+  budget: BudgetWithHistory,
+  change: Change,
+  today: Day
+): Budget => applyChange(budget, change, previewMoment(today));

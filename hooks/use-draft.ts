@@ -8,9 +8,10 @@ export interface Draft<Values> {
 
 /** A form's values. Those not yet touched follow the defaults as they change. */
 export function useDraft<Values extends object>(
-  defaults: Values
+  defaults: Values,
+  firstEdits: Partial<Values> = {}
 ): Draft<Values> {
-  const [edits, setEdits] = useState<Partial<Values>>({});
+  const [edits, setEdits] = useState(firstEdits);
   return {
     values: { ...defaults, ...edits },
     set: (changes) => setEdits((before) => ({ ...before, ...changes })),

@@ -6,7 +6,9 @@ import { actions } from "@/lib/store";
 import { useCopy } from "./use-copy";
 
 /** Asks before unsaved input is left. Returns the way out after a save. */
-export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
+export function useLeaveGuard(
+  hasUnsavedInput: boolean
+): (go?: () => void) => void {
   const copy = useCopy();
   const navigation = useNavigation();
   const isSaved = useRef(false);
@@ -17,8 +19,9 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
     }
   });
 
-  return () => {
+  return (go) => {
     isSaved.current = true;
-    if (navigation.isFocused()) navigation.goBack();
+    if (go) go();
+    else if (navigation.isFocused()) navigation.goBack();
   };
 }

@@ -1,14 +1,16 @@
 import { attempt } from "@/lib/engine/basics/refusal";
+import { scheduleOf } from "@/lib/engine/periods/payday";
 import {
   changePlan,
   sampleLimits,
   type PlanChange,
 } from "@/lib/engine/periods/plan";
-import { readGoal } from "@/lib/input/read-amount";
+import { goalParts } from "@/lib/engine/periods/savings";
+import { goalValues, readGoal } from "@/lib/input/goal-values";
 import { readWeight } from "@/lib/input/read-weight";
 import { actions } from "@/lib/store";
 
-import { previewMoment, useBudget } from "./use-budget";
+import { preview, useBudget } from "./use-budget";
 import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
 import { useForm } from "./use-form";
@@ -21,23 +23,31 @@ export function usePlanForm() {
   const draft = useDraft({
     weekdayWeight: String(settings.weekdayWeight),
     weekendWeight: String(settings.weekendWeight),
-    savingsGoal: String(open.period.savingsGoal),
+    ...goalValues(goalParts(budget)),
+    ...scheduleOf(open.period),
     nextIncomeDate: open.period.nextIncomeDate,
+    makesUsual: false,
   });
   const { values } = draft;
+  const { rhythm, payday, usualPayDate, fridayBefore, nextIncomeDate } = values;
+  const canMakeUsual =
+    nextIncomeDate !== open.period.nextIncomeDate && rhythm !== "varies";
+  const makesUsual = canMakeUsual && values.makesUsual;
 
   const readChange = (): PlanChange => ({
     weights: {
       weekdayWeight: readWeight("weekdayWeight", values.weekdayWeight),
       weekendWeight: readWeight("weekendWeight", values.weekendWeight),
     },
-    savingsGoal: readGoal(values.savingsGoal),
-    nextIncomeDate: values.nextIncomeDate,
+    ...readGoal(values),
+    schedule: { rhythm, payday, usualPayDate, fridayBefore },
+    nextIncomeDate,
+    makesUsual,
   });
-  const preview = attempt(() =>
-    sampleLimits(changePlan(budget, readChange(), previewMoment(today)), today)
+  const after = attempt(() =>
+    preview(budget, (b, at) => changePlan(b, readChange(), at), today)
   );
-  const form = useForm(preview.refusal);
+  const form = useForm(after.refusal);
   const leave = useLeaveGuard(draft.isEdited);
 
   const save = () =>
@@ -51,8 +61,12 @@ export function usePlanForm() {
     today,
     draft,
     form,
+    canMakeUsual,
+    makesUsual,
     limitsNow: sampleLimits(budget, today),
-    limitsAfter: preview.value,
+    limitsAfter: after.value && sampleLimits(after.value, today),
     save,
   };
 }
+
+export type PlanForm = ReturnType<typeof usePlanForm>;

@@ -2,80 +2,81 @@ import { useState } from "react";
 
 import { attempt } from "@/lib/engine/basics/refusal";
 import { recommendShares } from "@/lib/engine/categories/coach";
-import {
-  changePlan,
-  startBudget,
-  type PlanChange,
-} from "@/lib/engine/periods/plan";
+import { changePlan, startBudget } from "@/lib/engine/periods/plan";
+import { settle } from "@/lib/engine/periods/settle";
 import {
   openingValues,
   readPlan,
+  sharesAfter,
   STEPS,
   type SetupValues,
 } from "@/lib/input/setup-values";
 import { actions } from "@/lib/store";
-import type { Budget, Day } from "@/types";
+import type { BudgetWithHistory, Day } from "@/types";
 
-import { previewMoment } from "./use-budget";
+import { preview, previewMoment } from "./use-budget";
 import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
 import { useForm } from "./use-form";
 import { useLeaveGuard } from "./use-leave-guard";
 
 /** The steps of first setup or, given the current budget, of a replay. */
-export function useSetupForm(today: Day, current?: Budget) {
+export function useSetupForm(today: Day, current?: BudgetWithHistory) {
   const copy = useCopy();
-  const [opening] = useState(() => openingValues(today, current));
+  const [opening] = useState(() => openingValues(current));
   const draft = useDraft(opening);
   const [index, setIndex] = useState(0);
   const { values } = draft;
   const step = STEPS[index] ?? "shares";
 
-  const previewTo = (last: number) =>
+  const previewOf = (given: SetupValues) =>
     attempt(() => {
-      const plan = readPlan(values, last, current);
+      const plan = readPlan(given, index, today, current);
+      const moment = previewMoment(today);
       return current
-        ? changePlan(current, plan, previewMoment(today))
-        : startBudget("preview", plan, previewMoment(today));
+        ? preview(current, (b, at) => changePlan(b, plan, at), today)
+        : settle(startBudget("preview", plan, moment), moment);
     });
-  const preview = previewTo(index);
-  const form = useForm(preview.refusal);
-
+  const previewed = previewOf(values);
+  const form = useForm(previewed.refusal);
   const leave = useLeaveGuard(current !== undefined && draft.isEdited);
 
-  const save = async (plan: PlanChange) => {
+  const save = async () => {
+    const plan = readPlan(values, index, today, current);
     if (!current) return actions.startBudget(plan);
     await actions.changePlan(plan);
     leave();
     actions.showToast({ message: copy.settings.planSaved });
   };
-  const goTo = (next: number) => {
+  const goTo = (next: number, changes: Partial<SetupValues> = {}) => {
     form.reset();
+    draft.set(changes);
     setIndex(next);
   };
-  const advance = (changes: Partial<SetupValues> = {}) =>
-    form.submit(() => {
-      if (step === "shares") return save(readPlan(values, index, current));
-      draft.set(changes);
-      return goTo(index + 1);
-    });
+  const answered = () => ({
+    ...sharesAfter(values, recommendShares(values.answers)),
+    hasAnswered: true,
+  });
 
   return {
     step,
     index,
     draft,
     form,
-    /** On the last step, the amounts hold even while the shares do not. */
+    /** The amounts hold even while the shares do not add up. */
     planned:
-      preview.value ??
-      (step === "shares" ? previewTo(index - 1).value : undefined),
+      previewed.value ?? previewOf({ ...values, shares: opening.shares }).value,
     next: () =>
-      advance(
-        step === "questions"
-          ? { shares: recommendShares(values.answers), hasAnswered: true }
-          : {}
+      form.submit(() =>
+        step === "shares"
+          ? save()
+          : goTo(index + 1, step === "questions" ? answered() : {})
       ),
-    skip: () => advance({ shares: opening.shares, hasAnswered: false }),
+    skip: () =>
+      goTo(index + 1, {
+        ...sharesAfter(values, opening.shares),
+        hasAnswered: false,
+      }),
     back: index > 0 ? () => goTo(index - 1) : undefined,
   };
 }

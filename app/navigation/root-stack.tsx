@@ -6,11 +6,14 @@ import {
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
+import { BillsScreen } from "@/app/screens/bills-screen";
+import { CardDatesScreen } from "@/app/screens/card-dates-screen";
 import { CategoryScreen } from "@/app/screens/category-screen";
 import { CoachScreen } from "@/app/screens/coach-screen";
 import { EntryScreen } from "@/app/screens/entry-screen";
 import { ExpensesScreen } from "@/app/screens/expenses-screen";
 import { HistoryScreen } from "@/app/screens/history-screen";
+import { MatchScreen } from "@/app/screens/match-screen";
 import { OnboardingScreen } from "@/app/screens/onboarding-screen";
 import { PaydayScreen } from "@/app/screens/payday-screen";
 import { PlanScreen } from "@/app/screens/plan-screen";
@@ -71,7 +74,11 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
               name="Entry"
               component={EntryScreen}
               options={({ route: { params } }) => ({
-                ...form(params.expense ? copy.expense.edit : copy.expense.add),
+                ...form(
+                  params.expense || params.receipt
+                    ? copy.expense.edit
+                    : copy.expense.newEntry
+                ),
                 animation: "slide_from_bottom",
               })}
             />
@@ -90,6 +97,21 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
               options={({ route }) => ({
                 title: copy.categories[route.params.category],
               })}
+            />
+            <Stack.Screen
+              name="Bills"
+              component={BillsScreen}
+              options={{ title: copy.bills.title }}
+            />
+            <Stack.Screen
+              name="Match"
+              component={MatchScreen}
+              options={form(copy.match.title)}
+            />
+            <Stack.Screen
+              name="CardDates"
+              component={CardDatesScreen}
+              options={{ title: copy.card.title }}
             />
             <Stack.Screen
               name="Payday"

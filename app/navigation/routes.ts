@@ -1,12 +1,15 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { Category, Expense, Month } from "@/types";
+import type { EntryStart } from "@/lib/input/entry-values";
+import type { Category, Month } from "@/types";
 
 export type Routes = {
   Setup: undefined;
   Tabs: { screen: "Today" } | undefined;
-  /** Edits the expense if there is one; otherwise adds one. */
-  Entry: { expense?: Expense; category?: Category };
+  Entry: EntryStart;
+  Bills: undefined;
+  Match: undefined;
+  CardDates: undefined;
   /** The open period's, unless a month is given. */
   Expenses: { month: Month; category: Category } | undefined;
   Category: { category: Category };

@@ -1,11 +1,14 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
+import { UndoCloseButton } from "@/components/periods/undo-close-button";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { SafeList } from "@/components/ui/safe-list";
 import { Screen } from "@/components/ui/screen";
+import { space } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 
@@ -18,8 +21,13 @@ export function HistoryScreen({
     <Screen>
       <SafeList
         data={[...history].reverse()}
-        keyExtractor={({ period }) => period.id}
+        keyExtractor={({ key }) => key}
         renderItem={({ item }) => <ClosedPeriodRow digest={item} />}
+        ListHeaderComponent={
+          <View style={styles.undo}>
+            <UndoCloseButton />
+          </View>
+        }
         ListEmptyComponent={
           <EmptyList
             icon="history"
@@ -37,3 +45,7 @@ export function HistoryScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  undo: { gap: space.sm, paddingBottom: space.md },
+});

@@ -1,8 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
+import { ButtonRow } from "@/components/ui/button-row";
 import { ErrorNotice } from "@/components/ui/notice";
-import { Row } from "@/components/ui/row";
 import { palette, space } from "@/constants/theme";
 
 interface FormFooterProps {
@@ -18,6 +23,7 @@ export function FormFooter({
   note,
   children,
 }: FormFooterProps): ReactElement {
+  const { height } = useWindowDimensions();
   const message = error ? (
     <ErrorNotice text={error} testID="form-error" />
   ) : (
@@ -26,13 +32,17 @@ export function FormFooter({
   return (
     <View style={styles.footer}>
       {message && (
-        <ScrollView style={styles.message} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          // Or in large text it would push the form off the screen.
+          style={[styles.message, { maxHeight: height / 5 }]}
+          contentContainerStyle={styles.lines}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        >
           {message}
         </ScrollView>
       )}
-      <Row wraps style={styles.buttons}>
-        {children}
-      </Row>
+      <ButtonRow>{children}</ButtonRow>
     </View>
   );
 }
@@ -45,7 +55,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: palette.hairline,
   },
-  // Or in large text it would push the form off the screen.
-  message: { maxHeight: 84, flexGrow: 0 },
-  buttons: { rowGap: space.sm },
+  message: { flexGrow: 0 },
+  lines: { gap: space.xs },
 });

@@ -1,24 +1,25 @@
 import type { ReactElement } from "react";
 
 import { useCopy } from "@/hooks/use-copy";
-import { daysBetween, isDay } from "@/lib/engine/basics/days";
-import { incomeDateRange } from "@/lib/engine/periods/payday";
-import type { Day, DayRange } from "@/types";
+import { daysBetween } from "@/lib/engine/basics/days";
+import type { Day, DayRange, Rhythm } from "@/types";
+import { isDay } from "@/types/values";
 
 import { PickerField } from "./picker-field";
 
 interface IncomeDateFieldProps {
   today: Day;
+  rhythm: Rhythm;
   value: Day;
+  range: DayRange;
   onChange(value: Day): void;
-  range?: DayRange;
   error?: string;
   testID: string;
 }
 
 export function IncomeDateField({
   today,
-  range = incomeDateRange(today),
+  rhythm,
   ...field
 }: IncomeDateFieldProps): ReactElement {
   const copy = useCopy();
@@ -27,13 +28,7 @@ export function IncomeDateField({
     isDay(value) && value > today
       ? copy.daysAway(copy.dates.withWeekday(value), daysBetween(today, value))
       : undefined;
-  return (
-    <PickerField
-      {...field}
-      mode="date"
-      label={copy.nextIncomeDate}
-      range={range}
-      hint={hint}
-    />
-  );
+  const label =
+    rhythm === "varies" ? copy.schedule.lastUntil : copy.nextIncomeDate;
+  return <PickerField {...field} mode="date" label={label} hint={hint} />;
 }

@@ -1,7 +1,6 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import dayjs from "dayjs";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
@@ -11,7 +10,7 @@ import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
 import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import { localDayOf, localInstant } from "@/lib/clock";
+import { localDayOf, localInstant, localTimeOf } from "@/lib/clock";
 import type { DayRange } from "@/types";
 
 import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
@@ -26,7 +25,8 @@ export interface PickerFieldProps extends FieldProps {
 }
 
 /** A day with no clock change, for the time picker to stand on. */
-const ANY_DAY = "2001-01-15";
+const TIME_PICKER_DAY = "2027-01-15";
+const MONDAY = 1;
 
 export function PickerField({
   mode,
@@ -40,11 +40,13 @@ export function PickerField({
   const isDate = mode === "date";
   const picker = {
     mode,
-    value: isDate ? localInstant(value, "12:00") : localInstant(ANY_DAY, value),
+    value: isDate
+      ? localInstant(value, "12:00")
+      : localInstant(TIME_PICKER_DAY, value),
     minimumDate: range && localInstant(range.first, "00:00"),
     maximumDate: range && localInstant(range.last, "23:59:59"),
     onValueChange: (_event: unknown, picked: Date) =>
-      onChange(isDate ? localDayOf(picked) : dayjs(picked).format("HH:mm")),
+      onChange(isDate ? localDayOf(picked) : localTimeOf(picked)),
   };
   const shown = isDate ? copy.dates.withWeekday(value) : value;
   const box = [inputBox(field.error !== undefined), styles.box];
@@ -57,7 +59,14 @@ export function PickerField({
       {Platform.OS === "android" ? (
         <Touchable
           label={`${field.label}, ${shown}`}
-          onPress={() => DateTimePickerAndroid.open(picker)}
+          onPress={() =>
+            DateTimePickerAndroid.open({
+              ...picker,
+              firstDayOfWeek: MONDAY,
+              positiveButton: { label: copy.ok },
+              negativeButton: { label: copy.cancel },
+            })
+          }
           style={box}
           testID={testID}
         >
@@ -72,6 +81,7 @@ export function PickerField({
           <DateTimePicker
             {...picker}
             display="compact"
+            locale={copy.language}
             themeVariant="dark"
             accentColor={palette.green}
             accessibilityLabel={field.label}

@@ -10,10 +10,10 @@ import { palette } from "@/constants/theme";
 
 interface SwitchRowProps {
   label: string;
-  hint: string;
+  hint?: string;
   value: boolean;
   onChange(value: boolean): void;
-  disabled?: boolean;
+
   testID: string;
 }
 
@@ -49,7 +49,7 @@ export function SwitchRow({
           </View>
         </Row>
       </Touchable>
-      <AppText kind="caption">{hint}</AppText>
+      {hint && <AppText kind="caption">{hint}</AppText>}
     </View>
   );
 }

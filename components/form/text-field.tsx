@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ComponentType, type ReactElement } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -6,12 +6,12 @@ import { Row } from "@/components/ui/row";
 import { palette, space, TOUCH_SIZE } from "@/constants/theme";
 
 import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
-import { SheetInput } from "./sheet-input";
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** The input as it was understood, shown at the end of the box. */
   echo?: string;
-  isInSheet?: boolean;
+  /** A sheet needs its own kind of input, to keep clear of the keyboard. */
+  as?: ComponentType<TextInputProps>;
 }
 
 export function TextField({
@@ -20,12 +20,12 @@ export function TextField({
   hint,
   error,
   echo,
-  isInSheet,
+  as: Input = TextInput,
   style,
   ...input
 }: TextFieldProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
-  const Input = isInSheet ? SheetInput : TextInput;
+
   return (
     <FieldFrame label={label} hidesLabel={hidesLabel} hint={hint} error={error}>
       <Row

@@ -8,6 +8,7 @@ import { ValueRow } from "@/components/ui/value-row";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { scheduleOf } from "@/lib/engine/periods/payday";
 
 export function PlanCard(): ReactElement {
   const copy = useCopy();
@@ -15,8 +16,25 @@ export function PlanCard(): ReactElement {
   const navigation = useNavigation();
   const money = useMoney();
   const { settings, open } = useBudget().budget;
+  const { rhythm, payday, usualPayDate } = scheduleOf(open.period);
   return (
     <TitledCard icon="tune" title={text.plan}>
+      <ValueRow
+        label={copy.schedule.title}
+        value={copy.schedule.usual[rhythm](
+          payday,
+          copy.dates.weekday(usualPayDate)
+        )}
+        testID="plan-schedule"
+      />
+      <ValueRow
+        label={copy.nextIncomeDate}
+        value={copy.dates.withWeekday(open.period.nextIncomeDate)}
+      />
+      <ValueRow
+        label={copy.savingsGoal}
+        value={money.won(open.period.savingsGoal)}
+      />
       <ValueRow
         label={text.weekdayWeight}
         value={String(settings.weekdayWeight)}
@@ -24,14 +42,6 @@ export function PlanCard(): ReactElement {
       <ValueRow
         label={text.weekendWeight}
         value={String(settings.weekendWeight)}
-      />
-      <ValueRow
-        label={copy.savingsGoal}
-        value={money.won(open.period.savingsGoal)}
-      />
-      <ValueRow
-        label={copy.nextIncomeDate}
-        value={copy.dates.withWeekday(open.period.nextIncomeDate)}
       />
       <Button
         icon="pencil"

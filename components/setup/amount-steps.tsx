@@ -1,14 +1,18 @@
 import type { ReactElement } from "react";
 
 import { AmountField } from "@/components/form/amount-field";
+import { GoalFields } from "@/components/form/goal-fields";
 import { IncomeDateField } from "@/components/form/income-date-field";
+import { RhythmChips } from "@/components/form/rhythm-chips";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { ValueRow } from "@/components/ui/value-row";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { SetupForm } from "@/hooks/use-setup-form";
+import { incomeDateRange } from "@/lib/engine/periods/payday";
 import { spendable } from "@/lib/engine/periods/period";
+import { incomeDateOf } from "@/lib/input/setup-values";
 import type { Day } from "@/types";
 
 export interface StepProps {
@@ -43,14 +47,23 @@ export function BalanceStep({ setup, startedOn }: StepProps): ReactElement {
   );
 }
 
-export function DateStep({ setup, today }: StepProps): ReactElement {
+export function DateStep({ setup, today, startedOn }: StepProps): ReactElement {
   const text = useCopy().setup;
   const { draft, form } = setup;
+  const { rhythm } = draft.values;
   return (
     <TitledCard icon="calendar-clock" title={text.dateTitle}>
+      {!startedOn && (
+        <RhythmChips
+          value={rhythm}
+          onChange={(chosen) => draft.set({ rhythm: chosen })}
+        />
+      )}
       <IncomeDateField
         today={today}
-        value={draft.values.date}
+        rhythm={rhythm}
+        value={incomeDateOf(draft.values, today)}
+        range={incomeDateRange(today, today, startedOn ? rhythm : undefined)}
         onChange={(date) => draft.set({ date })}
         error={form.errorFor("nextIncomeDate")}
         testID="setup-income-date"
@@ -80,27 +93,18 @@ export function IncomeStep({ setup }: StepProps): ReactElement {
 }
 
 export function GoalStep({ setup }: StepProps): ReactElement {
-  const copy = useCopy();
-  const text = copy.setup;
+  const text = useCopy().setup;
   const money = useMoney();
   const { draft, form, planned } = setup;
   return (
     <TitledCard icon="piggy-bank" title={text.goalTitle}>
-      <AmountField
-        autoFocus
-        label={copy.savingsGoal}
-        hint={text.goalHint}
-        value={draft.values.goal}
-        onChangeText={(goal) => draft.set({ goal })}
-        onSubmitEditing={setup.next}
-        error={form.errorFor("savingsGoal")}
-        testID="setup-goal"
-      />
+      <AppText kind="caption">{text.goalHint}</AppText>
+      <GoalFields draft={draft} form={form} name="setup" />
       {planned && (
         <ValueRow
           isTotal
           label={text.toSpend}
-          value={money.won(spendable(planned.open.period))}
+          value={money.won(spendable(planned.open))}
         />
       )}
     </TitledCard>

@@ -15,7 +15,9 @@ import type { Answers } from "@/lib/engine/categories/coach";
 
 import type { StepProps } from "./amount-steps";
 
-export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
+export function QuestionsStep({
+  setup: { draft, form },
+}: StepProps): ReactElement {
   const text = useCopy().setup;
   const { answers } = draft.values;
   const answer = (name: keyof Answers, value: string | number) =>
@@ -27,10 +29,9 @@ export function QuestionsStep({ setup: { draft } }: StepProps): ReactElement {
       value={answers[name]}
       max={max}
       onChange={(value) => answer(name, value)}
+      error={form.errorFor(name)}
       testID={`coach-${name}`}
-    >
-      <AppText>{text[name]}</AppText>
-    </Stepper>
+    />
   );
   const choice = <Name extends "transport" | "shopping" | "culture">(
     name: Name,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FormFooter } from "@/components/form/form-footer";
@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/screen";
 import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useStepBack } from "@/hooks/use-step-back";
+import type { BillInput } from "@/lib/engine/bills/bills";
 import { STEP_COUNT } from "@/lib/input/setup-values";
 
 import {
@@ -20,6 +21,7 @@ import {
   type StepProps,
 } from "./amount-steps";
 import { QuestionsStep } from "./questions-step";
+import { SetupBillForm } from "./setup-bill-form";
 import { SharesStep } from "./shares-step";
 
 const STEP_CARDS = {
@@ -37,11 +39,25 @@ interface SetupStepsProps extends StepProps {
   children?: ReactNode;
 }
 
-export function SetupSteps({
+export function SetupSteps(props: SetupStepsProps): ReactElement {
+  const [isAddingBill, setAddingBill] = useState(false);
+  const { draft, planned } = props.setup;
+  if (!isAddingBill || !planned)
+    return <Step {...props} onAddBill={() => setAddingBill(true)} />;
+  const finish = (bill?: BillInput) => {
+    if (bill) draft.set({ bills: [...draft.values.bills, bill] });
+    setAddingBill(false);
+  };
+  return (
+    <SetupBillForm planned={planned} today={props.today} onDone={finish} />
+  );
+}
+
+function Step({
   introduction,
   children,
   ...stepProps
-}: SetupStepsProps): ReactElement {
+}: SetupStepsProps & { onAddBill(): void }): ReactElement {
   const copy = useCopy();
   const text = copy.setup;
   const { step, index, form, next, skip, back } = stepProps.setup;
@@ -54,7 +70,7 @@ export function SetupSteps({
   return (
     <Screen
       footer={
-        <FormFooter error={form.error}>
+        <FormFooter error={form.errorFor("shares") ?? form.error}>
           {step === "questions" && (
             <Button
               look="outlined"

@@ -6,31 +6,42 @@ import { Stepper } from "@/components/form/stepper";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
-import { ErrorNotice } from "@/components/ui/notice";
 import { Row } from "@/components/ui/row";
 import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { sumOfCategories } from "@/lib/engine/basics/money";
+import { perCategory, sumOfCategories } from "@/lib/engine/basics/money";
 import { allot } from "@/lib/engine/categories/shares";
+import { standings } from "@/lib/engine/categories/standings";
 import { planToday } from "@/lib/engine/limits/daily-limits";
-import { spendable } from "@/lib/engine/periods/period";
 
 import type { StepProps } from "./amount-steps";
+import { SetupBillsCard } from "./setup-bills-card";
 
-export function SharesStep({ setup, today }: StepProps): ReactElement {
+interface SharesStepProps extends StepProps {
+  onAddBill(): void;
+}
+
+export function SharesStep({
+  setup,
+  today,
+  startedOn,
+  onAddBill,
+}: SharesStepProps): ReactElement {
   const copy = useCopy();
   const text = copy.setup;
   const money = useMoney();
   const { draft, form, planned } = setup;
-  const { shares } = draft.values;
+  const { shares, answers } = draft.values;
   const day = planned && planToday(planned, today);
-  const amounts = planned && allot(spendable(planned.open.period), shares);
-  const error = form.errorFor("shares");
+  const readable = perCategory((name) => Math.min(100, shares[name] || 0));
+  const amounts =
+    planned && allot(standings(planned.open).food.shared, readable);
   return (
     <>
+      {!startedOn && <SetupBillsCard draft={draft} onAdd={onAddBill} />}
       {day && (
         <TitledCard
           icon="wallet"
@@ -50,7 +61,10 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
             value={shares[name]}
             max={100}
             onChange={(share) =>
-              draft.set({ shares: { ...shares, [name]: share } })
+              draft.set({
+                shares: { ...shares, [name]: share },
+                sharesEditedFor: answers,
+              })
             }
             testID={`setup-share-${name}`}
           >
@@ -68,15 +82,12 @@ export function SharesStep({ setup, today }: StepProps): ReactElement {
         <ValueRow
           isTotal
           label={text.sharesTotal}
-          value={copy.percent(sumOfCategories(shares))}
-          color={error ? palette.red : palette.green}
+          value={copy.percent(sumOfCategories(readable))}
+          color={form.errorFor("shares") ? palette.red : palette.green}
         />
-        <ErrorNotice text={error} testID="field-error" />
       </TitledCard>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -5,6 +5,7 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 /** Not NFKC, which would also read ² and ① as digits. */
 export const toHalfWidth = (text: string): string =>
   text
+    .normalize()
     .replace(/[！-～]/g, (wide) =>
       String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET)
     )
@@ -14,24 +15,71 @@ export const toHalfWidth = (text: string): string =>
 const CURRENCY_MARKS = /^[₩￦\\]\s*|\s*[원₩￦]$/g;
 const MINUS = /^[-−]\s*/;
 
-function findFault(digits: string): Problem | undefined {
-  if (digits === "") return { kind: "amountMissing" };
-  if (/[.。]/.test(digits)) return { kind: "amountHasDecimal" };
-  if (/[-+−–]/.test(digits)) return { kind: "amountHasSign" };
-  if (/[^\d,\s]/.test(digits)) return { kind: "amountHasLetters" };
+const UNITS: Record<string, number> = {
+  십: 10,
+  백: 100,
+  천: 1e3,
+  만: 1e4,
+  억: 1e8,
+};
+const HAS_UNIT = /[십백천만억]/;
+const GROUPED = /^(\d+|\d{1,3}((,\s?|\s)\d{3})+)$/;
+
+type Fault = Extract<Problem["kind"], `amount${string}`>;
+type Refuse = (
+  kind: Exclude<Fault, "amountTooSmall" | "amountTooLarge">
+) => never;
+
+function readDigits(digits: string, refuse: Refuse): number {
+  if (digits.includes(".")) refuse("amountHasDecimal");
   // 12,50 may be a decimal comma or a slip, so it is not read as 1,250.
-  if (!/^(\d+|\d{1,3}((,\s?|\s)\d{3})+)$/.test(digits)) {
-    return { kind: "amountBadlyGrouped" };
+  if (!GROUPED.test(digits)) refuse("amountBadlyGrouped");
+  return Number(digits.replace(/\D/g, ""));
+}
+
+/** `1만2천`, `1만 2,000` or `1.2만`: what stands before the largest unit, and what follows. */
+function readWithUnits(text: string, refuse: Refuse): number {
+  const [name, size] =
+    Object.entries(UNITS)
+      .reverse()
+      .find(([unit]) => text.includes(unit)) ?? [];
+  if (!name || !size) return readDigits(text, refuse);
+  const [count = "", rest = "", ...again] = text
+    .split(name)
+    .map((part) => part.trim());
+  if (again.length > 0) refuse("amountAmbiguous");
+
+  const [, whole, fraction] = /^(\d+)\.(\d+)$/.exec(count) ?? [];
+  if (fraction) {
+    const step = size / 10 ** fraction.length;
+    if (step < 1) refuse("amountHasDecimal");
+    if (rest !== "") refuse("amountAmbiguous");
+    return Number(`${whole}${fraction}`) * step;
   }
-  return undefined;
+  const times = count === "" ? 1 : readWithUnits(count, refuse);
+  const more = rest === "" ? 0 : readWithUnits(rest, refuse);
+  // In speech, 2만5 is 25,000 and 1억2천 is 120,000,000: a unit is left out.
+  const mayLackUnit =
+    size === UNITS.억
+      ? !rest.includes("만") && more < 1e4
+      : !HAS_UNIT.test(rest) && more < size / 100;
+  const isMisordered = more >= size || (size < 1e4 && HAS_UNIT.test(count));
+  if (isMisordered || (rest !== "" && mayLackUnit)) refuse("amountAmbiguous");
+  return times * size + more;
 }
 
 /** Whole won from text as people type or paste it. */
 export function readAmount(field: Field, text: string): number {
-  const digits = toHalfWidth(text).replace(CURRENCY_MARKS, "");
-  const fault = findFault(digits);
-  if (fault) throw new Refusal(field, fault);
-  return Number(digits.replace(/\D/g, ""));
+  const refuse: Refuse = (kind) => {
+    throw new Refusal(field, { kind });
+  };
+  const plain = toHalfWidth(text)
+    .replace(CURRENCY_MARKS, "")
+    .replace(/。/g, ".");
+  if (plain === "") refuse("amountMissing");
+  if (/[-+−–]/.test(plain)) refuse("amountHasSign");
+  if (/[^\d,.\s십백천만억]/.test(plain)) refuse("amountHasLetters");
+  return readWithUnits(plain, refuse);
 }
 
 export function readSignedAmount(field: Field, text: string): number {
@@ -46,6 +94,11 @@ export const readOptionalAmount = (
   text: string
 ): number | null => (text.trim() === "" ? null : readAmount(field, text));
 
-/** An empty goal is no goal. */
-export const readGoal = (text: string): number =>
-  readOptionalAmount("savingsGoal", text) ?? 0;
+export const readAmountOrZero = (field: Field, text: string): number =>
+  readOptionalAmount(field, text) ?? 0;
+
+/** NaN for anything but digits, which the engine then refuses with the range. */
+export function readCount(text: string): number {
+  const digits = toHalfWidth(text);
+  return /^\d*$/.test(digits) ? Number(digits) : NaN;
+}

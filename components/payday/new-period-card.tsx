@@ -1,25 +1,21 @@
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/button";
+import { EntryLine } from "@/components/expenses/entry-line";
 import { TitledCard } from "@/components/ui/card";
-import { Notice } from "@/components/ui/notice";
+import { FoldedList } from "@/components/ui/folded-list";
 import { ValueRow } from "@/components/ui/value-row";
 import { useCopy } from "@/hooks/use-copy";
-import type { NewPeriodPreview } from "@/hooks/use-income-form";
 import { useMoney } from "@/hooks/use-money";
+import type { ClosePreview } from "@/lib/engine/periods/close-preview";
 
 interface NewPeriodCardProps {
-  opening: NewPeriodPreview;
-  onLowerGoal(goal: number): void;
+  opening: ClosePreview;
 }
 
-export function NewPeriodCard({
-  opening,
-  onLowerGoal,
-}: NewPeriodCardProps): ReactElement {
+export function NewPeriodCard({ opening }: NewPeriodCardProps): ReactElement {
   const text = useCopy().period;
   const money = useMoney();
-  const { leftOver, isEmpty, lowerGoal } = opening;
+  const { leftOver, bills } = opening;
   return (
     <TitledCard icon="calendar-start" title={text.newPeriod}>
       <ValueRow
@@ -32,16 +28,20 @@ export function NewPeriodCard({
         isTotal
         label={text.newBalance}
         value={money.won(opening.startBalance)}
-        testID="income-new-balance"
       />
-      {isEmpty && <Notice tone="warning" text={text.nothingToSpend} />}
-      {lowerGoal !== undefined && (
-        <Button
-          look="outlined"
-          title={text.lowerGoal(money.won(lowerGoal))}
-          onPress={() => onLowerGoal(lowerGoal)}
-          testID="income-lower-goal"
-        />
+      {bills.length > 0 && (
+        <>
+          <ValueRow
+            isTotal
+            label={text.newBills}
+            value={money.won(opening.billTotal)}
+            testID="income-bills"
+          />
+          <FoldedList
+            items={bills}
+            renderItem={(bill) => <EntryLine key={bill.id} record={bill} />}
+          />
+        </>
       )}
     </TitledCard>
   );
