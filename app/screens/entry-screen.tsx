@@ -1,50 +1,46 @@
 import { useEffect, type ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { ExpenseFields } from "@/components/entry/expense-fields";
+import { ReceivedFields } from "@/components/entry/received-fields";
+import { RecordActions } from "@/components/entry/record-actions";
+import { TypeChips } from "@/components/entry/type-chips";
 import { EffectLine } from "@/components/expenses/effect-line";
-import { AmountField } from "@/components/form/amount-field";
-import { ChoiceChips } from "@/components/form/choice-chips";
-import {
-  categoryChoices,
-  methodChoices,
-} from "@/components/form/common-choices";
 import { FormFooter } from "@/components/form/form-footer";
-import { PickerField } from "@/components/form/picker-field";
-import { SwitchRow } from "@/components/form/switch-row";
-import { TextField } from "@/components/form/text-field";
 import { Button } from "@/components/ui/button";
-import { TitledCard } from "@/components/ui/card";
 import { CardStack } from "@/components/ui/card-stack";
 import { Screen } from "@/components/ui/screen";
-import { palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
-import { useExpenseForm } from "@/hooks/use-expense-form";
+import { useEntryForm } from "@/hooks/use-entry-form";
+import { expenseDateRange } from "@/lib/engine/entries/expenses";
 import { actions } from "@/lib/store";
 
-export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
+export function EntryScreen({
+  route: { params },
+}: ScreenProps<"Entry">): ReactElement {
   const copy = useCopy();
-  const text = copy.expense;
-  const { expense, category } = route.params;
-  const { draft, form, error, effect, dateRange, isForcedBill, save, remove } =
-    useExpenseForm(expense, category);
-  const { values } = draft;
+  const { budget, today } = useBudget();
+  const entry = useEntryForm(params);
+  const { type, draft, form, effect, series, save } = entry;
   useEffect(() => actions.showToast(undefined), []);
 
   return (
     <Screen
       footer={
         <FormFooter
-          error={error}
-          note={effect && <EffectLine effect={effect} />}
+          error={form.error}
+          note={
+            effect && <EffectLine effect={effect} isBill={type === "bill"} />
+          }
         >
-          {expense && (
+          {entry.offersSpread && (
             <Button
               look="outlined"
-              accent={palette.red}
-              title={text.deleteYes}
-              label={text.delete}
-              onPress={() => void remove(expense)}
-              testID="expense-delete"
+              grows
+              title={copy.expense.spread}
+              onPress={() => draft.set({ type: "bill", repeat: "once" })}
+              testID="expense-spread"
             />
           )}
           <Button
@@ -58,58 +54,22 @@ export function EntryScreen({ route }: ScreenProps<"Entry">): ReactElement {
       }
     >
       <CardStack>
-        <TitledCard icon="cash" title={text.amount}>
-          <AmountField
-            autoFocus
-            hidesLabel
-            label={text.amount}
-            value={values.amount}
-            onChangeText={(amount) => draft.set({ amount })}
-            onSubmitEditing={save}
-            error={form.errorFor("amount")}
-            testID="expense-amount"
+        {!params.receipt && (
+          <TypeChips entry={entry} canReceive={!params.expense} />
+        )}
+        {type === "received" ? (
+          <ReceivedFields entry={entry} />
+        ) : (
+          <ExpenseFields
+            draft={draft}
+            form={form}
+            onSubmit={save}
+            isBill={type === "bill"}
+            canRepeat={!series}
+            range={expenseDateRange(budget.open.period, today)}
           />
-          <ChoiceChips
-            label={text.category}
-            columns={3}
-            choices={categoryChoices("expense-category", copy)}
-            value={values.category}
-            onChange={(chosen) => draft.set({ category: chosen })}
-          />
-          <ChoiceChips
-            label={text.method}
-            columns={3}
-            choices={methodChoices("expense-method", copy)}
-            value={values.method}
-            onChange={(method) => draft.set({ method })}
-          />
-        </TitledCard>
-        <TitledCard icon="information" title={text.details}>
-          <PickerField
-            mode="date"
-            label={text.date}
-            value={values.date}
-            range={dateRange}
-            onChange={(date) => draft.set({ date })}
-            error={form.errorFor("date")}
-            testID="expense-date"
-          />
-          <TextField
-            label={text.memo}
-            value={values.memo}
-            onChangeText={(memo) => draft.set({ memo })}
-            error={form.errorFor("memo")}
-            testID="expense-memo"
-          />
-          <SwitchRow
-            label={text.fixed}
-            hint={isForcedBill ? text.fixedAhead : text.fixedHint}
-            value={values.fixed || isForcedBill}
-            disabled={isForcedBill}
-            onChange={(fixed) => draft.set({ fixed })}
-            testID="expense-fixed"
-          />
-        </TitledCard>
+        )}
+        <RecordActions entry={entry} start={params} />
       </CardStack>
     </Screen>
   );

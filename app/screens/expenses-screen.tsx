@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/navigation/routes";
 import {
@@ -7,6 +7,7 @@ import {
 } from "@/components/expenses/add-expense";
 import { ExpenseFilters } from "@/components/expenses/expense-filters";
 import { ExpenseList } from "@/components/expenses/expense-list";
+import { SearchBar } from "@/components/expenses/search-bar";
 import { FormFooter } from "@/components/form/form-footer";
 import { HistoryPending } from "@/components/recovery/history-pending";
 import { Button } from "@/components/ui/button";
@@ -17,13 +18,23 @@ import { useBudget } from "@/hooks/use-budget";
 import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { totalOf } from "@/lib/engine/basics/money";
 import { monthRange } from "@/lib/engine/basics/months";
+import { attempt } from "@/lib/engine/basics/refusal";
 import {
-  findExpenses,
-  type ExpenseFilter,
-} from "@/lib/engine/entries/expense-groups";
+  findEntries,
+  spentIn,
+  type EntryFilter,
+} from "@/lib/engine/entries/lists";
 import { closedWithin } from "@/lib/engine/periods/history";
+import { readAmount } from "@/lib/input/read-amount";
+import { actions } from "@/lib/store";
+
+function searchFor(typed: string): EntryFilter["search"] {
+  const words = typed.trim();
+  return words
+    ? { words, amount: attempt(() => readAmount("amount", words)).value }
+    : undefined;
+}
 
 export function ExpensesScreen({
   route: { params },
@@ -32,52 +43,73 @@ export function ExpensesScreen({
   const text = copy.expense;
   const money = useMoney();
   const { open, history } = useBudget().budget;
-  const range = params && monthRange(params.month);
-  const { ledgers, failure } = useClosedLedgers(
-    range ? closedWithin(history, range) : []
-  );
-  const [filter, setFilter] = useState<ExpenseFilter>({
+  const [filter, setFilter] = useState<EntryFilter>({
     category: params?.category,
   });
-  const sources = ledgers ? [...ledgers, open] : [];
-  const expenses = findExpenses(sources, { ...filter, range });
+  const [typed, setTyped] = useState("");
+  const search = searchFor(useDeferredValue(typed));
+  const range = params && monthRange(params.month);
 
-  let empty = <NoExpensesYet />;
-  if (!ledgers) empty = <HistoryPending failure={failure} />;
-  else if (findExpenses(sources, { range }).length > 0) {
-    empty = (
-      <EmptyList icon="filter-off-outline" title={text.noMatch}>
-        <Button
-          look="outlined"
-          title={text.clearFilters}
-          onPress={() => setFilter({})}
-        />
-      </EmptyList>
-    );
-  }
+  // A search goes through every period; a month's list, through its own.
+  const closed = useClosedLedgers(
+    range ? closedWithin(history, range) : search ? history : []
+  );
+  const sources = closed.isLoading ? [] : [...closed.ledgers, open];
+  const entries = findEntries(sources, { ...filter, range, search });
+  const { category, method } = filter;
+  const filterNames = [
+    category && copy.categories[category],
+    method && copy.methods[method],
+  ].filter(Boolean);
+
+  const clear = () => {
+    setFilter({});
+    setTyped("");
+  };
+  const noMatch = (
+    <EmptyList
+      icon="filter-off-outline"
+      title={search ? text.notFound : text.noMatch}
+    >
+      <Button
+        look="outlined"
+        title={search ? text.clearSearch : text.clearFilters}
+        onPress={clear}
+      />
+    </EmptyList>
+  );
+  const isNarrowed = search !== undefined || filterNames.length > 0;
+  const empty = isNarrowed ? noMatch : <NoExpensesYet />;
 
   return (
     <Screen
       footer={
-        !params && (
+        !params &&
+        !search && (
           <FormFooter>
-            <AddEntryButton
-              start={{ category: filter.category }}
-              testID="list-add"
-            />
+            <AddEntryButton start={{ category }} testID="list-add" />
           </FormFooter>
         )
       }
     >
-      <ExpenseList expenses={expenses} empty={empty}>
+      {!params && (
+        <SearchBar
+          value={typed}
+          onChange={setTyped}
+          onFocus={() => void actions.loadClosed(history)}
+        />
+      )}
+      <ExpenseList
+        entries={entries}
+        empty={closed.isLoading ? undefined : empty}
+      >
         <ExpenseFilters filter={filter} onChange={setFilter} />
-        {expenses.length > 0 && (
+        <HistoryPending closed={closed} />
+        {entries.length > 0 && (
           <ValueRow
             isTotal
-            label={text.total(
-              filter.category && copy.categories[filter.category]
-            )}
-            value={money.won(totalOf(expenses))}
+            label={text.total(filterNames.join(" · "), search !== undefined)}
+            value={money.won(spentIn(entries))}
             testID="list-total"
           />
         )}

@@ -2,42 +2,22 @@ import type { ReactElement } from "react";
 
 import { Notice } from "@/components/ui/notice";
 import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
-import type { ExpenseEffect } from "@/lib/engine/limits/expense-effect";
-
-function useDescription(effect: ExpenseEffect): string {
-  const text = useCopy().expense.effect;
-  const money = useMoney();
-  switch (effect.kind) {
-    case "leftToday":
-      return text.leftToday(money.won(effect.left));
-    case "periodLeft":
-      return text.periodLeft(money.won(effect.left));
-    case "newLimit":
-      return text.newLimit(money.won(effect.from), money.won(effect.to));
-    case "overdrawn":
-      return text.overdrawn(money.won(effect.by));
-    case "overToday":
-      return [
-        text.overToday(money.won(effect.by)),
-        effect.weekDrop > 0 && text.weekDrop(money.won(effect.weekDrop)),
-        effect.laterDrop > 0 && text.laterDrop(money.won(effect.laterDrop)),
-      ]
-        .filter(Boolean)
-        .join(" ");
-  }
-}
+import { useEffectWords } from "@/hooks/use-effect-words";
+import { isWarning, type EntryEffect } from "@/lib/engine/limits/entry-effect";
 
 interface EffectLineProps {
-  effect: ExpenseEffect;
+  effect: EntryEffect;
+  isBill?: boolean;
 }
 
-export function EffectLine({ effect }: EffectLineProps): ReactElement {
-  const isOver = effect.kind === "overToday" || effect.kind === "overdrawn";
+export function EffectLine({ effect, isBill }: EffectLineProps): ReactElement {
+  const text = useCopy().expense.effect;
+  const words = useEffectWords()(effect);
   return (
     <Notice
-      tone={isOver ? "warning" : "info"}
-      text={useDescription(effect)}
+      tone={isWarning(effect) ? "warning" : "info"}
+      icon={isBill ? "pin" : undefined}
+      text={isBill ? `${text.isBill} ${words}` : words}
       testID="expense-effect"
     />
   );

@@ -8,11 +8,11 @@ import {
 } from "@/components/form/common-choices";
 import { space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import type { ExpenseFilter } from "@/lib/engine/entries/expense-groups";
+import type { EntryFilter } from "@/lib/engine/entries/lists";
 
 interface ExpenseFiltersProps {
-  filter: ExpenseFilter;
-  onChange(filter: ExpenseFilter): void;
+  filter: EntryFilter;
+  onChange(filter: EntryFilter): void;
 }
 
 export function ExpenseFilters({

@@ -5,54 +5,62 @@ import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { SafeList } from "@/components/ui/safe-list";
 import { palette, space } from "@/constants/theme";
+import { useToday } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
-import { groupByDay, type DayGroup } from "@/lib/engine/entries/expense-groups";
-import type { Expense } from "@/types";
+import {
+  groupByDay,
+  type DayGroup,
+  type Entry,
+} from "@/lib/engine/entries/lists";
+import { yearOf } from "@/lib/format/dates";
 
-import { ExpenseRow } from "./expense-row";
+import { EntryRow } from "./entry-row";
 
-type Item = DayGroup | Expense;
+type Item = DayGroup | Entry;
 
-const isHeading = (item: Item): item is DayGroup => "expenses" in item;
 const keyOf = (item: Item) =>
-  isHeading(item) ? `day ${item.date}` : `id ${item.id}`;
-const typeOf = (item: Item) => (isHeading(item) ? "heading" : "expense");
+  `${item.type} ${item.type === "day" ? item.date : item.record.id}`;
+const typeOfItem = (item: Item) => item.type;
 const renderItem = ({ item }: { item: Item }) =>
-  isHeading(item) ? <DayHeading group={item} /> : <ExpenseRow expense={item} />;
+  item.type === "day" ? <DayHeading group={item} /> : <EntryRow entry={item} />;
 
 interface ExpenseListProps {
-  expenses: Expense[];
+  /** Newest first. */
+  entries: Entry[];
   /** Cards that scroll away above the list. */
   children: ReactNode;
   empty?: ReactElement;
 }
 
-/** Grouped by day, newest first. */
 export function ExpenseList({
-  expenses,
+  entries,
   children,
   empty,
 }: ExpenseListProps): ReactElement {
-  const items = groupByDay(expenses).flatMap<Item>((group) => [
-    group,
-    ...group.expenses,
-  ]);
   return (
     <SafeList
-      data={items}
+      data={groupByDay(entries).flatMap<Item>((group) => [
+        group,
+        ...group.entries,
+      ])}
       renderItem={renderItem}
       keyExtractor={keyOf}
-      getItemType={typeOf}
+      getItemType={typeOfItem}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={empty}
     />
   );
 }
 
-function DayHeading({ group }: { group: DayGroup }): ReactElement {
-  const copy = useCopy();
+function DayHeading({
+  group: { date, total },
+}: {
+  group: DayGroup;
+}): ReactElement {
+  const { dates } = useCopy();
   const money = useMoney();
+  const isThisYear = yearOf(date) === yearOf(useToday());
   return (
     <Row spread wraps style={styles.heading}>
       <AppText
@@ -62,9 +70,9 @@ function DayHeading({ group }: { group: DayGroup }): ReactElement {
         aria-level={2}
         testID="day-heading"
       >
-        {copy.dates.withWeekday(group.date)}
+        {isThisYear ? dates.withWeekday(date) : dates.fullWithWeekday(date)}
       </AppText>
-      <AppText color={palette.muted}>{money.won(group.total)}</AppText>
+      {total > 0 && <AppText color={palette.muted}>{money.won(total)}</AppText>}
     </Row>
   );
 }

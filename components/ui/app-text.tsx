@@ -1,5 +1,11 @@
-import type { ReactElement, Ref } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import {
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from "react-native";
 import type { MD3TypescaleKey } from "react-native-paper";
 
 import { paperTheme } from "@/constants/library-themes";
@@ -11,11 +17,18 @@ export interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
 }
 
+/** Android has no setting for it, so word joiners keep a Korean word on one line. */
+const keepWordsWhole = (text: ReactNode): ReactNode =>
+  Platform.OS === "android" && typeof text === "string"
+    ? text.replace(/(\S)(?=[가-힣])/g, "$1\u2060")
+    : text;
+
 /** All of the app's text. Captions are muted unless given a colour. */
 export function AppText({
   kind = "body",
   color,
   style,
+  children,
   ...rest
 }: AppTextProps): ReactElement {
   return (
@@ -23,7 +36,9 @@ export function AppText({
       lineBreakStrategyIOS="hangul-word"
       style={[styles[kind], color !== undefined && { color }, style]}
       {...rest}
-    />
+    >
+      {keepWordsWhole(children)}
+    </Text>
   );
 }
 

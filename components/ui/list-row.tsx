@@ -15,6 +15,7 @@ interface ListRowProps {
   title: string;
   detail: string;
   amount?: string;
+  amountColor?: string;
   /** Without it the row is read-only. */
   onPress?: () => void;
   /** Inside a card, a row has no frame of its own. */
@@ -28,6 +29,7 @@ export function ListRow({
   title,
   detail,
   amount,
+  amountColor,
   onPress,
   isBare,
   testID,
@@ -43,7 +45,11 @@ export function ListRow({
           <AppText kind="strong" style={styles.title}>
             {title}
           </AppText>
-          {amount && <AppText kind="strong">{amount}</AppText>}
+          {amount && (
+            <AppText kind="strong" color={amountColor}>
+              {amount}
+            </AppText>
+          )}
         </Row>
         <AppText kind="caption">{detail}</AppText>
       </View>
@@ -65,7 +71,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  framed: { padding: space.md, marginBottom: space.sm },
+  framed: { padding: space.md },
   content: { columnGap: space.md },
   disc: {
     width: 40,

@@ -20,11 +20,14 @@ function Cell({ onLayout, ...props }: ViewProps): ReactElement {
   return <View {...props} onLayout={report} />;
 }
 
+const Gap = (): ReactElement => <View style={styles.gap} />;
+
 /** FlashList, without the crash that a cell's late layout event causes in it. */
 export function SafeList<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
+      ItemSeparatorComponent={Gap}
       // Or a new row would be added above the top of the screen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -34,4 +37,7 @@ export function SafeList<Item>(props: FlashListProps<Item>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: space.lg } });
+const styles = StyleSheet.create({
+  list: { padding: space.lg },
+  gap: { height: space.sm },
+});

@@ -27,7 +27,7 @@ interface TouchableProps extends Omit<
 export function Touchable({
   label,
   role = "button",
-  repeats = role === "radio" || role === "switch",
+  repeats,
   onPress,
   style,
   ...rest
