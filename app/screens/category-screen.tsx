@@ -13,7 +13,7 @@ import { FormFooter } from "@/components/form/form-footer";
 import { Screen } from "@/components/ui/screen";
 import { useBudget } from "@/hooks/use-budget";
 import { pacedStandings } from "@/lib/engine/categories/standings";
-import { findExpenses } from "@/lib/engine/entries/expense-groups";
+import { findEntries } from "@/lib/engine/entries/lists";
 import { daysUntilIncome } from "@/lib/engine/periods/period";
 import { actions } from "@/lib/store";
 
@@ -37,7 +37,7 @@ export function CategoryScreen({
       }
     >
       <ExpenseList
-        expenses={findExpenses([open], { category })}
+        entries={findEntries([open], { category })}
         empty={<NoExpensesYet category={category} />}
       >
         <StandingCard
@@ -45,7 +45,7 @@ export function CategoryScreen({
           daysLeft={daysUntilIncome(open.period, today)}
           onMove={() => actions.showSheet({ name: "move", category })}
         />
-        <LimitOriginCard standing={standing} period={open.period} />
+        <LimitOriginCard standing={standing} />
         <TransfersCard ledger={open} category={category} />
       </ExpenseList>
     </Screen>

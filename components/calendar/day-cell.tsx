@@ -35,7 +35,7 @@ export function DayCell({
   const { date, spent, limit, isNoSpend } = day;
   const mark = verdictMark(day);
   const verdict = mark && MARKS[mark];
-  const hasHappened = day.parts.length > 0 && date <= today;
+  const hasHappened = day.isTracked && date <= today;
   const limitName = date > today ? copy.calendar.projectedLimit : copy.limit;
   const label = [
     copy.dates.withWeekday(date),
@@ -52,7 +52,7 @@ export function DayCell({
       onPress={() => onSelect(date)}
       style={[
         styles.cell,
-        day.parts.length > 0 && styles.inPeriod,
+        day.isTracked && styles.inPeriod,
         verdict && { backgroundColor: tint(verdict.color) },
         isSelected && styles.selected,
       ]}
@@ -61,7 +61,7 @@ export function DayCell({
       <Row wraps style={styles.top}>
         <AppText
           kind="caption"
-          color={day.parts.length > 0 ? palette.text : undefined}
+          color={day.isTracked ? palette.text : undefined}
           maxFontSizeMultiplier={1.5}
           style={date === today && styles.today}
         >

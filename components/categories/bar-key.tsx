@@ -12,9 +12,15 @@ interface BarKeyProps {
 /** Explains only the marks that these categories' bars have. */
 export function BarKey({ standings }: BarKeyProps): ReactElement {
   const text = useCopy().category;
-  const hasPace = standings.some(({ limit, left }) => limit > 0 && left >= 0);
-  const hasMovedIn = standings.some(({ limit, allotted }) => limit > allotted);
-  const hasMovedOut = standings.some(({ limit, allotted }) => limit < allotted);
+  const hasPace = standings.some(
+    ({ dayToDay, left }) => dayToDay.limit > 0 && left >= 0
+  );
+  const hasMovedIn = standings.some(
+    ({ movedIn, movedOut }) => movedIn > movedOut
+  );
+  const hasMovedOut = standings.some(
+    ({ movedIn, movedOut }) => movedIn < movedOut
+  );
   return (
     <ChartKey
       items={[

@@ -6,9 +6,9 @@ import { AmountLeft } from "@/components/ui/amount-left";
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import type { Copy } from "@/constants/copy";
-import { palette, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import type { MoneyText } from "@/hooks/use-money";
+import { useMoney, type MoneyText } from "@/hooks/use-money";
 import type { Outcome, PacedStanding } from "@/lib/engine/categories/standings";
 
 import { CategoryIcon } from "./category-icon";
@@ -23,11 +23,14 @@ export function describeStanding(
   money: MoneyText
 ): string {
   const text = copy.category;
-  const { category, spent, limit, left, movedIn, movedOut, pace } = standing;
+  const { category, left, movedIn, movedOut, pace } = standing;
+  const { spent, limit } = standing.dayToDay ?? standing;
   return [
     copy.categories[category],
     text.spentOf(money.won(spent), money.won(limit)),
-    left < 0 ? money.leftOrOver(left) : text.leftAmount(money.won(left)),
+    left < 0
+      ? text.overAmount(money.won(-left))
+      : text.leftAmount(money.won(left)),
     movedIn && text.movedInAmount(money.won(movedIn)),
     movedOut && text.movedOutAmount(money.won(movedOut)),
     pace !== undefined && text.paceAt(money.won(pace)),
@@ -36,26 +39,46 @@ export function describeStanding(
     .join(", ");
 }
 
-interface CategoryProgressProps {
+interface CategoryBarProps {
   standing: Progress;
-  money: MoneyText;
-  /** The start of its test ids. */
-  name: string;
   /** The control around it then gives the description. */
   isInControl?: boolean;
+  testID: string;
+}
+
+/** Day-to-day spending against the day-to-day limit: bills are in neither. */
+export function CategoryBar({
+  standing,
+  isInControl,
+  testID,
+}: CategoryBarProps): ReactElement {
+  const copy = useCopy();
+  const money = useMoney();
+  const { limit, spent } = standing.dayToDay ?? standing;
+  return (
+    <LimitBar
+      limit={limit}
+      spent={spent}
+      allotted={standing.allotted}
+      pace={standing.pace}
+      label={isInControl ? undefined : describeStanding(standing, copy, money)}
+      testID={testID}
+    />
+  );
+}
+
+interface CategoryProgressProps extends Omit<CategoryBarProps, "testID"> {
+  /** The start of its test ids. */
+  name: string;
 }
 
 export function CategoryProgress({
-  standing,
-  money,
   name,
-  isInControl,
+  ...bar
 }: CategoryProgressProps): ReactElement {
   const copy = useCopy();
-  const text = copy.category;
-  const { category, spent, limit, left, allotted, pace, aheadOfPace } =
-    standing;
-  const isOver = left < 0;
+  const money = useMoney();
+  const { category, left, spent, limit, dayToDay } = bar.standing;
   return (
     <View style={styles.progress}>
       <Row spread wraps>
@@ -69,30 +92,13 @@ export function CategoryProgress({
           testID={`${name}-left-${category}`}
         />
       </Row>
-      <LimitBar
-        limit={limit}
-        spent={spent}
-        allotted={allotted}
-        pace={pace}
-        label={
-          isInControl ? undefined : describeStanding(standing, copy, money)
-        }
-        testID={`${name}-bar-${category}`}
-      />
-      <Row spread wraps>
-        <AppText kind="caption">
-          {text.spentOfLimit(money.won(spent), money.won(limit))}
-        </AppText>
-        {!isOver && Boolean(aheadOfPace) && (
-          <AppText kind="caption" color={palette.peach}>
-            {text.aheadShort}
-          </AppText>
-        )}
-      </Row>
+      <CategoryBar {...bar} testID={`${name}-bar-${category}`} />
+      {/* A report has no detail screen to say this. */}
+      {!dayToDay && (
+        <AppText kind="caption">{`${money.won(spent)} / ${money.won(limit)}`}</AppText>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { paddingVertical: space.sm },
-});
+const styles = StyleSheet.create({ progress: { paddingVertical: space.sm } });

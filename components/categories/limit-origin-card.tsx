@@ -5,30 +5,39 @@ import { ValueRow } from "@/components/ui/value-row";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { Standing } from "@/lib/engine/categories/standings";
-import { spendable } from "@/lib/engine/periods/period";
-import type { Period } from "@/types";
 
 interface LimitOriginCardProps {
   standing: Standing;
-  period: Period;
 }
 
 export function LimitOriginCard({
   standing,
-  period,
 }: LimitOriginCardProps): ReactElement {
   const copy = useCopy();
   const text = copy.category;
   const money = useMoney();
+  const { percent, shared, allotted, bills, movedIn, movedOut, limit } =
+    standing;
   return (
     <TitledCard icon="calculator-variant" title={text.howTitle}>
       <ValueRow
-        label={text.share(standing.percent, money.won(spendable(period)))}
-        value={money.won(standing.allotted)}
+        label={text.share(percent, money.won(shared))}
+        value={money.won(allotted)}
       />
-      <ValueRow label={text.movedIn} value={money.signed(standing.movedIn)} />
-      <ValueRow label={text.movedOut} value={money.won(-standing.movedOut)} />
-      <ValueRow isTotal label={copy.limit} value={money.won(standing.limit)} />
+      {bills > 0 && (
+        <ValueRow
+          label={text.ownBills}
+          value={money.signed(bills)}
+          testID="detail-bills"
+        />
+      )}
+      {movedIn > 0 && (
+        <ValueRow label={text.movedIn} value={money.signed(movedIn)} />
+      )}
+      {movedOut > 0 && (
+        <ValueRow label={text.movedOut} value={money.won(-movedOut)} />
+      )}
+      <ValueRow isTotal label={copy.limit} value={money.won(limit)} />
     </TitledCard>
   );
 }

@@ -5,11 +5,11 @@ import { AmountField } from "@/components/form/amount-field";
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { categoryChoices } from "@/components/form/common-choices";
 import { FormFooter } from "@/components/form/form-footer";
+import { SheetInput } from "@/components/form/sheet-input";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { EyeButton } from "@/components/ui/eye-button";
-import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/sheet";
-import { space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useMoveForm } from "@/hooks/use-move-form";
@@ -64,26 +64,26 @@ export function MoveSheet({ category }: MoveSheetProps): ReactElement {
       }
     >
       <AmountField
-        isInSheet
+        as={SheetInput}
         label={text.amount}
         value={amount}
         onChangeText={(typed) => draft.set({ amount: typed })}
         error={form.errorFor("amount")}
         testID="transfer-amount"
       />
-      <Row wraps style={{ rowGap: space.sm }}>
+      <ButtonRow>
         {shortcut(text.cover, shortcuts.cover, "transfer-cover")}
         {shortcut(text.allThatIsLeft, shortcuts.allThatIsLeft, "transfer-all")}
-      </Row>
+      </ButtonRow>
       <View>
         <CategoryProgress
           standing={afterMove[fromCategory]}
-          money={money}
+
           name="source"
         />
         <CategoryProgress
           standing={afterMove[toCategory]}
-          money={money}
+
           name="target"
         />
       </View>

@@ -1,18 +1,20 @@
 import type { ReactElement } from "react";
 
-import { LimitBar } from "@/components/charts/limit-bar";
+import { OverdraftNotice } from "@/components/periods/overdraft-notice";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { Figure } from "@/components/ui/figure";
 import { Notice } from "@/components/ui/notice";
 import { ValueRow } from "@/components/ui/value-row";
 import { categoryLook, palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { PacedStanding } from "@/lib/engine/categories/standings";
+import { remaining } from "@/lib/engine/periods/period";
 
 import { BarKey } from "./bar-key";
-import { describeStanding } from "./category-progress";
+import { CategoryBar } from "./category-progress";
 
 interface StandingCardProps {
   standing: PacedStanding;
@@ -28,32 +30,25 @@ export function StandingCard({
   const copy = useCopy();
   const text = copy.category;
   const money = useMoney();
-  const { category, limit, spent, left, allotted, pace, aheadOfPace } =
-    standing;
-  const isOver = left < 0;
-  const accent = isOver ? palette.red : palette.green;
-  const perDay = text.perDay(money.won(standing.perDay), copy.days(daysLeft));
-  const pacing = aheadOfPace ? text.ahead(money.won(aheadOfPace)) : text.onPace;
+  const { category, limit, spent, bills, left, overPace, perDay } = standing;
+  const isOverdrawn = remaining(useBudget().budget.open) < 0;
+  const healthy = isOverdrawn ? palette.muted : palette.green;
+  const accent = left < 0 ? palette.red : healthy;
+  const pacing = overPace ? text.tooFast(money.won(overPace)) : text.onPace;
   return (
     <TitledCard
       icon={categoryLook[category].icon}
-      title={text.remaining}
+      title={left < 0 ? text.overLimit : text.remaining}
       accent={accent}
     >
       <Figure size={36} color={accent} testID="detail-left">
         {money.leftOrOver(left)}
       </Figure>
-      <LimitBar
-        limit={limit}
-        spent={spent}
-        allotted={allotted}
-        pace={pace}
-        label={describeStanding(standing, copy, money)}
-        testID="detail-bar"
-      />
+      <OverdraftNotice />
+      <CategoryBar standing={standing} testID="detail-bar" />
       <BarKey standings={[standing]} />
       <ValueRow
-        label={copy.spent}
+        label={bills > 0 ? text.spentWithBills : copy.spent}
         value={money.won(spent)}
         testID="detail-spent"
       />
@@ -62,8 +57,11 @@ export function StandingCard({
         value={money.won(limit)}
         testID="detail-limit"
       />
-      {left > 0 && daysLeft > 0 && (
-        <Notice text={`${perDay} ${pacing}`} testID="detail-pace" />
+      {perDay > 0 && (
+        <Notice
+          text={`${text.perDay(money.won(perDay), daysLeft)} ${pacing}`}
+          testID="detail-pace"
+        />
       )}
       <Button
         icon="swap-horizontal"

@@ -10,7 +10,7 @@ import type { TrendMonth } from "@/lib/engine/summaries/month-trend";
 import type { Month } from "@/types";
 
 const HEIGHT = 110;
-/** Past this many, only a month's initial fits under its bars. */
+/** Past this many, only a month's shortest name fits under its bars. */
 const MOST_NAMES = 6;
 
 interface TrendBarsProps {
@@ -59,16 +59,16 @@ export function TrendBars({
           >
             <View style={styles.pair}>
               <View style={bar(income, palette.green)} />
-              <View style={bar(spent, palette.orange)} />
+              <View style={bar(spent, palette.blue)} />
             </View>
             <AppText
               kind="caption"
               color={month === selected ? palette.text : undefined}
               style={styles.name}
             >
-              {copy.dates
-                .shortMonth(month)
-                .slice(0, months.length > MOST_NAMES ? 1 : undefined)}
+              {months.length > MOST_NAMES
+                ? copy.dates.narrowMonth(month)
+                : copy.dates.shortMonth(month)}
             </AppText>
           </Touchable>
         ))}

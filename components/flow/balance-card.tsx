@@ -2,12 +2,14 @@ import type { ReactElement } from "react";
 
 import { BalanceLine } from "@/components/charts/balance-line";
 import { ChartKey } from "@/components/charts/chart-key";
+import { OverdraftNotice } from "@/components/periods/overdraft-notice";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { palette } from "@/constants/theme";
 import { useDeferredBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
+import { remaining } from "@/lib/engine/periods/period";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
 
 export function BalanceCard(): ReactElement {
@@ -39,13 +41,17 @@ export function BalanceCard(): ReactElement {
           { icon: "minus", color: palette.green, text: copy.savingsGoal },
         ]}
       />
-      <AppText testID="balance-summary">
-        {text.chartSummary(
-          money.won(flow.thisMorning),
-          money.won(flow.atEnd),
-          copy.dates.short(nextIncomeDate)
-        )}
-      </AppText>
+      {remaining(budget.open) < 0 ? (
+        <OverdraftNotice />
+      ) : (
+        <AppText testID="balance-summary">
+          {text.chartSummary(
+            money.won(flow.now),
+            money.won(flow.atEnd),
+            copy.dates.short(nextIncomeDate)
+          )}
+        </AppText>
+      )}
     </TitledCard>
   );
 }

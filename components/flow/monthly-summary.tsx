@@ -1,21 +1,21 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
-import { DayCountRows } from "@/components/periods/day-count-rows";
 import { HistoryPending } from "@/components/recovery/history-pending";
+import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
-import { ValueRow } from "@/components/ui/value-row";
 import { useBrowsedMonth } from "@/hooks/use-browsed-month";
 import { useDeferredBudget } from "@/hooks/use-budget";
+import { isComplete } from "@/hooks/use-closed-ledgers";
 import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
-import { monthOf } from "@/lib/engine/basics/months";
-import { monthsWithData } from "@/lib/engine/periods/history";
+import { monthOf, monthRange } from "@/lib/engine/basics/months";
+import { closedWithin, monthsWithData } from "@/lib/engine/periods/history";
 import {
   summariseMonth,
   summaryRange,
 } from "@/lib/engine/summaries/month-summary";
 
+import { DayByDayCard } from "./day-by-day-card";
 import { MonthChangeCard } from "./month-change-card";
 import { MonthPeriodsCard } from "./month-periods-card";
 import { MonthTotals } from "./month-totals";
@@ -25,16 +25,22 @@ import { TrendCard } from "./trend-card";
 export function MonthlySummary(): ReactElement {
   const copy = useCopy();
   const text = copy.flow;
-  const money = useMoney();
   const { budget, today } = useDeferredBudget();
   const span = monthsWithData(budget, today);
-  const { month, select, ledgers, failure } = useBrowsedMonth(
+  const { month, select, closed } = useBrowsedMonth(
     budget.history,
     span,
     today,
     summaryRange
   );
-  const summary = ledgers && summariseMonth(budget, ledgers, month, today);
+  const [isUnfolded, setUnfolded] = useState(false);
+  // A damaged period of the month before spoils only the comparison.
+  const isSound =
+    !closed.isLoading &&
+    closedWithin(closed.unreadable, monthRange(month)).length === 0;
+  const summary = isSound
+    ? summariseMonth(budget, closed.ledgers, month, today)
+    : undefined;
   const name = copy.dates.month(month);
 
   return (
@@ -50,34 +56,24 @@ export function MonthlySummary(): ReactElement {
         {summary ? (
           <MonthTotals summary={summary} />
         ) : (
-          <HistoryPending failure={failure} />
+          <HistoryPending closed={closed} />
         )}
       </TitledCard>
       {summary && <SpendingCard summary={summary} />}
-      {span.first < span.last && (
+      <Button
+        look="plain"
+        icon={isUnfolded ? "chevron-up" : "chevron-down"}
+        title={isUnfolded ? text.showLess : text.showMore}
+        onPress={() => setUnfolded(!isUnfolded)}
+        testID="month-more"
+      />
+      {isUnfolded && span.first < span.last && (
         <TrendCard selected={month} onSelect={select} />
       )}
-      {summary && (
+      {isUnfolded && summary && (
         <>
-          <MonthChangeCard change={summary.change} />
-          <TitledCard icon="calendar-check" title={text.habits}>
-            <ValueRow
-              label={text.bills}
-              value={money.won(summary.bills)}
-              testID="month-bills"
-            />
-            <ValueRow
-              label={text.dayToDay}
-              value={money.won(summary.dayToDay)}
-              testID="month-day-to-day"
-            />
-            <ValueRow
-              label={text.dailyAverage}
-              value={money.won(summary.dailyAverage)}
-              testID="month-average"
-            />
-            <DayCountRows counts={summary.days} name="month" />
-          </TitledCard>
+          {isComplete(closed) && <MonthChangeCard change={summary.change} />}
+          <DayByDayCard summary={summary} />
           <MonthPeriodsCard summary={summary} />
         </>
       )}

@@ -8,7 +8,6 @@ import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
-import { ValueRow } from "@/components/ui/value-row";
 import { CATEGORIES } from "@/constants/categories";
 import { palette, space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
@@ -39,11 +38,7 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
     );
   }
   return (
-    <TitledCard
-      icon="chart-pie"
-      title={text.byCategory}
-      accent={palette.orange}
-    >
+    <TitledCard icon="chart-pie" title={text.byCategory}>
       <Row wraps style={styles.chart}>
         <CategoryDonut amounts={perCategory} size={DONUT_SIZE} />
         <View style={styles.legend}>
@@ -81,12 +76,6 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
           )}
         </View>
       </Row>
-      <ValueRow
-        isTotal
-        label={text.total}
-        value={money.won(spent)}
-        color={palette.orange}
-      />
     </TitledCard>
   );
 }

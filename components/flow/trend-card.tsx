@@ -52,7 +52,7 @@ export function TrendCard({
       <ChartKey
         items={[
           { icon: "square-rounded", color: palette.green, text: text.income },
-          { icon: "square-rounded", color: palette.orange, text: copy.spent },
+          { icon: "square-rounded", color: palette.blue, text: copy.spent },
         ]}
       />
       {chosen && (

@@ -8,12 +8,14 @@ import {
   describeStanding,
 } from "@/components/categories/category-progress";
 import { TitledCard } from "@/components/ui/card";
+import { Notice } from "@/components/ui/notice";
 import { Touchable } from "@/components/ui/touchable";
 import { CATEGORIES } from "@/constants/categories";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { pacedStandings } from "@/lib/engine/categories/standings";
+import { remaining } from "@/lib/engine/periods/period";
 
 export function CategoriesCard(): ReactElement {
   const copy = useCopy();
@@ -23,6 +25,9 @@ export function CategoriesCard(): ReactElement {
   const standings = pacedStandings(budget, today);
   return (
     <TitledCard icon="shape" title={copy.today.categories}>
+      {remaining(budget.open) < 0 && (
+        <Notice tone="warning" text={copy.category.periodIsOver} />
+      )}
       <View>
         {CATEGORIES.map((category) => (
           <Touchable
@@ -33,7 +38,7 @@ export function CategoriesCard(): ReactElement {
           >
             <CategoryProgress
               standing={standings[category]}
-              money={money}
+
               name="category"
               isInControl
             />

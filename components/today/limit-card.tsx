@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
+import { OverdraftNotice } from "@/components/periods/overdraft-notice";
 import { AppText } from "@/components/ui/app-text";
 import { TitledCard } from "@/components/ui/card";
 import { EyeButton } from "@/components/ui/eye-button";
@@ -30,14 +31,14 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
   const limit = day ? money.won(day.limit) : copy.noAmount;
   const spent = day ? money.won(day.spent) : copy.noAmount;
 
-  let outlook = text.incomeDue;
-  if (tomorrow !== undefined) outlook = text.tomorrow(money.won(tomorrow));
-  else if (day) outlook = text.lastDay;
+  const tomorrowIs = figures.tomorrowRises ? text.tomorrowRises : text.tomorrow;
+  const outlook =
+    tomorrow === undefined ? text.lastDay : tomorrowIs(money.won(tomorrow));
 
   return (
     <TitledCard
       icon="wallet"
-      title={text.leftToday}
+      title={day?.isOver ? text.overToday : text.leftToday}
       accent={accent}
       action={<EyeButton color={accent} />}
     >
@@ -59,7 +60,7 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
         </View>
         <Touchable
           label={`${text.limit}, ${limit}. ${text.why}`}
-          disabled={!day}
+
           onPress={() => actions.showSheet({ name: "why" })}
           style={[styles.half, styles.limit]}
         >
@@ -76,7 +77,7 @@ export function LimitCard({ figures }: LimitCardProps): ReactElement {
         </Touchable>
       </Row>
       {isOverdrawn ? (
-        <Notice tone="warning" text={text.overdrawn(money.won(-periodLeft))} />
+        <OverdraftNotice />
       ) : (
         <Notice icon="weather-sunset-up" text={outlook} testID="tomorrow" />
       )}

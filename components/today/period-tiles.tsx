@@ -2,45 +2,43 @@ import type { ReactElement } from "react";
 
 import { FigureTiles } from "@/components/ui/figure-tiles";
 import { palette } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import type { TodayFigures } from "@/lib/engine/limits/today";
-import type { Period } from "@/types";
+import { savingsLeft } from "@/lib/engine/periods/savings";
 
 interface PeriodTilesProps {
-  period: Period;
   figures: TodayFigures;
 }
 
 export function PeriodTiles({
-  period,
-  figures,
+  figures: { daysLeft, periodLeft },
 }: PeriodTilesProps): ReactElement {
   const copy = useCopy();
   const text = copy.today;
   const money = useMoney();
-  const { daysLeft, periodLeft } = figures;
-  const { savingsGoal, nextIncomeDate } = period;
+  const { savingsGoal, nextIncomeDate } = useBudget().budget.open.period;
+  const savings = money.won(savingsLeft(savingsGoal, periodLeft));
+  const goalNote =
+    periodLeft < 0 ? text.savingsDownTo(savings) : text.afterGoal(savings);
   return (
     <FigureTiles
       tiles={[
         {
           icon: "calendar-clock",
           title: text.untilIncome,
-          value: daysLeft > 0 ? copy.days(daysLeft) : text.due,
+          value: copy.days(daysLeft),
           note: copy.dates.withWeekday(nextIncomeDate),
           accent: palette.blue,
           testID: "days-left",
         },
         {
           icon: "cash-multiple",
-          title: text.periodLeft,
+          title: periodLeft < 0 ? text.thisPeriod : text.periodLeft,
           value: money.leftOrOver(periodLeft),
-          note:
-            savingsGoal > 0
-              ? text.afterGoal(money.won(savingsGoal))
-              : text.noGoal,
-          accent: periodLeft < 0 ? palette.red : palette.orange,
+          note: savingsGoal > 0 ? goalNote : text.noGoal,
+          accent: periodLeft < 0 ? palette.red : palette.green,
           testID: "period-left",
         },
       ]}

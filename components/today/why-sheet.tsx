@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 
+import { ExtrasRows } from "@/components/periods/extras-rows";
+import { OverdraftNotice } from "@/components/periods/overdraft-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
 import { Sheet } from "@/components/ui/sheet";
@@ -9,6 +11,7 @@ import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { limitTerms } from "@/lib/engine/limits/limit-terms";
+import { todayFigures } from "@/lib/engine/limits/today";
 
 export function WhySheet(): ReactElement | null {
   const copy = useCopy();
@@ -18,6 +21,10 @@ export function WhySheet(): ReactElement | null {
   const terms = limitTerms(budget, today);
   if (!terms) return null;
   const { debt, toShare, daysLeft, weight, weightToEnd } = terms;
+  const pot = money.won(toShare);
+  const share = terms.isEven
+    ? text.evenShare(daysLeft, pot)
+    : text.share(daysLeft, weight, weightToEnd, pot);
   const less = (label: string, amount: number, name: string) => (
     <ValueRow label={label} value={money.won(-amount)} testID={`why-${name}`} />
   );
@@ -30,6 +37,7 @@ export function WhySheet(): ReactElement | null {
         testID="why-start"
       />
       {less(copy.savingsGoal, terms.savingsGoal, "goal")}
+      <ExtrasRows extras={terms.extras} name="why" />
       {less(text.bills, terms.bills, "bills")}
       {less(text.spentBefore, terms.spentBefore, "spent")}
       <ValueRow
@@ -49,9 +57,7 @@ export function WhySheet(): ReactElement | null {
         </>
       )}
       <AppText color={palette.muted} testID="why-share">
-        {toShare > 0
-          ? text.share(daysLeft, weight, weightToEnd, money.won(toShare))
-          : text.nothingToShare}
+        {toShare > 0 ? share : text.nothingToShare}
       </AppText>
       <ValueRow
         label={text.base}
@@ -68,6 +74,12 @@ export function WhySheet(): ReactElement | null {
         color={palette.green}
         testID="why-limit"
       />
+      <ValueRow
+        label={text.weekLeft}
+        value={money.won(todayFigures(budget, today).weekLeft)}
+        testID="week-left"
+      />
+      <OverdraftNotice />
       <Notice text={text.steady} />
     </Sheet>
   );

@@ -5,9 +5,9 @@ export const calendarCopy = {
   bill: "Fixed bill",
   cellKey: "Each day shows what you spent, then its limit in grey.",
   projectedLimit: "Projected limit",
-  bills: "Fixed bills",
+  addFor: (date: string) => `Add for ${date}`,
   difference: "Difference",
   underBy: (amount: string) => `${amount} under`,
   noLimit: "No limit",
-  outside: "This day is outside your periods.",
+  outside: "There are no records for this day.",
 };

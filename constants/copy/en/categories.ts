@@ -1,21 +1,29 @@
+import { counted } from "./formats";
+
 export const categoryCopy = {
   leftAmount: (amount: string) => `${amount} left`,
-  spentOfLimit: (spent: string, limit: string) => `${spent} / ${limit}`,
+  overAmount: (amount: string) => `Over by ${amount}`,
   spentOf: (spent: string, limit: string) => `spent ${spent} of ${limit}`,
   movedInAmount: (amount: string) => `${amount} moved in`,
   movedOutAmount: (amount: string) => `${amount} moved out`,
-  paceAt: (amount: string) => `on pace would be ${amount} by tonight`,
-  aheadShort: "Ahead of pace",
-  paceKey: "Pace for today",
+  paceAt: (amount: string) => `an even pace would be ${amount} by tonight`,
+  paceKey: "An even pace, by tonight",
+  periodIsOver:
+    "The period is overspent, so what a category shows as left cannot be spent.",
 
-  remaining: "Remaining",
-  perDay: (amount: string, days: string) =>
-    `That is ${amount} a day for the ${days} until payday.`,
-  ahead: (amount: string) => `Spending is ${amount} ahead of pace.`,
-  onPace: "Spending is within its pace.",
+  remaining: "Left in this category",
+  overLimit: "This category",
+  spentWithBills: "Spent, with fixed bills",
+  perDay: (amount: string, days: number) =>
+    `You can spend ${amount} a day here for the ${counted(days, "day")} until payday.`,
+  tooFast: (amount: string) =>
+    `You have spent ${amount} more than an even pace.`,
+  onPace: "You are within an even pace.",
 
   howTitle: "How the limit came about",
-  share: (percent: number, of: string) => `${percent}% share of ${of}`,
+  share: (percent: number, of: string) =>
+    `${percent}% of the ${of} left after fixed bills`,
+  ownBills: "This category's fixed bills",
   movedIn: "Moved in",
   movedOut: "Moved out",
 

@@ -4,6 +4,7 @@ import type { Method, PerCategory } from "@/types";
 import { counted } from "./formats";
 
 export const commonCopy = {
+  language: "en",
   appName: "Paycheck Cycle Budget",
   tabs: { Today: "Today", Calendar: "Calendar", Flow: "Flow" },
   categories: {
@@ -20,6 +21,18 @@ export const commonCopy = {
     cash: "Cash",
   } satisfies Record<Method, string>,
 
+  receiptKinds: {
+    income: "Income",
+    refund: "Money back",
+    correction: "Correction",
+  },
+  extras: {
+    income: "Extra income",
+    earlierRefunds: "Money back for earlier purchases",
+    corrections: "Corrections",
+  },
+
+  ok: "OK",
   back: "Back",
   close: "Close",
   cancel: "Cancel",

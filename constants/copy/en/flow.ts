@@ -3,22 +3,17 @@ export const flowCopy = {
   actual: "Actual",
   projected: "Projected",
   chartSummary: (now: string, end: string, date: string) =>
-    `${now} this morning. Keep to your limits and you will have ${end} on ${date}.`,
+    `You have ${now} now, savings included. Keep to your limits and you will have ${end} on ${date}.`,
   chartLabel: (start: string, date: string, goal: string) =>
     `Line chart of the balance, from ${start} on ${date}. The savings goal is ${goal}.`,
-
-  methods: "Payments this period",
-  cardBill: "Expected card bill",
-  lastCardBill: (amount: string) => `Last period: ${amount}`,
-  cardBillHint:
-    "Card purchases count on the day you make them, so paying the bill is not a new expense.",
 
   summary: "Monthly summary",
   soFar: (month: string) => `${month} so far`,
   income: "Income",
   saved: "Saved",
-  savedSoFar: "Saved so far",
-  beforePay: "Difference, before your pay",
+  pay: "Pay",
+  savedSoFar: "Saved so far this month",
+  beforePay: "Change so far, before any income",
   savedShare: (percent: number) =>
     percent === 0
       ? "Under 1% of the month's income."
@@ -26,7 +21,7 @@ export const flowCopy = {
 
   notes: {
     payToCome: (amount: string | undefined, date: string) =>
-      `No income recorded yet. Your next${amount ? `, about ${amount},` : ""} is expected on ${date}. Until then you are living on money that came earlier, as planned.`,
+      `No pay has been recorded in this month yet. Your next${amount ? `, about ${amount},` : ""} is expected on ${date}.`,
     noIncome:
       "No income was recorded in this month. Its spending came from money you already had.",
     severalPays: (count: number, dates: string) =>
@@ -37,7 +32,8 @@ export const flowCopy = {
   },
 
   byCategory: "Spending by category",
-  total: "Total spent",
+  showMore: "Show more",
+  showLess: "Show less",
   empty: "Nothing was spent in this month.",
   emptySoFar: "Nothing spent yet this month.",
   donutLabel: "Donut chart of spending by category, as listed beside it",
@@ -58,9 +54,34 @@ export const flowCopy = {
     `${month}: income ${income}, spent ${spent}`,
 
   habits: "Day by day",
-  bills: "Fixed bills",
+
   dayToDay: "Day-to-day spending",
   dailyAverage: "Daily average, without bills",
 
   periods: "Periods in this month",
+};
+
+export const cardCopy = {
+  expected: "Expected card bill",
+  periodTotal: "Credit card purchases in this period",
+  last: (amount: string) => `Last period: ${amount}`,
+  notNewExpense:
+    "Card purchases count on the day you make them, so paying the bill is not a new expense.",
+  methods: "Paid this period by",
+
+  due: (date: string) => `Due ${date}`,
+  covers: (range: string) => `Purchases of ${range}`,
+  stillOpen: (range: string) => `Purchases of ${range}, so far`,
+  partial: (date: string) =>
+    `Your records start on ${date}, so the real bill may be higher.`,
+
+  set: "Set my card's dates",
+  change: "Change my card's dates",
+  title: "Card dates",
+  closingDay: "Statement closes on day",
+  paymentDay: "Bill is paid on day",
+  hint: "31 means the last day of any month. The commonest is last month's purchases, paid on the 14th.",
+  example: (range: string, due: string) =>
+    `Purchases of ${range} are paid on ${due}.`,
+  forget: "Forget these dates",
 };

@@ -4,26 +4,30 @@ export const settingsCopy = {
   plan: "Plan",
   weekdayWeight: "Weekday weight",
   weekendWeight: "Weekend weight",
-  weights: "Weights",
+  weights: "Weekdays and weekends",
   weightsHint:
-    "A day of weight 1.5 gets half as much again as a day of weight 1. A weight of 0 skips those days.",
-  thisPeriod: "This period",
+    "With 1 and 1.5, a weekend day gets one and a half times a weekday's money. With 0, those days get none.",
   changePlan: "Change the plan",
   replayCoach: "Replay coach",
   replayHint: "The coach also corrects the starting balance and the shares.",
   planSaved: "Plan saved",
-  preview: "Limits with this plan",
   samples: {
-    today: "Today",
+    today: "Today's limit",
     weekday: "Next weekday",
-    weekend: "Next weekend day",
+    weekend: "Next weekend",
   },
-  becomes: (now: string, then: string) => `${now} → ${then}`,
-  pastStays: "Past days keep the limits you were shown.",
+  limitNow: (limit: string) => `Without this change, today's is ${limit}.`,
+  limitsOfZero:
+    "This leaves nothing to spend: every limit until payday will be ₩0.",
+  pastStays: "Past days keep their limits.",
+
+  language: "Language",
+  languages: { phone: "Same as phone", ko: "한국어", en: "English" },
 
   reminder: "Reminder",
   remindMe: "Remind me to record spending",
-  reminderHint: "Skipped on days when you have already recorded something.",
+  reminderHint:
+    "Skipped on a day when you have entered an expense for that same day. Money received and repeating bills don't count.",
   reminderTime: "Time",
   reminderTrouble: {
     noPermission:

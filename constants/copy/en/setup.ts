@@ -13,11 +13,11 @@ export const setupCopy = {
   balanceTitle: "What do you have now?",
   balance: "Current balance",
   balanceHint:
-    "All the money that has to last until payday, savings included. If a card bill for earlier purchases is still due, enter it afterwards as a fixed bill.",
+    "All the money that has to last until payday, savings included. If a card bill for earlier purchases is still due, enter it afterwards as a fixed bill paid by check card.",
   replayBalanceTitle: "What did this period start with?",
   balanceOn: (date: string) => `Balance on ${date}`,
   replayBalanceHint:
-    "Not today's balance: the expenses you have recorded are taken off this one. It may be negative.",
+    "Not today's balance: the expenses you have recorded are taken off this one. It can be lowered only as far as leaves something to spend.",
 
   dateTitle: "When is your next income?",
   dateHint: "Your budget runs from today to the day before it.",
@@ -29,7 +29,7 @@ export const setupCopy = {
 
   goalTitle: "How much do you want to keep?",
   goalHint:
-    "It is set aside first, and no daily limit touches it. Leave it empty for no goal.",
+    "Savings are set aside first, and no daily limit touches them. Both can stay empty.",
   toSpend: "To spend until payday",
 
   questionsTitle: "How do you live?",
