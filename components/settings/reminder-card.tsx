@@ -10,21 +10,23 @@ import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useFailureToast } from "@/hooks/use-explain";
 import { useTask } from "@/hooks/use-task";
-import { isTimeOfDay } from "@/lib/engine/basics/days";
 import { canRemind } from "@/lib/reminders/notifier";
-import { actions, useAppStore } from "@/lib/store";
+import { switchReminder, useReminderTrouble } from "@/lib/reminders/reminders";
+import { actions } from "@/lib/store";
+import { isTimeOfDay } from "@/types/values";
 
 export function ReminderCard(): ReactElement {
-  const text = useCopy().settings;
+  const copy = useCopy();
+  const text = copy.settings;
   const { reminderEnabled, reminderTime } = useBudget().budget.settings;
-  const trouble = useAppStore((state) => state.reminderTrouble);
+  const trouble = useReminderTrouble((state) => state.trouble);
   const { run, isBusy, error } = useTask();
   const toastFailure = useFailureToast();
   const [wanted, setWanted] = useState(false);
 
   const toggle = (on: boolean) => {
     setWanted(on);
-    run(() => actions.switchReminder(on));
+    run(() => switchReminder(on, copy));
   };
   const setTime = (time: string) => {
     if (!isTimeOfDay(time)) return;

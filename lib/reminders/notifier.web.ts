@@ -1,8 +1,16 @@
 // A browser cannot schedule a notification for when its page is closed.
 export const canRemind: boolean = false;
 
-export const hasPermission = async (): Promise<boolean> => false;
+const nothing = async (): Promise<void> => undefined;
+const refused = async (): Promise<boolean> => false;
 
-export const askPermission = async (): Promise<boolean> => false;
+export {
+  nothing as addReminder,
+  refused as askPermission,
+  nothing as cancelAllReminders,
+  nothing as cancelReminder,
+  refused as hasPermission,
+  nothing as nameChannel,
+};
 
-export async function replaceReminders(_instants: Date[]): Promise<void> {}
+export const onReminderTap = (): (() => void) => () => undefined;
