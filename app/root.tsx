@@ -16,9 +16,10 @@ import { ToastBar } from "@/components/ui/toast-bar";
 import { paperTheme } from "@/constants/library-themes";
 import { MAX_APP_WIDTH, palette } from "@/constants/theme";
 import { useStayCurrent } from "@/hooks/use-stay-current";
-import { useAppStore } from "@/lib/store";
-import type { AppStore } from "@/lib/store/types";
+import { useAppStore, type AppStore } from "@/lib/store";
 
+import { BackgroundWork } from "./background-work";
+import { LanguageProvider } from "./language-provider";
 import { Sheets } from "./sheets";
 
 void preventAutoHideAsync();
@@ -42,20 +43,23 @@ export function App(): ReactElement {
       <View style={styles.phone}>
         <SafeAreaProvider>
           <PaperProvider theme={paperTheme}>
-            <Inert isInert={question !== undefined}>
-              {isReady && (
-                <CrashBoundary key={`${generation} ${stage}`}>
-                  <Inert isInert={sheet !== undefined}>
-                    <RootStack stage={stage} />
-                  </Inert>
-                  {sheet && stage === "budget" && <Sheets sheet={sheet} />}
-                </CrashBoundary>
+            <LanguageProvider>
+              <Inert isInert={question !== undefined}>
+                {isReady && (
+                  <CrashBoundary key={`${generation} ${stage}`}>
+                    <Inert isInert={sheet !== undefined}>
+                      <RootStack stage={stage} />
+                    </Inert>
+                    {sheet && stage === "budget" && <Sheets sheet={sheet} />}
+                  </CrashBoundary>
+                )}
+              </Inert>
+              <ToastBar />
+              {question && (
+                <ConfirmDialog key={question.title} question={question} />
               )}
-            </Inert>
-            <ToastBar />
-            {question && (
-              <ConfirmDialog key={question.title} question={question} />
-            )}
+              {isReady && <BackgroundWork />}
+            </LanguageProvider>
           </PaperProvider>
         </SafeAreaProvider>
       </View>

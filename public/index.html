@@ -25,6 +25,9 @@
         background: #191414;
         color-scheme: dark;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       #root {
         display: flex;
         height: 100%;

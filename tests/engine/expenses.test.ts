@@ -1,8 +1,7 @@
 import { expect, test } from "@jest/globals";
 
-import { addDays, daysBetween, isDay } from "@/lib/engine/basics/days";
+import { addDays, daysBetween } from "@/lib/engine/basics/days";
 import { addExpense, editExpense } from "@/lib/engine/entries/expenses";
-import { expenseEffect } from "@/lib/engine/limits/expense-effect";
 import { calendarDays } from "@/lib/engine/summaries/calendar";
 import {
   expenseInput,
@@ -12,6 +11,7 @@ import {
   started,
 } from "@/tests/support/budgets";
 import { problemOf } from "@/tests/support/problems";
+import { isDay } from "@/types/values";
 
 test.each([
   [4_000, {}, { kind: "leftToday", left: 6_000 }],

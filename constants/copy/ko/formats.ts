@@ -1,0 +1,44 @@
+import type { amountCopy, dateCopy } from "@/constants/copy/en/formats";
+import { monthNumber, partsOf, yearOf } from "@/lib/format/dates";
+import { groupDigits, shortDigits } from "@/lib/format/digits";
+import type { Day, Month } from "@/types";
+
+// Sentences are phrased so that no particle depends on a word that varies:
+// an amount always ends in 원, and dates and names take 에, 부터 or a colon.
+
+const WEEKDAYS = ["월", "화", "수", "목", "금", "토", "일"];
+const SHORT_UNITS = [
+  [1e8, "억"],
+  [1e4, "만"],
+] as const;
+
+export const amounts: typeof amountCopy = {
+  won: (amount) => `${groupDigits(amount)}원`,
+  short: (amount) => shortDigits(amount, SHORT_UNITS),
+  hidden: "••••원",
+  overBy: (amount) => `-${amount}`,
+};
+
+const shortMonth = (date: Day | Month) => `${monthNumber(date)}월`;
+const weekday = (day: Day) => WEEKDAYS[partsOf(day).weekday] ?? "";
+const short = (day: Day) => `${shortMonth(day)} ${partsOf(day).date}일`;
+const full = (day: Day) => `${yearOf(day)}년 ${short(day)}`;
+
+export const dates: typeof dateCopy = {
+  weekdays: WEEKDAYS,
+  weekday,
+  short,
+  full,
+  withWeekday: (day) => `${short(day)} (${weekday(day)})`,
+  fullWithWeekday: (day) => `${full(day)} (${weekday(day)})`,
+  year: (year) => `${year}년`,
+  month: (month) => `${yearOf(month)}년 ${shortMonth(month)}`,
+  shortMonth,
+  narrowMonth: (month) => String(monthNumber(month)),
+  daysOfMonth: ({ first, last }) =>
+    first === last
+      ? short(last)
+      : `${shortMonth(first)} ${partsOf(first).date}~${partsOf(last).date}일`,
+  range: ({ first, last }) =>
+    `${full(first)} ~ ${yearOf(first) === yearOf(last) ? short(last) : full(last)}`,
+};
