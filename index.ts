@@ -1,3 +1,5 @@
-import { startApp } from "@/app/start";
+import { registerRootComponent } from "expo";
 
-startApp();
+import { App } from "@/app/root";
+
+registerRootComponent(App);

@@ -3,13 +3,12 @@ import { useFonts } from "expo-font";
 import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { RootStack } from "@/app/navigation/root-stack";
-import { CrashBoundary } from "@/components/recovery/crash-boundary";
-import { ConfirmDialog } from "@/components/ui/confirm-dialog";
+import { animated } from "@/components/animated";
 import { Inert } from "@/components/ui/inert";
 import { TapShield } from "@/components/ui/tap-shield";
 import { ToastBar } from "@/components/ui/toast-bar";
@@ -18,9 +17,9 @@ import { MAX_APP_WIDTH, palette } from "@/constants/theme";
 import { useStayCurrent } from "@/hooks/use-stay-current";
 import { useAppStore, type AppStore } from "@/lib/store";
 
-import { BackgroundWork } from "./background-work";
+import { CrashBoundary } from "./crash-boundary";
 import { LanguageProvider } from "./language-provider";
-import { Sheets } from "./sheets";
+import { Later } from "./later";
 
 void preventAutoHideAsync();
 
@@ -31,10 +30,14 @@ export function App(): ReactElement {
   const sheet = useAppStore((state) => state.sheet);
   const generation = useAppStore((state) => state.generation);
   const stage = useAppStore(stageOf);
-  const isReady = (hasIcons || iconError !== null) && stage !== undefined;
+  // A browser draws each icon when the font arrives; a phone only if it is there.
+  const canDrawIcons = Platform.OS === "web" || hasIcons || iconError !== null;
+  const isReady = canDrawIcons && stage !== undefined;
 
   useEffect(() => {
-    if (isReady) hideSplash();
+    if (!isReady) return;
+    hideSplash();
+    animated.start();
   }, [isReady]);
 
   return (
@@ -50,15 +53,17 @@ export function App(): ReactElement {
                     <Inert isInert={sheet !== undefined}>
                       <RootStack stage={stage} />
                     </Inert>
-                    {sheet && stage === "budget" && <Sheets sheet={sheet} />}
+                    {sheet && stage === "budget" && (
+                      <Later.Sheets sheet={sheet} />
+                    )}
                   </CrashBoundary>
                 )}
               </Inert>
               <ToastBar />
               {question && (
-                <ConfirmDialog key={question.title} question={question} />
+                <Later.ConfirmDialog key={question.title} question={question} />
               )}
-              {isReady && <BackgroundWork />}
+              {isReady && <Later.BackgroundWork />}
             </LanguageProvider>
           </PaperProvider>
         </SafeAreaProvider>

@@ -11,6 +11,7 @@ export const palette = {
   card: "#252424",
   hairline: "#FFFFFF1A",
   outline: "#808080",
+  track: "#FFFFFF2E",
   scrim: "#000000A6",
   text: "#FFFFFF",
   muted: "#B3B3B3",

@@ -1,4 +1,3 @@
-import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
 import type { Surface } from "canvaskit-wasm";
 import wasmUrl from "canvaskit-wasm/bin/full/canvaskit.wasm";
 
@@ -30,6 +29,8 @@ function makeSoftwareSurface(canvas: HTMLCanvasElement): Surface | null {
 }
 
 export async function loadSkia(): Promise<void> {
+  const { LoadSkiaWeb } =
+    await import("@shopify/react-native-skia/lib/module/web/LoadSkiaWeb");
   await LoadSkiaWeb({ locateFile: () => wasmUrl });
   CanvasKit.MakeWebGLCanvasSurface = (canvas) =>
     makeSoftwareSurface(canvas as HTMLCanvasElement);

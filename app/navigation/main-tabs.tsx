@@ -6,8 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { CalendarScreen } from "@/app/screens/calendar-screen";
-import { FlowScreen } from "@/app/screens/flow-screen";
+import { Later } from "@/app/later";
 import { TodayScreen } from "@/app/screens/today-screen";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
@@ -82,12 +81,12 @@ export function MainTabs(): ReactElement {
       />
       <Tab.Screen
         name="Calendar"
-        component={CalendarScreen}
+        component={Later.Calendar}
         options={tabOptions("calendar", "calendar-month", tabs.Calendar)}
       />
       <Tab.Screen
         name="Flow"
-        component={FlowScreen}
+        component={Later.Flow}
         options={tabOptions("flow", "chart-line", tabs.Flow)}
       />
     </Tab.Navigator>

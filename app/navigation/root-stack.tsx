@@ -6,20 +6,7 @@ import {
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
-import { BillsScreen } from "@/app/screens/bills-screen";
-import { CardDatesScreen } from "@/app/screens/card-dates-screen";
-import { CategoryScreen } from "@/app/screens/category-screen";
-import { CoachScreen } from "@/app/screens/coach-screen";
-import { EntryScreen } from "@/app/screens/entry-screen";
-import { ExpensesScreen } from "@/app/screens/expenses-screen";
-import { HistoryScreen } from "@/app/screens/history-screen";
-import { MatchScreen } from "@/app/screens/match-screen";
-import { OnboardingScreen } from "@/app/screens/onboarding-screen";
-import { PaydayScreen } from "@/app/screens/payday-screen";
-import { PlanScreen } from "@/app/screens/plan-screen";
-import { RecoveryScreen } from "@/app/screens/recovery-screen";
-import { ReportScreen } from "@/app/screens/report-screen";
-import { AppSettingsScreen } from "@/app/screens/settings-screen";
+import { Later } from "@/app/later";
 import { navigationTheme } from "@/constants/library-themes";
 import { palette } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
@@ -59,7 +46,7 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
         {stage === "setup" && (
           <Stack.Screen
             name="Setup"
-            component={OnboardingScreen}
+            component={Later.Setup}
             options={{ title: copy.appName }}
           />
         )}
@@ -72,7 +59,7 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
             />
             <Stack.Screen
               name="Entry"
-              component={EntryScreen}
+              component={Later.Entry}
               options={({ route: { params } }) => ({
                 ...form(
                   params.expense || params.receipt
@@ -84,7 +71,7 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
             />
             <Stack.Screen
               name="Expenses"
-              component={ExpensesScreen}
+              component={Later.Expenses}
               options={({ route: { params } }) => ({
                 title: params
                   ? copy.dates.month(params.month)
@@ -93,54 +80,54 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
             />
             <Stack.Screen
               name="Category"
-              component={CategoryScreen}
+              component={Later.Category}
               options={({ route }) => ({
                 title: copy.categories[route.params.category],
               })}
             />
             <Stack.Screen
               name="Bills"
-              component={BillsScreen}
+              component={Later.Bills}
               options={{ title: copy.bills.title }}
             />
             <Stack.Screen
               name="Match"
-              component={MatchScreen}
+              component={Later.Match}
               options={form(copy.match.title)}
             />
             <Stack.Screen
               name="CardDates"
-              component={CardDatesScreen}
+              component={Later.CardDates}
               options={{ title: copy.card.title }}
             />
             <Stack.Screen
               name="Payday"
-              component={PaydayScreen}
+              component={Later.Payday}
               options={form(copy.today.incomeArrived)}
             />
             <Stack.Screen
               name="History"
-              component={HistoryScreen}
+              component={Later.History}
               options={{ title: copy.period.history }}
             />
             <Stack.Screen
               name="Report"
-              component={ReportScreen}
+              component={Later.Report}
               options={{ title: copy.period.report }}
             />
             <Stack.Screen
               name="Settings"
-              component={AppSettingsScreen}
+              component={Later.Settings}
               options={{ title: copy.settings.title }}
             />
             <Stack.Screen
               name="Plan"
-              component={PlanScreen}
+              component={Later.Plan}
               options={form(copy.settings.changePlan)}
             />
             <Stack.Screen
               name="Coach"
-              component={CoachScreen}
+              component={Later.Coach}
               options={form(copy.setup.replayTitle)}
             />
           </>
@@ -148,7 +135,7 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
         {stage !== "setup" && (
           <Stack.Screen
             name="Recovery"
-            component={RecoveryScreen}
+            component={Later.Recovery}
             options={{ title: copy.recovery.title }}
           />
         )}

@@ -1,6 +1,7 @@
 import { TabActions, useNavigation } from "@react-navigation/native";
 import { useEffect, type ReactElement } from "react";
 
+import { Later } from "@/app/later";
 import { BillsQuestionCard } from "@/components/today/bills-question-card";
 import { BillsRow } from "@/components/today/bills-row";
 import { CatchUpCard } from "@/components/today/catch-up-card";
@@ -21,8 +22,6 @@ import { todayFigures } from "@/lib/engine/limits/today";
 import { isIncomeDue } from "@/lib/engine/periods/period";
 import { actions } from "@/lib/store";
 
-import { PaydayScreen } from "./payday-screen";
-
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const { budget, today } = useBudget();
@@ -35,7 +34,7 @@ export function TodayScreen(): ReactElement {
     navigation.dispatch(TabActions.jumpTo("Today"));
   }, [isDue, navigation]);
 
-  return isDue ? <PaydayScreen key={period.id} /> : <TodayCards />;
+  return isDue ? <Later.Payday key={period.id} /> : <TodayCards />;
 }
 
 function TodayCards(): ReactElement {

@@ -1,15 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { Sheet, SheetTextInput } from "@/components/animated";
 import { AmountField } from "@/components/form/amount-field";
 import { ChoiceChips } from "@/components/form/choice-chips";
 import { categoryChoices } from "@/components/form/common-choices";
 import { FormFooter } from "@/components/form/form-footer";
-import { SheetInput } from "@/components/form/sheet-input";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { EyeButton } from "@/components/ui/eye-button";
-import { Sheet } from "@/components/ui/sheet";
 import { useCopy } from "@/hooks/use-copy";
 import { useMoney } from "@/hooks/use-money";
 import { useMoveForm } from "@/hooks/use-move-form";
@@ -64,7 +63,7 @@ export function MoveSheet({ category }: MoveSheetProps): ReactElement {
       }
     >
       <AmountField
-        as={SheetInput}
+        as={SheetTextInput}
         label={text.amount}
         value={amount}
         onChangeText={(typed) => draft.set({ amount: typed })}

@@ -1,6 +1,8 @@
 import { palette } from "@/constants/theme";
 import { isOver as isOverLimit } from "@/lib/engine/limits/daily-limits";
 
+export const BAR_HEIGHT = 16;
+
 export interface BarFigures {
   limit: number;
   spent: number;

@@ -1,13 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Pie, PolarChart } from "victory-native";
 
+import { Donut } from "@/components/animated";
 import { CATEGORIES } from "@/constants/categories";
-import { categoryLook, palette } from "@/constants/theme";
+import { categoryLook } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import type { PerCategory } from "@/types";
-
-const GAP = { angularStrokeWidth: 3, angularStrokeColor: palette.background };
 
 interface CategoryDonutProps {
   amounts: PerCategory<number>;
@@ -33,24 +31,7 @@ export function CategoryDonut({
       style={[box, styles.donut]}
       testID="month-donut"
     >
-      <PolarChart
-        data={slices}
-        labelKey="name"
-        valueKey="amount"
-        colorKey="color"
-        explicitSize={box}
-      >
-        <Pie.Chart innerRadius="50%" startAngle={-90}>
-          {() => (
-            <>
-              <Pie.Slice />
-              {slices.length > 1 && (
-                <Pie.SliceAngularInset angularInset={GAP} />
-              )}
-            </>
-          )}
-        </Pie.Chart>
-      </PolarChart>
+      <Donut slices={slices} size={size} />
     </View>
   );
 }

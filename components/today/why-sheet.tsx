@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
+import { Sheet } from "@/components/animated";
 import { ExtrasRows } from "@/components/periods/extras-rows";
 import { OverdraftNotice } from "@/components/periods/overdraft-notice";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
-import { Sheet } from "@/components/ui/sheet";
 import { ValueRow } from "@/components/ui/value-row";
 import { palette } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";

@@ -3,7 +3,7 @@ import { addDays, listDays } from "@/lib/engine/basics/days";
 import { addMonths } from "@/lib/engine/basics/months";
 import { moveBudget } from "@/lib/engine/categories/transfers";
 import { addExpense } from "@/lib/engine/entries/expenses";
-import { spendable } from "@/lib/engine/periods/period";
+import { remaining } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
 
 import {
@@ -11,7 +11,7 @@ import {
   expenseInput,
   nextId,
   on,
-  spend,
+  received,
   started,
   WEEKEND_HEAVY,
 } from "./budgets";
@@ -20,6 +20,7 @@ import {
 export const HISTORY_TODAY = "2027-01-06";
 const PAY = 2_500_000;
 const RENT = 600_000;
+const PHONE_BILL = 55_000;
 const MEMOS = ["점심", "Coffee", "편의점", "Groceries", "", "", ""];
 const KINDS = [
   "food",
@@ -32,7 +33,7 @@ function seededRandom(seed) {
   return () => (seed = (seed * 48_271) % 2_147_483_647) / 2_147_483_647;
 }
 
-/** Monthly pay on the 25th, rent on the 1st, and seeded daily spending. */
+/** Monthly pay on the 25th, rent and a phone bill, seeded spending, and some money received. */
 export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
   const random = seededRandom(seed);
   const pick = (list) => list[Math.floor(random() * list.length)];
@@ -42,7 +43,20 @@ export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
     nextIncomeDate: `${addMonths(firstMonth, 1)}-25`,
     startBalance: 2_600_000,
     expectedIncome: PAY,
-    savingsGoal: 200_000,
+    toSave: 200_000,
+    bills: [
+      expenseInput(`${addMonths(firstMonth, 1)}-01`, RENT, {
+        category: "living",
+        memo: "월세",
+        repeat: "monthly",
+      }),
+      expenseInput(`${addMonths(firstMonth, 1)}-15`, PHONE_BILL, {
+        category: "other",
+        method: "credit",
+        memo: "통신비",
+        repeat: "monthly",
+      }),
+    ],
     weights: WEEKEND_HEAVY,
     shares: {
       food: 33,
@@ -63,12 +77,10 @@ export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
     });
     const days = planned.filter((day) => !isOpen || day <= HISTORY_TODAY);
     const spendingDays = days.filter((_, index) => index % 9 !== 4);
-    const dayToDay = spendable(budget.open.period) - RENT;
+    const dayToDay = remaining(budget.open);
     const typical = (dayToDay * days.length) / planned.length / perPeriod;
 
-    const rent = { today: startDate, category: "living", memo: "월세" };
-    budget = spend(budget, `${nextIncomeDate.slice(0, 7)}-01`, RENT, rent);
-    const dates = Array.from({ length: perPeriod - 1 }, () =>
+    const dates = Array.from({ length: perPeriod - 2 }, () =>
       pick(spendingDays)
     );
     for (const day of days) {
@@ -84,6 +96,15 @@ export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
         budget = addExpense(budget, input, on(day));
       }
     }
+    const shared = budget.open.expenses.at(-1);
+    budget = received(budget, days.at(-1), shared.amount / 2, {
+      expenseId: shared.id,
+    });
+    if (number % 3 === 0)
+      budget = received(budget, days[3], 50_000, {
+        today: days.at(-1),
+        memo: "용돈",
+      });
     const move = {
       id: nextId(),
       fromCategory: "living",

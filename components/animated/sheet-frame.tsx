@@ -14,17 +14,16 @@ import {
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AppText } from "@/components/ui/app-text";
+import { CardStack } from "@/components/ui/card-stack";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/row";
 import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 import { useBack } from "@/hooks/use-back";
 import { useCopy } from "@/hooks/use-copy";
 import { MOTION } from "@/hooks/use-eased";
 import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
 import { actions } from "@/lib/store";
-
-import { AppText } from "./app-text";
-import { CardStack } from "./card-stack";
-import { IconButton } from "./icon-button";
-import { Row } from "./row";
 
 interface SheetProps {
   title: string;
@@ -56,7 +55,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 }
 
 /** Open for as long as it is mounted, and as tall as its content. */
-export function Sheet({
+export function SheetFrame({
   title,
   action,
   footer,

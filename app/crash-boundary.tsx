@@ -2,12 +2,13 @@ import { Component, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ExportButton } from "@/components/data/export-buttons";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { EmptyList } from "@/components/ui/empty-list";
 import { useCopy } from "@/hooks/use-copy";
 import { actions } from "@/lib/store";
+
+import { Later } from "./later";
 
 interface CrashBoundaryProps {
   children: ReactNode;
@@ -48,7 +49,7 @@ function CrashNotice({ onBack }: { onBack(): void }): ReactElement {
           onPress={onBack}
           testID="crash-back"
         />
-        <ExportButton />
+        <Later.ExportButton />
       </CardStack>
     </View>
   );

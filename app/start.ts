@@ -1,7 +1,0 @@
-import { registerRootComponent } from "expo";
-
-import { App } from "./root";
-
-export function startApp(): void {
-  registerRootComponent(App);
-}
