@@ -1,11 +1,16 @@
-import { comparePeriods } from "@/lib/backup/soundness";
+import { badRefunds, comparePeriods } from "@/lib/backup/soundness";
 import { earlier, later } from "@/lib/engine/basics/days";
 import {
   scheduleOf,
   suggestFirstIncomeDate,
   suggestNextIncomeDate,
 } from "@/lib/engine/periods/payday";
-import { periodSpan, remaining } from "@/lib/engine/periods/period";
+import {
+  datedAfter,
+  heldRange,
+  periodSpan,
+  remaining,
+} from "@/lib/engine/periods/period";
 import { DEFAULT_SETTINGS } from "@/lib/engine/periods/plan";
 import { savingsKept } from "@/lib/engine/periods/savings";
 import { newId } from "@/lib/new-id";
@@ -148,7 +153,9 @@ function noteDamage(
   const isCounted = parts.every(
     (text) => jsonOrNothing(text ?? "") !== undefined
   );
-  const lost = isCounted ? scraps.leftOver() : undefined;
+  const lost = isCounted
+    ? scraps.leftOver() + badRefunds(ledger).length
+    : undefined;
   if (lost === 0) return;
   losses.push({
     kind: "partOfPeriod",
@@ -258,6 +265,9 @@ function salvageOpen(
     },
     ...lists,
   };
+  const { last } = heldRange(open.period, today);
+  const waitingBills = datedAfter(last, open.expenses);
+  open.expenses = open.expenses.filter(({ date }) => date <= last);
   noteDamage(open, parts, scraps, losses);
   if (!PLAN_FIELDS.every((name) => name in fields))
     losses.push({ kind: "plan" });
@@ -270,12 +280,12 @@ function salvageOpen(
     billsAsked: undefined,
     ...found,
   }).data;
-  // Waiting bills are among the expenses here, and go back when the budget is settled.
+
   return {
     settings: settings ?? DEFAULT_SETTINGS,
     coachAnswers,
     billSeries,
-    waitingBills: [],
+    waitingBills,
     open,
   };
 }

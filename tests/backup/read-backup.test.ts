@@ -1,17 +1,21 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
+import { catalogues } from "@/constants/copy";
 import { writeBackup } from "@/lib/backup/backup-format";
 import { InvalidBackup } from "@/lib/backup/invalid-backup";
 import { readBackup } from "@/lib/backup/read-backup";
 import { todayFigures } from "@/lib/engine/limits/today";
 import { todayIn } from "@/lib/engine/periods/period";
+import { settle } from "@/lib/engine/periods/settle";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
+import { on } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { anyLifetime, live } from "@/tests/support/lifetimes";
 import { contentsOf, readText, storeOn } from "@/tests/support/stores";
 
 const clean = writeBackup(generateHistory({ periods: 3, perPeriod: 6 }));
+const causeOf = (error) => catalogues.en.backup.cause(error.fault);
 const rewritten = (replacer, indent) =>
   JSON.stringify(JSON.parse(clean), replacer, indent);
 const eachObject = (change) =>
@@ -65,6 +69,17 @@ test("a file with only the required fields imports, and exports as it came", asy
     "payday",
     "postponements",
     "lastCategory",
+    "billsAsked",
+    "savedSoFar",
+    "rhythm",
+    "usualPayDate",
+    "fridayBefore",
+    "plannedIncomeDate",
+    "closeChoices",
+    "seriesId",
+    "occurrence",
+    "billSeries",
+    "waitingBills",
     "memo",
   ];
   const bare = rewritten((key, value) =>
@@ -76,6 +91,27 @@ test("a file with only the required fields imports, and exports as it came", asy
 test.each([
   ["The file is not JSON", clean.slice(0, -20)],
   ["The file is not JSON", ""],
+  [
+    "or it is cut off",
+    Buffer.from(clean).subarray(0, Buffer.from(clean).indexOf("월세") + 1),
+  ],
+  ["no backup version", `${"[".repeat(10_000)}${"]".repeat(10_000)}`],
+  [
+    "“settings weekdayWeight” is missing",
+    `{"version":1,"settings":${'{"a":'.repeat(10_000)}1${"}".repeat(10_000)}}`,
+  ],
+  [
+    "does not agree with that period's records",
+    edited((b) => b.expenses.splice(0, 2)),
+  ],
+  [
+    "has no expense, or is earlier or more",
+    edited((b) => (b.receipts[0].amount = 99_000_000)),
+  ],
+  [
+    "does not agree with its payments",
+    edited((b) => (b.billSeries[0].made = 1)),
+  ],
   ["not UTF-8", Buffer.from(`\ufeff${clean}`, "utf16le")],
   ["no backup version", "[]"],
   ["no backup version", '{"name":"x"}'],
@@ -142,14 +178,14 @@ test.each([
     edited((b) =>
       b.expenses.push(
         ...Array.from({ length: 3_000 }, (_, id) => ({
-          ...b.expenses[0],
+          ...b.expenses.find(({ fixed }) => !fixed),
           id: `e${id}`,
         }))
       )
     ),
   ],
 ])("is refused with the cause: %s", async (cause, content) => {
-  await expect(readText(content)).rejects.toThrow(cause);
+  expect(await readText(content).catch(causeOf)).toContain(cause);
 });
 
 test("a file over 25 MB is refused before it is read", async () => {
@@ -157,7 +193,7 @@ test("a file over 25 MB is refused before it is read", async () => {
     size: 25 * 1024 * 1024 + 1,
     bytes: () => Promise.reject(new Error("read")),
   };
-  await expect(readBackup(file)).rejects.toThrow("larger than 25 MB");
+  expect(await readBackup(file).catch(causeOf)).toContain("larger than 25 MB");
 });
 
 const placesIn = (value) =>
@@ -215,7 +251,9 @@ test("a damaged backup is imported whole, or refused with its cause and nothing 
 
       if (error) {
         expect(error).toBeInstanceOf(InvalidBackup);
-        expect(error.message).toMatch(/\w+ .*\.$/s);
+        for (const { backup } of Object.values(catalogues)) {
+          expect(backup.cause(error.fault)).toMatch(/\S .*\.$/s);
+        }
         expect(stored).toBe(clean);
         return;
       }
@@ -232,7 +270,7 @@ test("a damaged backup is imported whole, or refused with its cause and nothing 
       expect(kept.expenses.map((e) => e.amount)).toEqual(
         given.expenses.map((e) => e.amount)
       );
-      const budget = await store.load();
+      const budget = settle(await store.load(), on(HISTORY_TODAY));
       const today = todayIn(budget.open.period, HISTORY_TODAY);
       expect(todayFigures(budget, today).weekLeft).toBeGreaterThanOrEqual(0);
       expect(Number.isSafeInteger(balanceFlow(budget, today).atEnd)).toBe(true);

@@ -2,7 +2,7 @@ import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
 import { addDays, listDays, weekOf } from "@/lib/engine/basics/days";
-import { sumBy } from "@/lib/engine/basics/money";
+import { sumBy, totalOf } from "@/lib/engine/basics/money";
 import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
 import { limitTerms } from "@/lib/engine/limits/limit-terms";
 import { todayFigures } from "@/lib/engine/limits/today";
@@ -29,7 +29,7 @@ const total = (days) => sumBy(days, ({ limit }) => limit);
 
 test("1. with no debt, the limit is the base formula", () =>
   holds(({ budget, today, day }) => {
-    fc.pre(day.debt === 0);
+    fc.pre(day.morning.debt === 0);
     const { weekdayWeight, weekendWeight } = budget.settings;
     const days = listDays({
       ...plannedRange(budget.open.period),
@@ -49,7 +49,7 @@ test("1. with no debt, the limit is the base formula", () =>
 
 test("2. today's ordinary spending never changes today's limit", () =>
   holds(({ budget, today, day, part }) => {
-    const spent = spend(budget, today, partOf(day.left * 2, part));
+    const spent = spend(budget, today, partOf(day.morning.left * 2, part));
     expect(planToday(spent, today).limit).toBe(day.limit);
     expect(spent.open.dayLimits).toEqual(budget.open.dayLimits);
   }));
@@ -83,7 +83,7 @@ test("4. an overspend comes off the rest of its week, and only then off later we
       expect(weekDrop).toBe(Math.min(excess, week));
     }
     expect(
-      after(spent, today).filter((d) => d.date > sunday && d.debt > 0)
+      after(spent, today).filter((d) => d.date > sunday && d.morning.debt > 0)
     ).toEqual([]);
     if (excess < week - 10) {
       const later = (of) =>
@@ -116,7 +116,9 @@ test("6. underspending pays the week's debt first, then raises later days", () =
       addDays(today, 1)
     ).slice(-projected.length);
 
-    expect(morning[0].debt).toBe(Math.max(0, projected[0].debt - saved));
+    expect(morning[0].morning.debt).toBe(
+      Math.max(0, projected[0].morning.debt - saved)
+    );
     expect(total(morning)).toBe(total(projected) + saved);
     // Rounding down hands single won from one day to a later one.
     morning.forEach(({ limit }, index) =>
@@ -128,10 +130,17 @@ test("the terms of 'Why this number' add up to the won", () =>
   holds(({ budget, today, day }) => {
     const t = limitTerms(budget, today);
     const ordinary = budget.open.expenses.filter(({ fixed }) => !fixed);
-    expect(t.spentBefore).toBe(sumBy(ordinary, ({ amount }) => amount));
-    expect(t.startBalance - t.savingsGoal - t.bills - t.spentBefore).toBe(
-      t.moneyLeft
-    );
+    const amountOf = (kind) =>
+      totalOf(budget.open.receipts.filter((each) => each.kind === kind));
+    expect(t.spentBefore).toBe(totalOf(ordinary) - amountOf("refund"));
+    expect(
+      t.startBalance -
+        t.savingsGoal +
+        amountOf("income") -
+        t.bills -
+        t.spentBefore
+    ).toBe(t.moneyLeft);
+    expect(t.extras.income).toBe(amountOf("income"));
     const tenths = (weight) => BigInt(Math.round(weight * 10));
     expect(BigInt(t.base)).toBe(
       (BigInt(Math.max(0, t.moneyLeft + t.debt)) * tenths(t.weight)) /

@@ -4,6 +4,7 @@ import * as fc from "fast-check";
 import { sumBy, sumOfCategories } from "@/lib/engine/basics/money";
 import { listMonths } from "@/lib/engine/basics/months";
 import { closedWithin, monthsWithData } from "@/lib/engine/periods/history";
+import { remaining } from "@/lib/engine/periods/period";
 import {
   summariseMonth,
   summaryRange,
@@ -11,7 +12,7 @@ import {
 import { monthTrend } from "@/lib/engine/summaries/month-trend";
 import { closed, spend, started } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
-import { anyLifetime, live } from "@/tests/support/lifetimes";
+import { anyLifetime, live, spentInLife } from "@/tests/support/lifetimes";
 
 /** Gives the summary only the periods that it asks for. */
 function summary(budget, month, today) {
@@ -24,19 +25,23 @@ function summary(budget, month, today) {
   return summariseMonth(budget, ledgers, month, today);
 }
 
-test("the months add up to the periods' spending and to all income received", () => {
+test("the months add up to the periods' spending, to all income, and to the change in the user's money", () => {
   fc.assert(
     fc.property(anyLifetime, (events) => {
-      const { budget, today, record } = live(events);
+      const life = live(events);
+      const { budget, today } = life;
       const { first, last } = monthsWithData(budget, today);
       const months = listMonths(first, 120)
         .filter((month) => month <= last)
         .map((month) => summary(budget, month, today));
 
-      expect(sumBy(months, (m) => m.spent)).toBe(
-        sumBy([...record.amounts.values()], Number)
+      expect(sumBy(months, (m) => m.spent)).toBe(spentInLife(life));
+      expect(sumBy(months, (m) => m.income)).toBe(life.income);
+      expect(sumBy(months, (m) => m.saved)).toBe(
+        remaining(budget.open) +
+          budget.open.period.savingsGoal -
+          life.firstBalance
       );
-      expect(sumBy(months, (m) => m.income)).toBe(record.income);
       for (const { month, income, spent, percents, bills } of months) {
         expect(sumOfCategories(percents)).toBe(spent > 0 ? 100 : 0);
         expect(bills).toBeGreaterThanOrEqual(0);

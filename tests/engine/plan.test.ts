@@ -1,14 +1,22 @@
 import { expect, test } from "@jest/globals";
 
+import { attempt } from "@/lib/engine/basics/refusal";
 import { recommendShares } from "@/lib/engine/categories/coach";
 import { DEFAULT_SHARES } from "@/lib/engine/categories/shares";
-import { planDays } from "@/lib/engine/limits/daily-limits";
-import { changePlan, sampleLimits } from "@/lib/engine/periods/plan";
+import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
+import { postponeIncome } from "@/lib/engine/periods/payday";
+import { remaining } from "@/lib/engine/periods/period";
+import { sampleLimits } from "@/lib/engine/periods/plan";
 import { settle } from "@/lib/engine/periods/settle";
+import { calendarDays } from "@/lib/engine/summaries/calendar";
 import {
+  billed,
+  changed,
   closed,
   MONDAY,
   on,
+  received,
+  replanned,
   spend,
   started,
   WEEKEND_HEAVY,
@@ -16,15 +24,13 @@ import {
 import { problemOf } from "@/tests/support/problems";
 
 const TUESDAY = "2027-01-05";
-const change = (budget, plan, day = MONDAY) =>
-  settle(changePlan(budget, plan, on(day)), on(day));
 const storedLimits = ({ open }) => open.dayLimits.map(({ limit }) => limit);
 
 test.each([
   [{ startBalance: -1 }, "amountTooSmall"],
-  [{ startBalance: 0 }, "nothingToSpend"],
+  [{ startBalance: 0 }, "noBalance"],
   [{ startBalance: 10_000_000_000 }, "amountTooLarge"],
-  [{ savingsGoal: 100_000 }, "nothingToSpend"],
+  [{ toSave: 100_000 }, "nothingToSpend"],
   [{ nextIncomeDate: MONDAY }, "dateOutOfRange"],
   [{ nextIncomeDate: "2027-03-08" }, "dateOutOfRange"],
   [{ nextIncomeDate: "2027-02-30" }, "dateOutOfRange"],
@@ -48,9 +54,9 @@ test("a period that ends tomorrow has its payday too", () => {
 test("a change of plan reworks today's stored limit and no earlier one", () => {
   const tuesday = settle(started(), on(TUESDAY));
   expect(storedLimits(tuesday)).toEqual([10_000, 11_111]);
-  const changed = change(
+  const changed = replanned(
     tuesday,
-    { weights: WEEKEND_HEAVY, savingsGoal: 20_000 },
+    { weights: WEEKEND_HEAVY, toSave: 20_000 },
     TUESDAY
   );
   expect(storedLimits(changed)).toEqual([10_000, 8_000]);
@@ -58,14 +64,46 @@ test("a change of plan reworks today's stored limit and no earlier one", () => {
     today: 8_000,
     weekday: 8_000,
     weekend: 12_000,
+    isEmpty: false,
   });
 });
 
-test("a clock that is put back rewrites no past limit", () => {
-  const later = spend(started(), TUESDAY, 50_000);
-  expect(settle(later, on(MONDAY))).toBe(later);
-  expect(settle(later, on("2020-01-01"))).toBe(later);
+test("Fault, a date that goes back: what is shown is what is stored, and later limits go", () => {
+  const tuesday = settle(started(), on(TUESDAY));
+  const monday = spend(billed(tuesday, "2027-01-10", 50_000), MONDAY, 3_000);
+  expect([storedLimits(monday), planToday(monday, MONDAY).limit]).toEqual([
+    [5_000],
+    5_000,
+  ]);
+  expect(settle(tuesday, on("2020-01-01"))).toBe(tuesday);
 });
+
+test.each([
+  ["a higher goal", (b, day) => replanned(b, { toSave: 300_000 }, day)],
+  ["a bill", (b, day) => billed(b, day, 200_000, { today: day })],
+  ["Not yet", (b) => changed(b, "2027-01-25", postponeIncome)],
+])(
+  "Fault, a day never opened: %s does not move its limit or turn it red",
+  (_name, act) => {
+    const plan = {
+      startBalance: 700_000,
+      toSave: 100_000,
+      nextIncomeDate: "2027-01-25",
+      weights: WEEKEND_HEAVY,
+    };
+    const budget = act(
+      spend(started(plan), "2027-01-07", 25_000, { today: "2027-01-11" }),
+      "2027-01-11"
+    );
+    const [day] = calendarDays(
+      budget,
+      [],
+      { first: "2027-01-07", last: "2027-01-07" },
+      "2027-01-11"
+    );
+    expect(day).toMatchObject({ limit: 28_571, verdict: "within" });
+  }
+);
 
 test("the order of catching up on days never opened changes nothing", () => {
   const today = "2027-01-08";
@@ -85,31 +123,38 @@ test("the order of catching up on days never opened changes nothing", () => {
   expect(limits([...entries].reverse())).toEqual(limits(entries));
 });
 
-test("an income date that would strand an expense names it", () => {
-  const budget = spend(started(), "2027-01-10", 5_000, {
-    today: MONDAY,
-    memo: "Rent",
-  });
+test("an earlier income date sends a bill to wait, and is never refused for it", () => {
+  const budget = replanned(
+    spend(started(), "2027-01-10", 5_000, { today: MONDAY }),
+    { nextIncomeDate: "2027-01-10" }
+  );
+  expect([budget.open.expenses.length, budget.waitingBills.length]).toEqual([
+    0, 1,
+  ]);
+});
+
+test("a balance that leaves nothing is refused on its own field, and a negative one that does not is taken", () => {
   expect(
-    problemOf(() => change(budget, { nextIncomeDate: "2027-01-10" }))
-  ).toMatchObject({
-    kind: "strandsExpense",
-    expense: { memo: "Rent" },
-  });
+    attempt(() => replanned(started(), { startBalance: -50_000 })).refusal.field
+  ).toBe("startBalance");
+  const gifted = received(started(), MONDAY, 80_000);
+  expect(remaining(replanned(gifted, { startBalance: -50_000 }).open)).toBe(
+    30_000
+  );
 });
 
 test("with nothing to spend, a plan may still change unless it lowers S further", () => {
   const day = "2027-01-14";
   const empty = closed(started(), day, {
     actualIncome: 0,
-    savingsGoal: 150_000,
+    toSave: 150_000,
   });
   expect(
-    change(empty, { savingsGoal: 120_000 }, day).open.period.savingsGoal
+    replanned(empty, { toSave: 120_000 }, day).open.period.savingsGoal
   ).toBe(120_000);
-  expect(
-    problemOf(() => change(empty, { savingsGoal: 150_001 }, day)).kind
-  ).toBe("nothingToSpend");
+  expect(problemOf(() => replanned(empty, { toSave: 150_001 }, day)).kind).toBe(
+    "nothingToSpend"
+  );
 });
 
 test("the highest coach answers give 36/16/12/16/12/8", () => {

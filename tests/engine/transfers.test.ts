@@ -106,22 +106,23 @@ test("an undo says how far over it would put the target, and exactly full is not
 
 test("limits follow a change of S, and transfers end with their period", () => {
   const moved = move(started(), "food", "culture", 30_000);
-  const halved = changePlan(moved, { savingsGoal: 50_000 }, on(MONDAY));
+  const halved = changePlan(moved, { toSave: 50_000 }, on(MONDAY));
   expect(limits(halved)).toMatchObject({ food: -12_500, culture: 35_000 });
   expect(limits(closed(moved, "2027-01-14", { actualIncome: 0 }))).toEqual(
     limits(started())
   );
 });
 
-test("the pace counts a fixed bill at once, so rent is not haste", () => {
+test("the pace leaves fixed bills out, so rent is not haste", () => {
   const budget = spend(started(), MONDAY, 15_000, {
     category: "living",
     fixed: true,
   });
   expect(pacedStandings(budget, "2027-01-05").living).toMatchObject({
-    pace: 16_000,
-    aheadOfPace: 0,
-    perDay: 555,
+    dayToDay: { limit: 17_000, spent: 0 },
+    pace: 3_400,
+    overPace: 0,
+    perDay: 1_888,
   });
 });
 

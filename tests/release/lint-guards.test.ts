@@ -16,7 +16,7 @@ function refusedLines(filename, lines) {
     { input: lines.join("\n"), encoding: "utf8" }
   );
   const refusals = JSON.parse(stdout)[0].messages.filter(({ ruleId }) =>
-    ruleId.startsWith("no-restricted")
+    /^no-restricted|no-cycle/.test(ruleId)
   );
   return [...new Set(refusals.map(({ line }) => lines[line - 1]))];
 }
@@ -46,4 +46,20 @@ test("lint keeps React, storage and the clock out of the engine", () => {
     "Date.now();",
   ];
   expect(refusedLines("lib/engine/sample.ts", lines)).toEqual(lines);
+});
+
+test.each(["lib/engine/sample.ts", "types/sample.ts"])(
+  "lint keeps text out of %s",
+  (filename) => {
+    const lines = [
+      'import "@/constants/copy";',
+      'import "@/constants/copy/en/backup";',
+    ];
+    expect(refusedLines(filename, lines)).toEqual(lines);
+  }
+);
+
+test("lint refuses an import cycle", () => {
+  const lines = ['import { remaining } from "@/lib/engine/periods/period";'];
+  expect(refusedLines("lib/engine/basics/money.ts", lines)).toEqual(lines);
 });

@@ -11,6 +11,8 @@ import {
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
+import { catalogues } from "@/constants/copy";
+
 let project;
 const read = (path) => readFileSync(join(project, path), "utf8");
 const permissionsIn = (variant, isRemoved) =>
@@ -98,4 +100,36 @@ test("both have the app's own icon and splash screen", () => {
   expect(read("ios/PaycheckCycleBudget/SplashScreen.storyboard")).toContain(
     "SplashScreenLogo"
   );
+});
+
+test("Trap, iOS 27: the app adopts the scene life cycle", () => {
+  expect(read("ios/PaycheckCycleBudget/Info.plist")).toMatch(
+    /UIApplicationSceneManifest.*UISceneDelegateClassName/s
+  );
+});
+
+test("Trap, Reanimated: the version is one that keeps settled values, and Expo leaves it alone", () => {
+  expect(
+    JSON.parse(read("node_modules/react-native-reanimated/package.json"))
+      .version
+  ).toBe("4.5.5");
+  expect(JSON.parse(read("package.json")).expo.install.exclude).toContain(
+    "react-native-reanimated"
+  );
+});
+
+test("both declare Korean and English, and have the app's Korean name", () => {
+  const { appName } = catalogues.ko;
+  expect(read("android/app/src/main/res/xml/locales_config.xml")).toMatch(
+    /"en".*"ko"/s
+  );
+  expect(read("android/app/src/main/res/values-b+ko/strings.xml")).toContain(
+    appName
+  );
+  expect(read("ios/PaycheckCycleBudget/Info.plist")).toMatch(
+    /CFBundleLocalizations.*>en<.*>ko</s
+  );
+  expect(
+    read("ios/PaycheckCycleBudget/Supporting/ko.lproj/InfoPlist.strings")
+  ).toContain(appName);
 });

@@ -3,8 +3,13 @@ import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { writeBackup } from "@/lib/backup/backup-format";
+import { totalOf } from "@/lib/engine/basics/money";
+import { planDays } from "@/lib/engine/limits/daily-limits";
+import { remaining } from "@/lib/engine/periods/period";
+import { goalParts } from "@/lib/engine/periods/savings";
+import { calendarDays } from "@/lib/engine/summaries/calendar";
 import { STORED_FORMAT } from "@/lib/storage/stored-format";
-import { contentsOf, readText, storeOn } from "@/tests/support/stores";
+import { appOn, contentsOf, readText, storeOn } from "@/tests/support/stores";
 
 // What each release stored and exported, from one use of the app. Never edit
 // these files: every later release must open them whole.
@@ -28,5 +33,75 @@ describe.each(readdirSync(FIXTURES))("%s", (format) => {
   test("its backup imports whole", async () => {
     const archive = await readText(read("backup.json"));
     expect(JSON.parse(writeBackup(archive))).toMatchObject(backup);
+  });
+});
+
+describe("data stored by the first release", () => {
+  const stored = () =>
+    new Map(
+      Object.entries(
+        JSON.parse(readFileSync(join(FIXTURES, "format-1/stored.json"), "utf8"))
+      )
+    );
+  const backup = JSON.parse(
+    readFileSync(join(FIXTURES, "format-1/backup.json"), "utf8")
+  );
+  const { id, startBalance, savingsGoal } = backup.periods.at(-1);
+
+  test("opens with the same money left and reports, and its closed periods are not rewritten", async () => {
+    const items = stored();
+    const { app } = appOn(items, "2027-01-10");
+    await app().refresh();
+    await app().store.tidy();
+    const spent = totalOf(
+      backup.expenses.filter(({ periodId }) => periodId === id)
+    );
+    expect(remaining(app().budget.open)).toBe(
+      startBalance - savingsGoal - spent
+    );
+    expect(goalParts(app().budget)).toEqual({
+      savedSoFar: 300_000,
+      toSave: 300_000,
+    });
+    expect(JSON.parse(await contentsOf(storeOn(items))).reports).toEqual(
+      backup.reports
+    );
+    expect(
+      [...stored()].filter(([key, text]) => items.get(key) === text)
+    ).toHaveLength(2);
+  });
+
+  test("can have its last close undone, back to its arrival day", async () => {
+    const { app } = appOn(stored(), "2027-01-10");
+    await app().refresh();
+    const { open } = await app().undoClose(app().budget.history[0]);
+    expect(open.period).toMatchObject({
+      nextIncomeDate: "2026-12-26",
+      status: "open",
+      savingsGoal: 300_000,
+    });
+    expect(open.expenses).toHaveLength(backup.expenses.length);
+  });
+
+  test("has payday cells whose colour agrees with their figures", async () => {
+    const { archive } = await storeOn(stored()).exportAll();
+    const [old] = archive.closed;
+    const date = old.period.nextIncomeDate;
+    // That release left the arrival day's spending in the old period.
+    const withPaydaySpending = {
+      ...old,
+      expenses: [{ ...old.expenses[0], date, amount: 400_000, fixed: false }],
+    };
+    const [day] = calendarDays(
+      archive,
+      [withPaydaySpending],
+      { first: date, last: date },
+      "2027-01-10"
+    );
+    expect(day).toMatchObject({
+      limit: planDays(archive, "2027-01-10")[0].limit,
+      verdict: "over",
+    });
+    expect(day.spent).toBeGreaterThanOrEqual(400_000);
   });
 });

@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage/jest/async-s
 
 import { writeBackup } from "@/lib/backup/backup-format";
 import { Refusal } from "@/lib/engine/basics/refusal";
+import { deleteExpense } from "@/lib/engine/entries/expenses";
 import { closePeriod } from "@/lib/engine/periods/closing";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { memoryValues } from "@/lib/storage/memory-values";
@@ -14,7 +15,7 @@ import {
   started,
 } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
-import { contentsOf } from "@/tests/support/stores";
+import { appOn, contentsOf, storeOn } from "@/tests/support/stores";
 
 const history = generateHistory({ periods: 4, perPeriod: 10 });
 const amounts = ({ open }) => open.expenses.map(({ amount }) => amount);
@@ -68,8 +69,9 @@ describe.each([
       closePeriod(b, closeInput(b, MONDAY), on(MONDAY))
     );
     await store.update((b) => ({ ...b, history: [] }));
-    const [{ period }] = (await relaunched().load()).history;
-    const [ledger] = await relaunched().readClosed([period.id]);
+    const [ledger] = (
+      await relaunched().readClosed((await relaunched().load()).history)
+    ).values();
     expect(ledger.report.actualSpend).toBe(7);
   });
 
@@ -109,4 +111,32 @@ describe.each([
     await watched.tidy();
     expect(texts.filter((text) => text.includes('"report"'))).toEqual([]);
   });
+});
+
+test("a save in a crowded period rewrites only its newest expenses, and an old one's edit lasts", async () => {
+  const items = new Map();
+  const store = storeOn(items);
+  await store.importAll(generateHistory({ periods: 1, perPeriod: 1_050 }));
+  const before = new Set(items.values());
+  await store.update((b) => spend(b, HISTORY_TODAY, 1));
+  const written = [...items.values()].filter((text) => !before.has(text));
+  expect(written.join().length).toBeLessThan([...before].join().length / 10);
+
+  const saved = await store.update((b) =>
+    deleteExpense(b, b.open.expenses[5].id)
+  );
+  expect((await storeOn(items).load()).open).toEqual(saved.open);
+});
+
+test("what could not be read back is not saved: Not yet, with the clock in 2200", async () => {
+  const items = new Map();
+  await storeOn(items).create(started());
+  const { app } = appOn(items, "2200-01-01");
+  await app().refresh();
+  await expect(app().postponeIncome()).rejects.toMatchObject({
+    fault: "dateOutOfRange",
+  });
+  expect((await storeOn(items).load()).open.period.nextIncomeDate).toBe(
+    "2027-01-14"
+  );
 });

@@ -21,7 +21,17 @@ describe.each([
     editRoot((text) => text.replace('"amount":', '"amount":-')),
   ],
   ["a missing document", "damaged", (items) => items.delete(items.get(HEAD))],
-  ["a newer format", "newerFormat", editRoot(() => '{"format":2}')],
+  [
+    "a garbled index name",
+    "damaged",
+    editRoot((text) => text.replace("indexKey", "indexKez")),
+  ],
+  [
+    "a garbled optional name",
+    "damaged",
+    editRoot((text) => text.replace('"fixed"', '"fixez"')),
+  ],
+  ["a newer format", "newerFormat", editRoot(() => '{"format":3}')],
   ["a lost pointer", "vanished", (items) => items.delete(HEAD)],
   ["a wiped database", "vanished", (items) => items.clear()],
 ])("with %s", (_name, fault, damage) => {
@@ -44,7 +54,7 @@ describe.each([
     ];
     for (const call of calls)
       await expect(call).rejects.toMatchObject({ fault });
-    expect(await store.salvage()).toMatchObject(stored);
+    expect(await store.dump()).toMatchObject(stored);
     expect(Object.fromEntries(disk.items)).toEqual(stored);
   });
 

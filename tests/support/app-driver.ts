@@ -81,8 +81,65 @@ export class AppDriver {
     if (memo) await this.fill({ "expense-memo": memo });
     if (category) await this.tap(`expense-category-${category}`);
     if (method) await this.tap(`expense-method-${method}`);
-    await this.tap("expense-save");
-    await this.lacks("expense-save");
+    await this.save();
+  }
+
+  async addBill(
+    amount,
+    { date, memo, repeat = "monthly", months, from = "add-expense" } = {}
+  ) {
+    await this.tap(from);
+    if (from !== "setup-add-bill") await this.tap("entry-bill");
+    await this.tap(`repeat-${repeat}`);
+    await this.fill({
+      "expense-amount": amount,
+      ...(months && { "repeat-months": months }),
+      ...(date && { "expense-date": date }),
+      ...(memo && { "expense-memo": memo }),
+    });
+    await this.save();
+  }
+
+  async save(testId = "expense-save") {
+    await this.tap(testId);
+    await this.lacks(testId);
+  }
+
+  /** Two real taps on one spot, whatever has come to lie there by the second. */
+  async doubleTap(testId, apart = 175) {
+    const target = this.id(testId).last();
+    await target.click({ trial: true });
+    const { x, y, width, height } = await target.boundingBox();
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.page.waitForTimeout(apart);
+    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await this.lacks("tap-shield");
+  }
+
+  /** The text, labels and field contents that the user can reach. */
+  wordsOnShow() {
+    return this.page.evaluate(() =>
+      [...document.querySelectorAll("#root *")]
+        .filter((each) => !each.closest("[inert]") && each.checkVisibility())
+        .flatMap((each) => [
+          each.childElementCount === 0 && each.textContent,
+          each.ariaLabel,
+          each.placeholder,
+          each.value,
+        ])
+        .filter((words) => typeof words === "string" && words !== "")
+    );
+  }
+
+  /** Edits the stored text of the first document that holds `words`. */
+  async damage(words, edit) {
+    const [key, text] = Object.entries(await this.stored()).find(([, each]) =>
+      words.every((word) => each.includes(word))
+    );
+    await this.page.evaluate(
+      (entry) => localStorage.setItem(...entry),
+      [key, edit(text)]
+    );
   }
 
   async changePlan(fields) {
@@ -123,9 +180,9 @@ export class AppDriver {
     return backup;
   }
 
-  async deleteAll() {
+  async deleteAll(word = "DELETE") {
     await this.tap("delete-all");
-    await this.fill({ "confirm-text": "DELETE" });
+    await this.fill({ "confirm-text": word });
     await this.tap("confirm-yes");
     await expect(this.id("setup-balance")).toBeVisible();
   }

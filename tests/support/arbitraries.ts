@@ -4,7 +4,7 @@ import { CATEGORIES } from "@/constants/categories";
 import { addDays } from "@/lib/engine/basics/days";
 import { settle } from "@/lib/engine/periods/settle";
 
-import { MONDAY, on, spend, started } from "./budgets";
+import { MONDAY, nextId, on, received, spend, started } from "./budgets";
 
 export const anyCategory = fc.constantFrom(...CATEGORIES);
 
@@ -28,13 +28,21 @@ const anyDay = fc.record({
       // In percent of an even day's money, so that days go both under and over.
       size: fc.integer({ min: 1, max: 250 }),
       category: anyCategory,
-      kind: fc.constantFrom("today", "today", "today", "late", "bill"),
+      kind: fc.constantFrom(
+        "today",
+        "today",
+        "today",
+        "late",
+        "bill",
+        "income",
+        "paidBack"
+      ),
     }),
     { maxLength: 2 }
   ),
 });
 
-/** An open period lived up to this morning, with absences, bills and late entries. */
+/** An open period lived up to this morning, with absences, bills, late entries and money received. */
 export const anyMorning = fc
   .record({
     start: fc
@@ -69,7 +77,20 @@ export const anyMorning = fc
           late: today === start ? today : addDays(today, -1),
           bill: addDays(nextIncomeDate, -1),
         };
-        budget = spend(budget, dates[kind], amount, { today, category });
+        if (kind === "income") {
+          budget = received(budget, today, amount);
+          continue;
+        }
+        const id = nextId();
+        budget = spend(budget, dates[kind] ?? dates.late, amount, {
+          id,
+          today,
+          category,
+        });
+        if (kind === "paidBack")
+          budget = received(budget, today, Math.ceil(amount / 2), {
+            expenseId: id,
+          });
       }
       today = addDays(today, 1);
     }

@@ -1,35 +1,135 @@
 import * as fc from "fast-check";
 
-import { addDays, daysBetween } from "@/lib/engine/basics/days";
+import { addDays, daysBetween, listDays } from "@/lib/engine/basics/days";
+import { sumBy } from "@/lib/engine/basics/money";
 import { attempt } from "@/lib/engine/basics/refusal";
-import {
-  deleteExpense,
-  editExpense,
-  expenseDateRange,
-} from "@/lib/engine/entries/expenses";
-import { postponeIncome, postponementsLeft } from "@/lib/engine/periods/payday";
-import { isIncomeDue } from "@/lib/engine/periods/period";
-import { changePlan } from "@/lib/engine/periods/plan";
+import { deleteExpense, editExpense } from "@/lib/engine/entries/expenses";
+import { matchBank } from "@/lib/engine/entries/matching";
+import { refundable } from "@/lib/engine/entries/receipts";
+import { arrivalRange } from "@/lib/engine/periods/closing";
+import { postponeIncome } from "@/lib/engine/periods/payday";
+import { heldRange } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
 
 import { anyCategory, anyWeights } from "./arbitraries";
-import { closed, MONDAY, on, spend, started } from "./budgets";
+import {
+  changed,
+  closed,
+  MONDAY,
+  nextId,
+  on,
+  received,
+  reopened,
+  replanned,
+  spend,
+  started,
+} from "./budgets";
 
 const FIRST_BALANCE = 2_000_000;
-const KINDS = [
-  "spend",
-  "spend",
-  "spend",
-  "bill",
-  "edit",
-  "delete",
-  "plan",
-  "pay",
-  "pay",
-];
+
+const pickDay = ({ first, last }, pick) =>
+  addDays(first, pick % (daysBetween(first, last) + 1));
+const pickFrom = (list, pick) => list[pick % list.length];
+
+function record(life, { amount, category, pick }, fixed) {
+  const { budget, today } = life;
+  const date = pickDay(heldRange(budget.open.period, today), pick);
+  const id = nextId();
+  life.budget = spend(budget, date, amount, { id, today, category, fixed });
+  life.amounts.set(id, amount);
+}
+
+/** Each makes one change, and keeps a plain record of the money that came and went. */
+const EVENTS = {
+  spend: (life, event) => record(life, event, false),
+  bill: (life, event) => record(life, event, true),
+  edit(life, { amount, pick }) {
+    const { period, expenses } = life.budget.open;
+    const existing = pickFrom(expenses, pick);
+    if (!existing) return;
+    const date = pickDay(heldRange(period, life.today), pick);
+    life.budget = changed(life.budget, life.today, (b, at) =>
+      editExpense(b, { ...existing, amount, date }, at)
+    );
+    life.amounts.set(existing.id, amount);
+  },
+  delete(life, { pick }) {
+    const existing = pickFrom(life.budget.open.expenses, pick);
+    if (!existing) return;
+    life.budget = changed(life.budget, life.today, (b) =>
+      deleteExpense(b, existing.id)
+    );
+    life.amounts.delete(existing.id);
+    life.paidBack.delete(existing.id);
+  },
+  receive(life, { amount, pick }) {
+    const { budget, today } = life;
+    const kind = pick % 2 ? "income" : "refund";
+    life.budget = received(
+      budget,
+      pickDay(arrivalRange(budget.open.period, today), pick),
+      amount,
+      { today, kind }
+    );
+    life[kind === "income" ? "income" : "other"] += amount;
+  },
+  payBack(life, { amount, pick }) {
+    const expense = pickFrom(
+      refundable(life.budget.open, life.today, ""),
+      pick
+    );
+    if (!expense) return;
+    const part = Math.min(amount, expense.amount);
+    life.budget = received(life.budget, life.today, part, {
+      expenseId: expense.id,
+    });
+    life.paidBack.set(expense.id, (life.paidBack.get(expense.id) ?? 0) + part);
+  },
+  match(life, { amount }) {
+    life.budget = changed(life.budget, life.today, (b, at) =>
+      matchBank(b, { id: nextId(), unrecorded: amount }, at)
+    );
+    life.other -= amount;
+  },
+  plan(life, { amount, weights, pick }) {
+    const change = {
+      weights,
+      toSave: amount,
+      nextIncomeDate: addDays(life.today, pick % 62),
+    };
+    life.budget = replanned(life.budget, change, life.today);
+  },
+  notYet(life) {
+    life.budget = changed(life.budget, life.today, postponeIncome);
+  },
+  pay(life, { income, pick }) {
+    const arrivedOn = pickDay(
+      arrivalRange(life.budget.open.period, life.today),
+      pick
+    );
+    life.budget = closed(life.budget, life.today, {
+      arrivedOn,
+      actualIncome: income,
+    });
+    life.income += income;
+  },
+  undo(life) {
+    const latest = life.budget.closed.at(-1);
+    if (!latest) return;
+    life.budget = reopened(life.budget, life.today);
+    life.income -= latest.period.actualIncome;
+  },
+};
 
 const anyEvent = fc.record({
-  kind: fc.constantFrom(...KINDS),
+  kind: fc.constantFrom(
+    ...Object.keys(EVENTS),
+    "spend",
+    "spend",
+    "spend",
+    "pay",
+    "pay"
+  ),
   daysLater: fc.oneof(
     { weight: 12, arbitrary: fc.nat(6) },
     { weight: 1, arbitrary: fc.nat(70) }
@@ -47,73 +147,38 @@ export const anyLifetime = fc.array(anyEvent, {
   maxLength: 130,
 });
 
-const pickDay = ({ first, last }, pick) =>
-  addDays(first, pick % (daysBetween(first, last) + 1));
+/** What the expenses that count have cost, by the life's own record. */
+export function spentInLife({ budget, amounts, paidBack }) {
+  const waiting = new Set(budget.waitingBills.map(({ id }) => id));
+  return sumBy([...amounts], ([id, amount]) =>
+    waiting.has(id) ? 0 : amount - (paidBack.get(id) ?? 0)
+  );
+}
 
-/**
- * Lives through the events, keeping its own plain record of what came in and
- * went out, and gives both to `check` after each one.
- */
-export function live(events, check = () => {}) {
-  let today = MONDAY;
-  let budget = started({
-    startBalance: FIRST_BALANCE,
-    savingsGoal: 200_000,
-    nextIncomeDate: "2027-01-25",
-  });
-  const record = { firstBalance: FIRST_BALANCE, income: 0, amounts: new Map() };
-
-  for (const {
-    kind,
-    daysLater,
-    amount,
-    income,
-    category,
-    weights,
-    pick,
-  } of events) {
-    today = addDays(today, daysLater);
-    budget = settle(budget, on(today));
-    const { period, expenses } = budget.open;
-    const date = pickDay(expenseDateRange(period, today), pick);
-    const existing = expenses[pick % expenses.length];
-    const isDue = isIncomeDue(period, today);
-
-    if (kind === "spend" || kind === "bill") {
-      budget = spend(budget, date, amount, {
-        today,
-        category,
-        fixed: kind === "bill",
-      });
-      record.amounts.set(budget.open.expenses.at(-1).id, amount);
-    } else if (kind === "edit" && existing) {
-      budget = editExpense(budget, { ...existing, amount, date }, on(today));
-      record.amounts.set(existing.id, amount);
-    } else if (kind === "delete" && existing) {
-      budget = deleteExpense(budget, existing.id);
-      record.amounts.delete(existing.id);
-    } else if (kind === "plan") {
-      const change = {
-        weights,
-        savingsGoal: amount,
-        nextIncomeDate: addDays(today, pick % 62),
-      };
-      budget =
-        attempt(() => changePlan(budget, change, on(today))).value ?? budget;
-    } else if (
-      kind === "pay" &&
-      isDue &&
-      pick % 2 &&
-      postponementsLeft(period) > 0
-    ) {
-      budget = postponeIncome(budget, on(today));
-    } else if (kind === "pay") {
-      const arrivedOn = pickDay({ first: period.startDate, last: today }, pick);
-      budget = closed(budget, today, { arrivedOn, actualIncome: income });
-      record.income += income;
+/** Lives through the events, of which some are refused, and calls `check` after each. */
+export function live(events, check = () => {}, { opensDaily = false } = {}) {
+  const life = {
+    today: MONDAY,
+    budget: started({
+      startBalance: FIRST_BALANCE,
+      toSave: 200_000,
+      nextIncomeDate: "2027-01-25",
+    }),
+    firstBalance: FIRST_BALANCE,
+    income: 0,
+    other: 0,
+    amounts: new Map(),
+    paidBack: new Map(),
+  };
+  for (const event of events) {
+    const until = addDays(life.today, event.daysLater);
+    for (life.today of opensDaily
+      ? listDays({ first: life.today, last: until })
+      : [until]) {
+      life.budget = settle(life.budget, on(life.today));
     }
-    budget = settle(budget, on(today));
-    check({ budget, today, record });
+    attempt(() => EVENTS[event.kind](life, event));
+    check(life, event);
   }
-  return { budget, today, record };
+  return life;
 }

@@ -49,14 +49,14 @@ export const canGoToCard = (paidFor: Expense | undefined): boolean =>
 const otherThan = (id: string, receipts: Receipt[]) =>
   receipts.filter((each) => each.id !== id);
 
-/** What can still be paid back, each at that amount: recent and large ones first. */
+/** What can still be paid back, each at that amount: recent and large ones first, repeating bills last. */
 export function refundable(
   open: Ledger,
   today: Day,
   receiptId: string
 ): Expense[] {
-  const rank = ({ amount, date }: Expense) =>
-    amount / (DAYS_TO_HALVE + daysBetween(date, today));
+  const rank = ({ amount, date, seriesId }: Expense) =>
+    seriesId ? 0 : amount / (DAYS_TO_HALVE + daysBetween(date, today));
   return costsOf({ ...open, receipts: otherThan(receiptId, open.receipts) })
     .filter(({ date, amount }) => date <= today && amount > 0)
     .map((expense) => ({ expense, rank: rank(expense) }))

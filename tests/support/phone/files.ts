@@ -37,8 +37,35 @@ class File extends Entry {
   }
 }
 
+/** What the user will pick next; nothing means that they cancel. */
+export const phonePicks = {};
+
+class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (phonePicks.folder) return new Directory(phonePicks.folder);
+    throw Object.assign(
+      new Error("The file picker was cancelled by the user"),
+      { code: "ERR_PICKER_CANCELLED" }
+    );
+  }
+  createFile(name) {
+    return new File(this.uri, name);
+  }
+}
+
+export const pickerModule = {
+  /** Like the real one, it copies the whole file unless it is told not to. */
+  async getDocumentAsync({ copyToCacheDirectory = true }) {
+    const { file } = phonePicks;
+    if (!file) return { canceled: true, assets: null };
+    const uri = copyToCacheDirectory ? "cache/DocumentPicker/copy.bin" : file;
+    phoneFiles.set(uri, phoneFiles.get(file));
+    return { assets: [{ uri, size: new File(uri).size }] };
+  },
+};
+
 export const fileSystemModule = {
   File,
-  Directory: Entry,
+  Directory,
   Paths: { cache: "cache", document: "documents" },
 };

@@ -9,7 +9,10 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("react-native-safe-area-context", () => {
   const insets = { top: 47, bottom: 34, left: 0, right: 0 };
   const mock = require("react-native-safe-area-context/jest/mock").default;
-  return { ...mock, useSafeAreaInsets: () => insets };
+  const { createElement } = require("react");
+  const SafeAreaProvider = ({ children }) =>
+    createElement(mock.SafeAreaInsetsContext, { value: insets }, children);
+  return { ...mock, SafeAreaProvider, useSafeAreaInsets: () => insets };
 });
 jest.mock("@gorhom/bottom-sheet", () => {
   const { useImperativeHandle } = require("react");
@@ -22,12 +25,16 @@ jest.mock("@gorhom/bottom-sheet", () => {
     },
   };
 });
-jest.mock("@shopify/flash-list", () => {
-  const { FlatList } = require("react-native");
+// FlashList itself runs; only the native measuring is replaced.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
-    FlashList: (props) => (
-      <FlatList {...props} maintainVisibleContentPosition={undefined} />
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout"
     ),
+    measureParentSize: box(700),
+    measureFirstChildLayout: box(700),
+    measureItemLayout: box(70),
   };
 });
 // Drawings are checked pixel by pixel in the browser tests.
@@ -48,7 +55,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-document-picker", () => require("./files").pickerModule);
+jest.mock("expo-localization", () => require("./region").localizationModule);
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));
 jest.mock("expo-font", () => ({
   useFonts: () => [true, null],

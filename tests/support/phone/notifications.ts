@@ -5,29 +5,57 @@ export const phoneNotifications = {
     Object.assign(this, {
       status: "undetermined",
       answer: "granted",
+      channel: null,
       scheduled: [],
       calls: [],
+      lastResponse: null,
+      listeners: new Set(),
     });
   },
+  tap() {
+    this.lastResponse = {};
+    this.listeners.forEach((listener) => listener(this.lastResponse));
+  },
 };
+const phone = phoneNotifications;
 
-// As on Android, `granted` stays true when notifications are switched off.
-const permission = () => ({ status: phoneNotifications.status, granted: true });
+// As on Android, `granted` stays true when notifications are switched off, and
+// neither it nor `status` says anything of the channel.
+const permission = () => ({ status: phone.status, granted: true });
 
 export const notificationsModule = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler() {},
-  setNotificationChannelAsync: async () =>
-    void phoneNotifications.calls.push("channel"),
+  async setNotificationChannelAsync(_id, { name, importance }) {
+    phone.calls.push("channel");
+    // Once a channel exists, only the user can change its importance.
+    phone.channel = { importance, ...phone.channel, name };
+  },
+  getNotificationChannelAsync: async () => phone.channel,
   getPermissionsAsync: async () => permission(),
   async requestPermissionsAsync() {
-    phoneNotifications.calls.push("ask");
-    phoneNotifications.status = phoneNotifications.answer;
+    phone.calls.push("ask");
+    phone.status = phone.answer;
     return permission();
   },
-  cancelAllScheduledNotificationsAsync: async () =>
-    void (phoneNotifications.scheduled = []),
-  scheduleNotificationAsync: async (request) =>
-    void phoneNotifications.scheduled.push(request),
+  cancelAllScheduledNotificationsAsync: async () => void (phone.scheduled = []),
+  async cancelScheduledNotificationAsync(id) {
+    phone.calls.push("cancel");
+    phone.scheduled = phone.scheduled.filter(
+      ({ identifier }) => identifier !== id
+    );
+  },
+  async scheduleNotificationAsync(request) {
+    phone.calls.push("schedule");
+    phone.scheduled = [...phone.scheduled, request].sort(
+      (a, b) => a.trigger.date - b.trigger.date
+    );
+  },
+  getLastNotificationResponse: () => phone.lastResponse,
+  clearLastNotificationResponse: () => void (phone.lastResponse = null),
+  addNotificationResponseReceivedListener(listener) {
+    phone.listeners.add(listener);
+    return { remove: () => phone.listeners.delete(listener) };
+  },
 };
