@@ -5,6 +5,10 @@ const paper = [
 
 module.exports = {
   presets: ["babel-preset-expo"],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: [paper] } },
+  env: {
+    // Bundles only the Paper components that are imported.
+    production: { plugins: [paper] },
+    // Jest runs CommonJS, which has no `import()`.
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+  },
 };

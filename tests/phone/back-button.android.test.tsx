@@ -20,7 +20,7 @@ test("Back closes a sheet before its screen", async () => {
   expect(screen.queryByTestId("transfer-open")).toBeNull();
 });
 
-test("Back leaves a due Income sheet open, and still works on screens above it", async () => {
+test("Back leaves a due payday form in place, and still works on screens above it", async () => {
   await launch("2027-01-14", "12:00", started());
   await tap("income-add-missing");
   await pressBack();
@@ -45,4 +45,14 @@ test("Back steps back through setup", async () => {
   await tap("setup-next");
   await pressBack();
   expect(screen.getByTestId("setup-balance")).toHaveDisplayValue("5000");
+});
+
+test("Back on an early payday form asks before it drops the amount", async () => {
+  await launch("2027-01-13", "12:00", started());
+  await tap("income-arrived");
+  type("income-amount", "5000");
+  await pressBack();
+  await tap("confirm-yes");
+  expect(screen.queryByTestId("income-confirm")).toBeNull();
+  expect(screen.getByTestId("today-limit")).toHaveTextContent("₩100,000");
 });

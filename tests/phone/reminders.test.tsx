@@ -1,14 +1,16 @@
 import { expect, jest, test } from "@jest/globals";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import dayjs from "dayjs";
 import { Linking, Platform } from "react-native";
 
-import { MONDAY, started } from "@/tests/support/budgets";
+import { useAppStore } from "@/lib/store";
+import { billed, MONDAY, started } from "@/tests/support/budgets";
 import { phoneNotifications } from "@/tests/support/phone/notifications";
 import {
   addExpense,
   launch,
   returnToApp,
+  settled,
   tap,
   type,
 } from "@/tests/support/phone/phone";
@@ -73,7 +75,7 @@ test("deleting the day's expense brings the reminder back, until its time has pa
 test("an expense still counts after its period is closed that same day", async () => {
   await launchWithReminder();
   await addExpense("3000");
-  await tap("income-arrived");
+  await tap("income-arrived", "confirm-yes");
   type("income-amount", "50000");
   await tap("income-confirm");
   expect(screen.getByText("Savings goal met")).toBeOnTheScreen();
@@ -90,5 +92,50 @@ test("a permission that is withdrawn shows the hint, which goes when it is given
   phoneNotifications.status = "granted";
   await returnToApp(MONDAY, "10:05");
   expect(screen.queryByTestId("reminder-hint")).toBeNull();
+  expect(scheduled()).toHaveLength(60);
+});
+
+test("only a change to the schedule touches it, and then only the reminders that differ", async () => {
+  await launchWithReminder();
+  phoneNotifications.calls = [];
+  await tap("toggle-amounts");
+  await returnToApp(MONDAY, "10:00");
+  expect(phoneNotifications.calls).toEqual([]);
+  await addExpense("3000");
+  await addExpense("500");
+  expect(phoneNotifications.calls).toEqual(["cancel"]);
+});
+
+test("a repeating bill that appears on a day does not cancel its reminder", async () => {
+  await launch(MONDAY, "09:00", billed(started(), MONDAY, 5));
+  await tap("open-settings", "reminder-switch", "back");
+  await returnToApp("2027-02-04", "09:00");
+  expect(useAppStore.getState().budget.open.expenses.at(-1).date).toBe(
+    "2027-02-04"
+  );
+  expect(scheduled()[0]).toBe("02-04 21:00");
+});
+
+test("tapping a reminder opens the expense form, from the background or a cold start", async () => {
+  await launchWithReminder();
+  act(() => phoneNotifications.tap());
+  await settled();
+  expect(screen.getByTestId("expense-amount")).toBeOnTheScreen();
+
+  screen.unmount();
+  phoneNotifications.tap();
+  await launch(MONDAY, "21:00");
+  expect(screen.getByTestId("expense-amount")).toBeOnTheScreen();
+  screen.unmount();
+  await launch(MONDAY, "21:05");
+  expect(screen.queryByTestId("expense-amount")).toBeNull();
+});
+
+test("reminders follow a change of language", async () => {
+  await launchWithReminder();
+  await tap("open-settings", "language-ko");
+  expect(
+    new Set(phoneNotifications.scheduled.map(({ content }) => content.title))
+  ).toEqual(new Set(["오늘 쓴 돈이 있나요?"]));
   expect(scheduled()).toHaveLength(60);
 });
