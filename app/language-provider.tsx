@@ -1,10 +1,10 @@
-import { useLocales } from "expo-localization";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { LANGUAGES } from "@/constants/categories";
 import { catalogues } from "@/constants/copy";
 import { CopyContext } from "@/hooks/use-copy";
+import { usePhoneLanguages } from "@/hooks/use-phone-languages";
 import { useAppStore } from "@/lib/store";
 import type { Language } from "@/types";
 
@@ -22,9 +22,7 @@ export function LanguageProvider({
   const chosen = useAppStore(({ budget, fault }) =>
     fault ? undefined : budget?.settings.language
   );
-  const phones = useLocales()
-    .map(({ languageCode }) => languageCode)
-    .find(isLanguage);
+  const phones = usePhoneLanguages().find(isLanguage);
   const copy = catalogues[chosen ?? phones ?? "en"];
 
   useEffect(() => {

@@ -39,8 +39,17 @@ export const paperTheme: MD3Theme = {
   },
 };
 
+const regular = paperTheme.fonts.bodyMedium.fontFamily;
+const medium = paperTheme.fonts.titleMedium.fontFamily;
+
 export const navigationTheme: Theme = {
   ...DarkTheme,
+  fonts: {
+    regular: { fontFamily: regular, fontWeight: "400" },
+    medium: { fontFamily: medium, fontWeight: "500" },
+    bold: { fontFamily: medium, fontWeight: "600" },
+    heavy: { fontFamily: regular, fontWeight: "700" },
+  },
   colors: {
     ...DarkTheme.colors,
     primary: palette.green,

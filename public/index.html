@@ -13,7 +13,7 @@
     />
     <!-- A first read loads all of localStorage; do it while scripts download. -->
     <script>
-      localStorage.length;
+      setTimeout(() => localStorage.length);
     </script>
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">

@@ -72,11 +72,7 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
             <Stack.Screen
               name="Expenses"
               component={Later.Expenses}
-              options={({ route: { params } }) => ({
-                title: params
-                  ? copy.dates.month(params.month)
-                  : copy.expense.listTitle,
-              })}
+              options={{ title: copy.expense.listTitle }}
             />
             <Stack.Screen
               name="Category"

@@ -10,6 +10,7 @@ import { ExpenseList } from "@/components/expenses/expense-list";
 import { SearchBar } from "@/components/expenses/search-bar";
 import { FormFooter } from "@/components/form/form-footer";
 import { HistoryPending } from "@/components/recovery/history-pending";
+import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Screen } from "@/components/ui/screen";
@@ -103,6 +104,9 @@ export function ExpensesScreen({
         entries={entries}
         empty={closed.isLoading ? undefined : empty}
       >
+        {params && (
+          <AppText kind="heading">{copy.dates.month(params.month)}</AppText>
+        )}
         <ExpenseFilters filter={filter} onChange={setFilter} />
         <HistoryPending closed={closed} />
         {entries.length > 0 && (

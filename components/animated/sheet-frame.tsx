@@ -74,6 +74,7 @@ export function SheetFrame({
       <BottomSheet
         ref={sheet}
         enablePanDownToClose
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         onClose={() => actions.showSheet(undefined)}
         containerStyle={UNSCROLLABLE}

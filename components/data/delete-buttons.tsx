@@ -6,7 +6,8 @@ import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { actions, useAppStore } from "@/lib/store";
 
-const MOST_REMOVED_AT_ONCE = 12;
+/** Half of the history, within these. One period may not free enough for a close. */
+const [FEWEST_REMOVED, MOST_REMOVED] = [2, 12];
 
 interface DeleteAllButtonProps {
   title: string;
@@ -33,7 +34,10 @@ export function MakeRoomButton(): ReactElement | null {
   const { backup: text, dates } = useCopy();
   const { history } = useBudget().budget;
   const exported = useAppStore((state) => state.exported);
-  const count = Math.min(MOST_REMOVED_AT_ONCE, Math.ceil(history.length / 2));
+  const count = Math.min(
+    MOST_REMOVED,
+    Math.max(FEWEST_REMOVED, history.length >> 1)
+  );
   const oldest = history
     .slice(0, count)
     .filter(({ key }) => exported.some((each) => each.key === key));

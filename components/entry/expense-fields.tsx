@@ -6,6 +6,7 @@ import {
   methodChoices,
 } from "@/components/form/common-choices";
 import { Stepper } from "@/components/form/stepper";
+import { TitledCard } from "@/components/ui/card";
 import { MAX_INSTALMENTS, MIN_INSTALMENTS } from "@/constants/bounds";
 import { useCopy } from "@/hooks/use-copy";
 import type { DayRange } from "@/types";
@@ -39,6 +40,26 @@ export function ExpenseFields({
   const { values } = draft;
   const asksRepeat = isBill && canRepeat;
   const repeat = asksRepeat ? values.repeat : "once";
+  // A bill's day and name matter more than these, so there they come last.
+  const choicesComeLast = values.type === "bill";
+  const choices = (
+    <>
+      <ChoiceChips
+        label={text.category}
+        columns={3}
+        choices={categoryChoices("expense-category", copy)}
+        value={values.category}
+        onChange={(category) => draft.set({ category })}
+      />
+      <ChoiceChips
+        label={text.method}
+        columns={3}
+        choices={methodChoices("expense-method", copy)}
+        value={values.method}
+        onChange={(method) => draft.set({ method })}
+      />
+    </>
+  );
   return (
     <>
       <AmountCard
@@ -70,26 +91,18 @@ export function ExpenseFields({
             testID="repeat-months"
           />
         )}
-        <ChoiceChips
-          label={text.category}
-          columns={3}
-          choices={categoryChoices("expense-category", copy)}
-          value={values.category}
-          onChange={(category) => draft.set({ category })}
-        />
-        <ChoiceChips
-          label={text.method}
-          columns={3}
-          choices={methodChoices("expense-method", copy)}
-          value={values.method}
-          onChange={(method) => draft.set({ method })}
-        />
+        {!choicesComeLast && choices}
       </AmountCard>
       <DetailsCard
         {...fields}
         dateLabel={repeat === "once" ? text.date : copy.bills.firstDate}
         range={range}
       />
+      {choicesComeLast && (
+        <TitledCard icon="shape" title={text.sorting}>
+          {choices}
+        </TitledCard>
+      )}
     </>
   );
 }

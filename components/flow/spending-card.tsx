@@ -50,7 +50,7 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
               return (
                 <Touchable
                   key={category}
-                  label={`${name}, ${amount}, ${percent}`}
+                  label={`${name}, ${percent}, ${amount}`}
                   onPress={() =>
                     navigation.navigate("Expenses", { month, category })
                   }
@@ -59,16 +59,14 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
                   <Row>
                     <CategoryIcon category={category} />
                     <View style={styles.entry}>
-                      <AppText>{name}</AppText>
+                      <Row spread wraps>
+                        <AppText>{name}</AppText>
+                        <AppText kind="strong" testID="month-percent">
+                          {percent}
+                        </AppText>
+                      </Row>
                       <AppText kind="caption">{amount}</AppText>
                     </View>
-                    <AppText
-                      kind="strong"
-                      style={styles.percent}
-                      testID="month-percent"
-                    >
-                      {percent}
-                    </AppText>
                   </Row>
                 </Touchable>
               );
@@ -82,7 +80,6 @@ export function SpendingCard({ summary }: SpendingCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { justifyContent: "center", columnGap: space.lg, rowGap: space.sm },
-  legend: { flexGrow: 1, maxWidth: "100%" },
+  legend: { flexGrow: 1, minWidth: 128, maxWidth: "100%" },
   entry: { flexGrow: 1, flexShrink: 1 },
-  percent: { flexShrink: 0 },
 });

@@ -6,10 +6,10 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { Dialog } from "react-native-paper";
+import { Modal } from "react-native-paper";
 
 import { TextField } from "@/components/form/text-field";
-import { palette, space } from "@/constants/theme";
+import { palette, radius, space } from "@/constants/theme";
 import { useBack } from "@/hooks/use-back";
 import { useCopy } from "@/hooks/use-copy";
 import type { OverlaySlice } from "@/lib/store/overlay-slice";
@@ -34,7 +34,13 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
 
   return (
     <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
-      <Dialog visible onDismiss={shielded(cancel)} style={styles.dialog}>
+      {/* Paper's Dialog is this Modal, but keeps its backdrop's label in English. */}
+      <Modal
+        visible
+        onDismiss={shielded(cancel)}
+        overlayAccessibilityLabel={copy.close}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView
           role="alertdialog"
           aria-label={title}
@@ -84,13 +90,19 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
             testID="confirm-no"
           />
         </View>
-      </Dialog>
+      </Modal>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "92%", marginHorizontal: space.lg },
+  dialog: {
+    maxHeight: "92%",
+    marginHorizontal: space.lg,
+    paddingTop: space.xl,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
   content: { paddingHorizontal: space.xl, gap: space.md },
   buttons: { padding: space.lg, gap: space.sm },
   inLine: { flexDirection: "row-reverse", flexWrap: "wrap" },

@@ -36,7 +36,11 @@ export function FigureTiles({ tiles }: FigureTilesProps): ReactElement {
             <Figure color={accent} size={20} testID={testID}>
               {value}
             </Figure>
-            {note && <AppText kind="caption">{note}</AppText>}
+            {note && (
+              <AppText kind="caption" style={styles.note}>
+                {note}
+              </AppText>
+            )}
           </View>
         </View>
       ))}
@@ -49,6 +53,8 @@ const GUTTER = space.md / 2;
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", margin: -GUTTER },
   slot: { flexGrow: 1, minWidth: "50%", maxWidth: "100%", padding: GUTTER },
+  // It wraps, so that only an amount can make a tile wider.
+  note: { width: 0, minWidth: "100%" },
   title: { columnGap: space.xs },
   tile: { flexGrow: 1, padding: space.md, gap: space.xs },
 });

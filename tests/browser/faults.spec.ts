@@ -9,19 +9,19 @@ import { MONDAY, spend, started } from "@/tests/support/budgets";
 const TUESDAY = "2027-01-05";
 const PAYDAY = "2027-01-14";
 
-test("Fault, midnight: an open app moves to the new day, and so does an open form", async ({
+test("Fault, midnight: an open app moves to the new day, and an open form keeps the date that it showed", async ({
   app,
   page,
 }) => {
   await app.launchWith(started(), MONDAY, "23:59");
   await app.tap("add-expense");
-  await expect(app.id("expense-date")).toHaveValue(MONDAY);
   await page.clock.fastForward("02:00");
   await app.shows({ "today-limit": "₩11,111" });
-  await app.fill({ "expense-amount": 500 });
-  await app.tap("expense-save", "tab-calendar");
+  await expect(app.id("expense-date")).toHaveValue(MONDAY);
+  await app.tap("back", "tab-calendar");
   await expect(app.id(`no-spend-${MONDAY}`)).toBeVisible();
   await app.tap("tab-today");
+  await app.addExpense(500);
   expect((await app.exported()).expenses[0].date).toBe(TUESDAY);
 });
 
@@ -71,7 +71,7 @@ test("Fault, a limit above what is left: a late entry lowers today's, not that d
   });
 });
 
-test("Fault, the last day: it gets all that is left, and the sheet waits for the next", async ({
+test("Fault, the last day: it gets all that is left, and the payday form waits for the next", async ({
   app,
   page,
 }) => {
@@ -121,7 +121,7 @@ test("Fault, deleting in the past: every total forgets the expense", async ({
     "expense-delete",
     "confirm-yes"
   );
-  await app.shows({ toast: "Expense deleted" });
+  await app.shows({ toast: "Deleted" });
   await app.launch("2027-01-06");
   await app.shows({
     "period-left": "₩100,000",
@@ -165,12 +165,15 @@ test("Fault, separators: grouped amounts save, and the others name their cause",
     ["12.50", /decimal point/],
     ["-5", /minus sign/],
     ["100,000,001", /₩100,000,000/],
+    ["9".repeat(30), /₩100,000,000/],
+    ["2만5", /more than one amount/],
   ]) {
     await app.fill({ "expense-amount": "" });
     await app.id("expense-amount").pressSequentially(typed);
     await app.tap("expense-save");
     await app.shows({ "field-error": cause });
     await expect(app.id("expense-amount")).toHaveValue(typed);
+    expect((await app.wordsOnShow()).join()).not.toContain("e+");
   }
   await app.launch(MONDAY);
   await app.shows({ "today-spent": "₩24,690" });
@@ -186,7 +189,7 @@ test("Fault, double tap: Save, Move and Close each make one record", async ({
   await app.tap("category-row-food", "transfer-open");
   await app.fill({ "transfer-amount": 1_000 });
   await app.doubleTapDuringSlowWrite("transfer-save");
-  await app.tap("back", "income-arrived");
+  await app.tap("back", "income-arrived", "confirm-yes");
   await app.fill({ "income-amount": 1_000 });
   await app.doubleTapDuringSlowWrite("income-confirm");
   await app.tap("report-continue");
@@ -238,4 +241,136 @@ test("Fault, impossible dates: the import is refused with its cause, and nothing
     });
   }
   expect(await app.stored()).toEqual(stored);
+});
+
+test("Fault, a second tap: it does nothing to what has appeared beneath it", async ({
+  app,
+}) => {
+  await app.launch(MONDAY);
+  await app.fill({ "setup-balance": 500_000 });
+  await app.doubleTap("setup-next");
+  await expect(app.id("setup-income-date")).toBeVisible();
+  await app.tap(
+    "setup-next",
+    "setup-next",
+    "setup-next",
+    "setup-skip",
+    "setup-start"
+  );
+
+  await app.doubleTap("add-expense");
+  await app.lacks("field-error");
+  await expect(app.id("expense-amount")).toBeFocused();
+  await app.fill({ "expense-amount": 1_000 });
+  await app.doubleTap("expense-save");
+  await expect(app.id("tab-today")).toHaveAttribute("aria-selected", "true");
+
+  await app.doubleTap("today-limit");
+  await app.closeSheet();
+  await app.tap("category-row-food", "transfer-open");
+  await app.fill({ "transfer-amount": 100 });
+  await app.doubleTap("transfer-save");
+  await app.lacks("expense-save");
+
+  await app.tap("back", "income-arrived", "confirm-yes");
+  await app.fill({ "income-amount": 1 });
+  await app.doubleTap("income-confirm");
+  await expect(app.id("report-planned")).toBeVisible();
+});
+
+test("a quick tap elsewhere is not held up, and a stepper counts every tap", async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(started(), MONDAY);
+  await app.tap("add-expense", "entry-bill", "repeat-instalments");
+  await page.getByLabel("More: Months").click({ clickCount: 3, delay: 20 });
+  await expect(app.id("repeat-months")).toHaveValue("6");
+  for (const id of ["repeat-monthly", "repeat-once"])
+    await app.id(id).click({ force: true });
+  await expect(app.id("repeat-once")).toBeChecked();
+});
+
+test("Fault, Back closes a panel: the top one closes or asks, and the app stays", async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(started(), MONDAY);
+  await app.tap("today-limit");
+  await app.id("sheet-close").click({ trial: true });
+  await page.goBack();
+  await app.lacks("sheet-close");
+  await app.tap("today-limit");
+  await app.id("sheet-close").click({ trial: true });
+  await page.keyboard.press("Escape");
+  await app.lacks("sheet-close");
+
+  await app.tap("open-settings", "open-plan");
+  await page.goBack();
+  await app.lacks("plan-save");
+  await page.goBack();
+  await app.lacks("open-plan");
+
+  await app.tap("add-expense");
+  await app.fill({ "expense-amount": 12 });
+  await page.goBack();
+  await app.says("Discard what you entered?");
+  await page.goBack();
+  await app.lacks("confirm-yes");
+  await expect(app.id("expense-amount")).toHaveValue("12");
+  await page.reload();
+  await app.shows({ "today-limit": "₩10,000" });
+  expect(page.url()).toBe(app.url);
+});
+
+test("Fault, Hangul being composed: no syllable is split or cut", async ({
+  app,
+  page,
+}) => {
+  await app.launchWith(started(), MONDAY);
+  const keyboard = await page.context().newCDPSession(page);
+  const compose = async (stages) => {
+    for (const text of stages)
+      await keyboard.send("Input.imeSetComposition", {
+        text,
+        selectionStart: 1,
+        selectionEnd: 1,
+      });
+    await keyboard.send("Input.insertText", { text: stages.at(-1) });
+  };
+  await app.tap("add-expense");
+  await app.fill({
+    "expense-amount": "1만 2,000원",
+    "expense-memo": "가".repeat(48),
+  });
+  await page.keyboard.press("ArrowLeft");
+  await compose(["ㅂ", "바", "밥"]);
+  await page.keyboard.press("End");
+  await compose(["ㄱ", "가", "갑", "값"]);
+  await app.save();
+  expect((await app.exported()).expenses).toMatchObject([
+    { amount: 12_000, memo: `${"가".repeat(47)}밥가값` },
+  ]);
+});
+
+test("Fault, errors out of view: at 320×640 each one comes into view", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch(MONDAY);
+  await app.chooseFile("{");
+  await expect(app.id("backup-error")).toBeInViewport({ ratio: 0.9 });
+  await app.setUp({ balance: 100_000, incomeDate: PAYDAY });
+  await app.tap("setup-skip");
+  await app.fill({ "setup-share-food": 45 });
+  await expect(app.text("add up to 110%")).toBeInViewport({ ratio: 0.9 });
+  await app.fill({ "setup-share-food": 35 });
+  await app.tap("setup-start", "open-settings");
+  await page.evaluate(() => (URL.createObjectURL = () => JSON.parse("{")));
+  await app
+    .id("backup-export")
+    .evaluate((button) => button.scrollIntoView(false));
+  await app.tap("backup-export");
+  await expect(app.text("Couldn't export")).toBeInViewport({ ratio: 0.9 });
 });

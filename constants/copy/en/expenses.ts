@@ -10,6 +10,7 @@ export const expenseCopy = {
   category: "Category",
   method: "Payment method",
   details: "Details",
+  sorting: "Category and payment",
   date: "Date",
   memo: "Memo (optional)",
   spread: "Spread it over the period",
@@ -73,7 +74,7 @@ export const receivedCopy = {
     refund: "For something earlier",
     correction: "From matching your bank",
   },
-  price: (amount: string) => `Price ${amount}, less money back`,
+  price: (amount: string) => `Full price ${amount}`,
   paidBackSoFar: (amount: string) =>
     `${amount} of this has been paid back. Deleting it deletes that too.`,
 };

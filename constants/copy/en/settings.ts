@@ -22,7 +22,7 @@ export const settingsCopy = {
   pastStays: "Past days keep their limits.",
 
   language: "Language",
-  languages: { phone: "Same as phone", ko: "한국어", en: "English" },
+  languages: { phone: "Automatic", ko: "한국어", en: "English" },
 
   reminder: "Reminder",
   remindMe: "Remind me to record spending",

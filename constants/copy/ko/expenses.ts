@@ -12,6 +12,7 @@ export const expense: typeof expenseCopy = {
   category: "카테고리",
   method: "결제 수단",
   details: "날짜와 메모",
+  sorting: "카테고리와 결제 수단",
   date: "날짜",
   memo: "메모 (선택)",
   spread: "기간 전체로 나누기",
@@ -70,7 +71,7 @@ export const received: typeof receivedCopy = {
     refund: "예전 지출",
     correction: "잔액 맞추기로 기록",
   },
-  price: (amount) => `결제 ${amount}에서 돌려받은 돈 뺌`,
+  price: (amount) => `결제 금액 ${amount}`,
   paidBackSoFar: (amount) =>
     `이 중 ${amount}을 돌려받았어요. 삭제하면 그 기록도 함께 지워져요.`,
 };

@@ -74,7 +74,7 @@ export const card: typeof cardCopy = {
   set: "카드 결제일 설정",
   change: "카드 결제일 바꾸기",
   title: "카드 결제일",
-  closingDay: "이용 기간 마지막 날",
+  closingDay: "이용 마감일",
   paymentDay: "결제일",
   hint: "말일은 31로 적어 주세요. 지난달 사용분을 14일에 내는 경우가 가장 많아요.",
   example: (range, due) => `${range}에 쓴 돈은 ${due}에 결제돼요.`,

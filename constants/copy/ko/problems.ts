@@ -32,7 +32,7 @@ const FIELD_NAMES: Record<Exclude<Field, "form">, string> = {
   have: "통장 잔액과 현금을",
   elsewhere: "따로 둔 저축을",
   unpaid: "아직 안 나간 돈을",
-  closingDay: "이용 기간 마지막 날을",
+  closingDay: "이용 마감일을",
   paymentDay: "결제일을",
   mealsOut: "외식 횟수를",
   meetups: "모임 횟수를",

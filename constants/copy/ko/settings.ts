@@ -8,7 +8,7 @@ export const settings: typeof settingsCopy = {
   weekendWeight: "주말 비중",
   weights: "평일과 주말",
   weightsHint:
-    "평일 1, 주말 1.5면 주말 하루 한도가 평일의 1.5배예요. 0이면 그날은 한도가 없어요.",
+    "평일 1, 주말 1.5면 주말 하루 한도가 평일의 1.5배예요. 0이면 그날 한도는 0원이에요.",
   changePlan: "계획 바꾸기",
   replayCoach: "예산 코치 다시 하기",
   replayHint: "시작 잔액과 카테고리 비율도 여기서 고쳐요.",

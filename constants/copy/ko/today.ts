@@ -54,7 +54,7 @@ export const today: typeof todayCopy = {
         ? `마지막 날이라 ${amount} 모두 오늘 몫이에요.`
         : `${amount}을 남은 ${days}일에 똑같이 나눠요.`,
     share: (days, weight, total, amount) =>
-      `${amount}을 남은 ${days}일에 나눠요. 평일과 주말 비중을 따지면 모두 ${total}몫이고, 오늘은 그중 ${weight}몫이에요.`,
+      `${amount}을 남은 ${days}일에 나눠요. 평일과 주말 비중의 합은 ${total}, 오늘 비중은 그중 ${weight}만큼이에요.`,
     weekLeft: "이번 주에 남은 돈",
     nothingToShare: "나눌 돈이 남아 있지 않아요.",
     base: "오늘 몫",
