@@ -54,7 +54,7 @@ module.exports = defineConfig([
     files: SOURCE,
     rules: {
       "no-console": "error",
-      "import/no-cycle": "error",
+      "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       // Naming a field beside `...rest` is how it is left out.
       "@typescript-eslint/no-unused-vars": [
         "error",

@@ -34,7 +34,6 @@ export type Expense = z.infer<typeof records.expenseSchema>;
 export type BillSeries = z.infer<typeof records.billSeriesSchema>;
 export type Receipt = z.infer<typeof records.receiptSchema>;
 export type Transfer = z.infer<typeof records.transferSchema>;
-export type DayLimit = z.infer<typeof records.dayLimitSchema>;
 export type CoachAnswers = z.infer<typeof records.coachAnswersSchema>;
 export type PeriodReport = z.infer<typeof records.reportSchema>;
 

@@ -11,7 +11,7 @@ import {
 } from "@/types/budget";
 import { periodSchema, reportSchema } from "@/types/records";
 
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 export const backupSchema = z.strictObject({

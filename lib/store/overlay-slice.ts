@@ -8,7 +8,7 @@ export interface Toast {
   action?: { label: string; run(): void };
 }
 
-export interface Question {
+interface Question {
   title: string;
   body?: string;
   yes: string;

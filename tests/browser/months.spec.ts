@@ -106,13 +106,13 @@ test("a search finds a memo or an amount in earlier periods, which stay read-onl
   await app.tap("tab-today", "open-expenses");
   await app.fill({ "expense-search": "lunch" });
   await app.shows({
-    "expense-row": /Lunch.*Closed period/,
+    "expense-row": [/Lunch.*Closed period/],
     "day-heading": "Thu 3 Dec 2026",
   });
   await app.tap("expense-row");
   await app.lacks("expense-save");
   await app.fill({ "expense-search": "4만" });
-  await app.shows({ "expense-row": /₩40,000/ });
+  await app.shows({ "expense-row": [/₩40,000/] });
   await app.fill({ "expense-search": "dinner" });
   await app.says("Nothing found");
 });

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { HISTORY_TODAY } from "./histories";
 
 /** Walks through setup from a fresh install, stopping at each step. */
-export async function tourSetup(app, stop, balance = 1_000_000) {
+async function tourSetup(app, stop, balance = 1_000_000) {
   await app.fill({ "setup-balance": balance });
   for (const step of ["balance", "date", "income", "goal", "questions"]) {
     await stop(`setup-${step}`);

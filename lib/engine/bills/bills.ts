@@ -37,7 +37,7 @@ export interface BillInput extends ExpenseInput {
 }
 
 /** What a change of series sets. A missing key is left as is. */
-export type SeriesChange = Partial<
+type SeriesChange = Partial<
   Pick<
     BillSeries,
     "amount" | "category" | "method" | "memo" | "firstMonth" | "dayOfMonth"
@@ -115,7 +115,7 @@ const laterOnes =
   ({ seriesId, date, occurrence = 0 }: Expense): boolean =>
     seriesId === series.id && date > today && occurrence >= from;
 
-export function changeSeries(
+function changeSeries(
   budget: Budget,
   id: string,
   change: SeriesChange,

@@ -9,7 +9,7 @@ import type { Budget, Day, Ledger, Moment } from "@/types";
 
 import { addReceipt } from "./receipts";
 
-export interface BankAnswers {
+interface BankAnswers {
   /** In accounts and cash. */
   have: number;
   /** The part of the app's savings that is kept somewhere else. */
