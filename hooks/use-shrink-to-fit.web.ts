@@ -3,13 +3,15 @@ import type { Text } from "react-native";
 
 import type { FitProps } from "./use-shrink-to-fit";
 
+/** A figure that fits is only read, so that all of them share one layout. */
 function shrink(element: HTMLElement): void {
-  Object.assign(element.style, { zoom: "", whiteSpace: "nowrap" });
-  const { clientWidth, scrollWidth } = element;
-  element.style.whiteSpace = "";
-  if (scrollWidth > clientWidth) {
-    element.style.zoom = String((clientWidth - 2) / scrollWidth);
-  }
+  element.style.zoom = "";
+  const text = document.createRange();
+  text.selectNodeContents(element);
+  if (text.getClientRects().length <= 1) return;
+  element.style.whiteSpace = "nowrap";
+  const zoom = (element.clientWidth - 2) / element.scrollWidth;
+  Object.assign(element.style, { zoom, whiteSpace: "" });
 }
 
 /** A browser has no `adjustsFontSizeToFit`, so the text is measured before it is painted. */

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import {
   palette,
