@@ -19,8 +19,8 @@ export const bills: typeof billCopy = {
   none: "아직 고정지출이 없어요",
   monthlyTotal: "매달 나가는 돈",
   sections: {
-    toCome: "이번 기간에 나갈 돈",
-    paid: "이번 기간에 나간 돈",
+    toCome: "월급날 전에 나갈 돈",
+    paid: "이미 나간 돈",
     waiting: "월급날 이후에 나갈 돈",
   },
   next: (name, amount, date) => `${date}에 ${name} ${amount}`,

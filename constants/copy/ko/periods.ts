@@ -44,8 +44,8 @@ export const period: typeof periodCopy = {
   noNotYets: `벌써 ${MAX_POSTPONEMENTS}번 미뤘어요. 아직 못 받았다면 0원으로 마감해 주세요.`,
   postponed: "내일 다시 물어볼게요.",
 
-  undo: "마지막 마감 취소",
-  undoTitle: "마지막 마감을 취소할까요?",
+  undo: "마감 되돌리기",
+  undoTitle: "마지막 마감을 되돌릴까요?",
   undoBody: (range) =>
     `${range} 기간을 다시 열고, 입력한 월급은 빼요. 그 뒤의 기록은 이 기간으로 옮겨요. 그 뒤에 옮긴 예산과 바꾼 계획은 사라져요.`,
 

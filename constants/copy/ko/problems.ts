@@ -104,7 +104,7 @@ function explain(problem: Problem, money: (amount: number) => string): string {
     case "incomeIsDue":
       return "월급을 먼저 입력해 주세요. 지금 맞추면 월급이 두 번 계산돼요.";
     case "nothingToUndo":
-      return "그 기간을 읽을 수 없거나 마지막 마감이 아니라서 취소할 수 없어요.";
+      return "그 기간을 읽을 수 없거나 마지막 마감이 아니라서 되돌릴 수 없어요.";
     case "notInOpenPeriod":
       return "이미 삭제됐거나 마감된 기간의 기록이에요.";
     case "changedElsewhere":
