@@ -1,39 +1,64 @@
 import { chromium } from "@playwright/test";
 
+import { en } from "@/constants/copy/en";
+import { ko } from "@/constants/copy/ko";
 import { AppDriver } from "@/tests/support/app-driver";
 import { launchOptions, PHONE } from "@/tests/support/chromium";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { serveSite } from "@/tests/support/site";
 
-/** Retakes the README's pictures from the web build, on generated data. */
-async function main() {
-  const [site, browser] = [
-    await serveSite(),
-    await chromium.launch(launchOptions),
-  ];
-  const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 2 });
-  const app = new AppDriver(page, site.url);
+const history = JSON.stringify(
+  generateHistory({ periods: 8, perPeriod: 40, seed: 32 })
+);
+
+/** The generated memos are in both languages; each set of pictures has one. */
+const EDITIONS = {
+  en: {
+    copy: en,
+    memos: { 점심: "Lunch", 편의점: "Snacks", 월세: "Rent", 통신비: "Phone" },
+  },
+  ko: { copy: ko, memos: { Coffee: "커피", Groceries: "장보기" } },
+};
+
+async function shootIn(language, browser, url) {
+  const { copy, memos } = EDITIONS[language];
+  const page = await browser.newPage({
+    ...PHONE,
+    locale: language,
+    deviceScaleFactor: 2,
+  });
+  const app = new AppDriver(page, url);
   const shoot = async (name, top) => {
     if (top)
-      await app.text(top).evaluate((title) => {
+      await app.text(new RegExp(`^${top}$`)).evaluate((title) => {
         title.style.scrollMargin = "28px";
         title.scrollIntoView();
       });
-    await page.waitForTimeout(600);
-    await page.screenshot({ path: `docs/screenshots/${name}.png` });
+    await page.waitForTimeout(1_500);
+    await page.screenshot({ path: `docs/screenshots/${language}/${name}.png` });
   };
 
-  const history = generateHistory({ periods: 8, perPeriod: 40, seed: 32 });
-  await app.launchWith(history, HISTORY_TODAY);
+  const budget = JSON.parse(history, (key, value) =>
+    key === "memo" ? (memos[value] ?? value) : value
+  );
+  await app.launchWith(budget, HISTORY_TODAY);
   await app.launch(HISTORY_TODAY);
   await app.id("today-limit").waitFor();
   await shoot("today");
-  await shoot("categories", /^Categories$/);
+  await shoot("categories", copy.today.week);
   await app.tap("tab-calendar");
   await shoot("calendar");
   await app.tap("tab-flow", "month-previous");
-  await shoot("month", "Monthly summary");
+  await shoot("month", copy.flow.summary);
+}
 
+/** Retakes the READMEs' pictures from the web build, on generated data. */
+async function main() {
+  const site = await serveSite();
+  const browser = await chromium.launch(launchOptions);
+  for (const language of Object.keys(EDITIONS)) {
+    await shootIn(language, browser, site.url);
+  }
   await browser.close();
   site.close();
 }
