@@ -20,7 +20,7 @@ export function useBudget(): { budget: StoredBudget; today: Day } {
   return { budget, today };
 }
 
-/** For the tabs that look back: after a save, they redraw once Today has. */
+/** For the other tabs, and a form that is closing: after a save, Today redraws first. */
 export function useDeferredBudget(): ReturnType<typeof useBudget> {
   const { budget, today } = useBudget();
   return { budget: useDeferredValue(budget), today: useDeferredValue(today) };

@@ -19,7 +19,7 @@ import {
 import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";
 
-import { preview, useBudget } from "./use-budget";
+import { preview, useDeferredBudget } from "./use-budget";
 import { useCopy } from "./use-copy";
 import { useDraft } from "./use-draft";
 import { useEntryToast } from "./use-entry-toast";
@@ -29,7 +29,7 @@ import { useLeaveGuard } from "./use-leave-guard";
 export function useEntryForm(start: EntryStart) {
   const text = useCopy().bills;
   const announce = useEntryToast();
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const existing = start.expense ?? start.receipt;
   const series = start.expense && seriesOf(budget, start.expense);
   const [id] = useState(() => existing?.id ?? newId());

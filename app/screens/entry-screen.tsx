@@ -10,7 +10,7 @@ import { FormFooter } from "@/components/form/form-footer";
 import { Button } from "@/components/ui/button";
 import { CardStack } from "@/components/ui/card-stack";
 import { Screen } from "@/components/ui/screen";
-import { useBudget } from "@/hooks/use-budget";
+import { useDeferredBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
 import { useEntryForm } from "@/hooks/use-entry-form";
 import { expenseDateRange } from "@/lib/engine/entries/expenses";
@@ -20,7 +20,7 @@ export function EntryScreen({
   route: { params },
 }: ScreenProps<"Entry">): ReactElement {
   const copy = useCopy();
-  const { budget, today } = useBudget();
+  const { budget, today } = useDeferredBudget();
   const entry = useEntryForm(params);
   const { type, draft, form, effect, series, save } = entry;
   useEffect(() => actions.showToast(undefined), []);

@@ -12,6 +12,7 @@ import { LimitCard } from "@/components/today/limit-card";
 import { PeriodTiles } from "@/components/today/period-tiles";
 import { TodaysExpensesCard } from "@/components/today/todays-expenses-card";
 import { WeekCard } from "@/components/today/week-card";
+import { BelowTheFold } from "@/components/ui/below-the-fold";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { CardStack } from "@/components/ui/card-stack";
@@ -52,19 +53,22 @@ function TodayCards(): ReactElement {
         <BillsQuestionCard />
         <PeriodTiles figures={figures} />
         <BillsRow />
-        <WeekCard figures={figures} today={today} />
-        <CategoriesCard />
-        <ButtonRow>
-          <Button
-            look="outlined"
-            grows
-            icon="bank"
-            title={text.title}
-            onPress={() => navigation.navigate("Match")}
-            testID="open-match"
-          />
-          <IncomeArrivedButton />
-        </ButtonRow>
+        <BelowTheFold>
+          {" "}
+          <WeekCard figures={figures} today={today} />
+          <CategoriesCard />
+          <ButtonRow>
+            <Button
+              look="outlined"
+              grows
+              icon="bank"
+              title={text.title}
+              onPress={() => navigation.navigate("Match")}
+              testID="open-match"
+            />
+            <IncomeArrivedButton />
+          </ButtonRow>
+        </BelowTheFold>
       </CardStack>
     </Screen>
   );

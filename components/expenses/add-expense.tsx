@@ -1,28 +1,30 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { FAB } from "react-native-paper";
+import { StyleSheet } from "react-native";
 
 import type { Routes } from "@/app/navigation/routes";
 import { Button } from "@/components/ui/button";
 import { EmptyList } from "@/components/ui/empty-list";
 import { Icon } from "@/components/ui/icon";
-import { shielded } from "@/components/ui/tap-shield";
-import { palette } from "@/constants/theme";
+import { Touchable } from "@/components/ui/touchable";
+import { palette, radius } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 import type { Category } from "@/types";
 
-const PlusIcon = () => <Icon name="plus" color={palette.background} />;
+const ADD_BUTTON_SIZE = 56;
 
+/** Paper's FAB would load two dozen more modules before the first figure. */
 export function AddButton(): ReactElement {
   const navigation = useNavigation();
   return (
-    <FAB
-      icon={PlusIcon}
-      mode="flat"
-      accessibilityLabel={useCopy().expense.add}
-      onPress={shielded(() => navigation.navigate("Entry", {}))}
+    <Touchable
+      label={useCopy().expense.add}
+      onPress={() => navigation.navigate("Entry", {})}
+      style={styles.add}
       testID="add-expense"
-    />
+    >
+      <Icon name="plus" color={palette.background} />
+    </Touchable>
   );
 }
 
@@ -63,3 +65,13 @@ export function NoExpensesYet({ category }: NoExpensesYetProps): ReactElement {
     </EmptyList>
   );
 }
+
+const styles = StyleSheet.create({
+  add: {
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
+    alignItems: "center",
+    borderRadius: radius.card,
+    backgroundColor: palette.green,
+  },
+});
