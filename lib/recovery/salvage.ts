@@ -144,6 +144,12 @@ function takeLists(scraps: Scraps): Pick<Ledger, ListName> {
   return Object.fromEntries(lists) as Pick<Ledger, ListName>;
 }
 
+/** Whether any of it was entered by the user, and not worked out by the app. */
+const hasEntries = (lists: Pick<Ledger, ListName>): boolean =>
+  [lists.expenses, lists.receipts, lists.transfers].some(
+    (list) => list.length > 0
+  );
+
 function noteDamage(
   ledger: Ledger,
   parts: (string | undefined)[],
@@ -173,7 +179,7 @@ function scrapeClosed(
   const scraps = scrapeRecords(text);
   const lists = takeLists(scraps);
   const { startBalance, ...fields } = scrapeFields(text, periodSchema.shape);
-  if (lists.expenses.length === 0 && startBalance === undefined) {
+  if (!hasEntries(lists) && startBalance === undefined) {
     losses.push({ kind: "period", range: periodSpan(digest.period) });
     return [];
   }
@@ -245,11 +251,7 @@ function salvageOpen(
     rootText.slice(Math.max(0, rootText.indexOf('"period":'))),
     periodSchema.shape
   );
-  if (
-    !before &&
-    lists.expenses.length === 0 &&
-    fields.startBalance === undefined
-  )
+  if (!before && !hasEntries(lists) && fields.startBalance === undefined)
     return undefined;
 
   const firstDay = lists.expenses.reduce(

@@ -16,6 +16,12 @@ export function jsonOrNothing(text: string): unknown {
   }
 }
 
+/** Two records that damage has run together still parse, but repeat their names. */
+function asWritten(text: string): unknown {
+  const json = jsonOrNothing(text);
+  return JSON.stringify(json) === text ? json : undefined;
+}
+
 export interface Scraps {
   /** The records that fit a schema, each given out once. */
   take<Item>(schema: z.ZodType<Item>): Item[];
@@ -26,7 +32,7 @@ export interface Scraps {
 export function scrapeRecords(text: string): Scraps {
   let objects = (text.match(FLAT_OBJECT) ?? []).map((found) => ({
     found,
-    json: jsonOrNothing(found),
+    json: asWritten(found),
   }));
   return {
     take<Item>(schema: z.ZodType<Item>) {

@@ -56,6 +56,7 @@ export async function readSnapshot(
   ]);
   if (
     history.length !== (closedCount ?? history.length) ||
+    pages.some((page) => page.expenses.length !== PAGE_LENGTH) ||
     budget.open.categoryBudgets.length !== CATEGORIES.length
   ) {
     throw new UnreadableData("damaged");

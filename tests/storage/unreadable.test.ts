@@ -1,9 +1,10 @@
 import { describe, expect, test } from "@jest/globals";
 
 import { writeBackup } from "@/lib/backup/backup-format";
+import { salvage } from "@/lib/recovery/salvage";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { started } from "@/tests/support/budgets";
-import { generateHistory } from "@/tests/support/histories";
+import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { blankDisk, PLATFORMS } from "@/tests/support/simulated-devices";
 import { contentsOf } from "@/tests/support/stores";
 
@@ -65,4 +66,18 @@ describe.each([
     expect(await contentsOf(launch(imported))).toBe(writeBackup(archive));
     expect(await contentsOf(launch(reset))).toBeNull();
   });
+});
+
+test("a page in which two expenses have run together is damaged, and its loss is told", async () => {
+  const disk = blankDisk();
+  const crowded = generateHistory({ periods: 1, perPeriod: 120 });
+  await launch(disk).importAll(crowded);
+  const [key] = JSON.parse(disk.items.get(disk.items.get(HEAD))).pageKeys;
+  disk.items.set(key, disk.items.get(key).replace("},{", ","));
+
+  const store = launch(disk);
+  await expect(store.load()).rejects.toMatchObject({ fault: "damaged" });
+  expect(salvage(await store.dump(), HISTORY_TODAY).losses).toMatchObject([
+    { kind: "partOfPeriod", kept: crowded.open.expenses.length - 2 },
+  ]);
 });

@@ -16,7 +16,8 @@ export const WEEKEND_HEAVY = { weekdayWeight: 1, weekendWeight: 1.5 };
 export const on = (today) => ({ today, now: `${today}T03:00:00.000Z` });
 
 let lastId = 0;
-export const nextId = () => `id${++lastId}`;
+/** As with real ids, one garbled character cannot turn one into another. */
+export const nextId = () => `id${++lastId}-${lastId}`;
 
 /** Unless told otherwise: 100,000 over ten even days, so 10,000 a day. */
 export function started({ today = MONDAY, ...plan } = {}) {
