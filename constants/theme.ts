@@ -33,6 +33,17 @@ export const TOUCH_SIZE = 48;
 /** The web build is centred at this width. */
 export const MAX_APP_WIDTH = 480;
 
+/** A text input inside a box of the app's own, which stands in for its outline. */
+export const bareInput = {
+  minWidth: 0,
+  minHeight: TOUCH_SIZE,
+  padding: 0,
+  color: palette.text,
+  fontSize: 16,
+  outlineStyle: "solid",
+  outlineWidth: 0,
+} as const;
+
 export const categoryLook: PerCategory<{ icon: IconName; color: string }> = {
   food: { icon: "silverware-fork-knife", color: palette.orange },
   living: { icon: "home", color: palette.blue },

@@ -4,7 +4,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Row } from "@/components/ui/row";
-import { palette, space, TOUCH_SIZE } from "@/constants/theme";
+import { bareInput, palette, space, TOUCH_SIZE } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 
 interface SearchBarProps {
@@ -57,14 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: TOUCH_SIZE / 2,
     backgroundColor: palette.raised,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    padding: 0,
-    color: palette.text,
-    fontSize: 16,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
+  input: { ...bareInput, flex: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
-import { palette, space, TOUCH_SIZE } from "@/constants/theme";
+import { bareInput, palette, space } from "@/constants/theme";
 
 import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
 
@@ -57,16 +57,5 @@ export function TextField({
 const styles = StyleSheet.create({
   box: { paddingHorizontal: space.md },
   focused: { borderColor: palette.green },
-  input: {
-    flexGrow: 1,
-    flexBasis: "55%",
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    padding: 0,
-    color: palette.text,
-    fontSize: 16,
-    // The box around it shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
-  },
+  input: { ...bareInput, flexGrow: 1, flexBasis: "55%" },
 });

@@ -120,7 +120,7 @@ function changeSeries(
   id: string,
   change: SeriesChange,
   { today, now }: Moment,
-  from = 1
+  from: number
 ): Budget {
   const before = requireSeries(budget, id);
   const { firstMonth, dayOfMonth: day, ...fields } = change;

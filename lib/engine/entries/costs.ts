@@ -2,7 +2,7 @@ import { isWithin } from "@/lib/engine/basics/days";
 import { totalOf } from "@/lib/engine/basics/money";
 import type { DayRange, Expense, Ledger, Receipt } from "@/types";
 
-type Records = Pick<Ledger, "expenses" | "receipts">;
+export type Records = Pick<Ledger, "expenses" | "receipts">;
 
 /** How much has come back for each expense, by its id. */
 export function paidBackFor(receipts: readonly Receipt[]): Map<string, number> {

@@ -8,6 +8,7 @@ import {
 import { withoutFinishedSeries } from "@/lib/engine/bills/series";
 import { newCategoryBudgets, sharesOf } from "@/lib/engine/categories/shares";
 import { storeCategoryLimits } from "@/lib/engine/categories/standings";
+import type { Records } from "@/lib/engine/entries/costs";
 import { usualCategory } from "@/lib/engine/entries/habits";
 import type {
   BudgetWithHistory,
@@ -42,8 +43,6 @@ export interface CloseInput {
   /** Whatever is missing here is as suggested. */
   choices: CloseChoices;
 }
-
-type Records = Pick<Ledger, "expenses" | "receipts">;
 
 /** What follows from the arrival day alone. */
 export interface CloseOutlook {
