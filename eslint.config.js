@@ -54,6 +54,15 @@ module.exports = defineConfig([
     files: SOURCE,
     rules: {
       "no-console": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXText[value=/\\S/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal",
+          message:
+            "Words come from a catalogue, and even a space outside <Text> is an error on a phone.",
+        },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true, disableScc: true }],
       // Naming a field beside `...rest` is how it is left out.
       "@typescript-eslint/no-unused-vars": [

@@ -54,7 +54,6 @@ function TodayCards(): ReactElement {
         <PeriodTiles figures={figures} />
         <BillsRow />
         <BelowTheFold>
-          {" "}
           <WeekCard figures={figures} today={today} />
           <CategoriesCard />
           <ButtonRow>
