@@ -95,6 +95,7 @@ test("Fault, a changed plan: changing it back restores every figure", async ({
   await app.launchWith(spend(started(), MONDAY, 13_000), "2027-01-06");
   const figures = () =>
     app.id(/^(today|period|week|category)-(limit|left)/).allTextContents();
+  await app.hasDrawn("today");
   const before = await figures();
   for (const [field, there, back] of [
     ["plan-income-date", "2027-01-24", PAYDAY],

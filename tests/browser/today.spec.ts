@@ -90,6 +90,7 @@ test("an ordinary day shows at most 22 amounts, with its expense in view and not
   );
   await app.launchWith(spend(budget, MONDAY, 9_000), MONDAY);
   await app.launch(MONDAY);
+  await app.hasDrawn("today");
   await expect(app.id("today-expense")).toBeInViewport({ ratio: 1 });
   const amounts = (await page.locator("#root").innerText()).match(
     /\d{1,3}(,\d{3})+/g
@@ -124,6 +125,8 @@ test("the figure shows without the drawing engine, and nothing moves when that a
       .evaluateAll((all) =>
         all.map((each) => each.getBoundingClientRect().toJSON())
       );
+  await app.hasDrawn("today");
+  await expect(page.locator("canvas")).toHaveCount(0);
   const before = await places();
   release();
   await expect(page.locator("canvas")).toHaveCount(7);

@@ -6,6 +6,8 @@ import { writeBackup } from "@/lib/backup/backup-format";
 export const inSeoul = (day, time = "12:00") =>
   new Date(`${day}T${time}+09:00`);
 
+const LAST_ON_SCREEN = { today: "open-match", flow: "month-title" };
+
 /** Uses the web build as a person would, through its test ids. */
 export class AppDriver {
   constructor(page, url) {
@@ -43,6 +45,11 @@ export class AppDriver {
 
   async lacks(testId) {
     await expect(this.id(testId)).toHaveCount(0);
+  }
+
+  /** A screen's last cards come a moment late: wait before reading all of it at once. */
+  async hasDrawn(screen) {
+    await expect(this.id(LAST_ON_SCREEN[screen])).toBeAttached();
   }
 
   /** Starts the app afresh on that day, with whatever it has stored. */
