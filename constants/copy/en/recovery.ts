@@ -1,4 +1,4 @@
-import type { Loss } from "@/lib/recovery/salvage";
+import type { Loss } from "@/lib/recovery/remains";
 import type { Fault } from "@/lib/storage/storage-errors";
 
 import { counted, dateCopy } from "./formats";

@@ -1,6 +1,6 @@
 import type { recoveryCopy } from "@/constants/copy/en/recovery";
 import { groupDigits } from "@/lib/format/digits";
-import type { Loss } from "@/lib/recovery/salvage";
+import type { Loss } from "@/lib/recovery/remains";
 
 import { dates } from "./formats";
 
