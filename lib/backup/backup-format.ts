@@ -59,7 +59,9 @@ export function toBackup({ closed, ...budget }: Archive): Backup {
 
 /** Passes through the schema, so equal data always gives an equal file. */
 export function writeBackup(archive: Archive): string {
-  const parts = Object.entries(backupSchema.parse(toBackup(archive))).filter(
+  const parts = Object.entries(
+    z.compile(backupSchema).parse(toBackup(archive))
+  ).filter(
     ([name, part]) =>
       !OPTIONAL_LISTS.includes(name) || (part as unknown[]).length > 0
   );

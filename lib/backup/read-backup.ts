@@ -42,7 +42,9 @@ export async function readBackup(
     ...Object.fromEntries(OPTIONAL_LISTS.map((name) => [name, []])),
     ...(knownParts(backupSchema, json) as object),
   };
-  const result = backupSchema.safeParse(given, { reportInput: true });
+  const result = z
+    .compile(backupSchema)
+    .safeParse(given, { reportInput: true });
   if (!result.success) throw new InvalidBackup(faultOf(result.error.issues[0]));
   return { archive: assembleArchive(result.data), losses: [] };
 }

@@ -63,6 +63,14 @@ function migrate(kind: DocumentKind, json: Json): unknown {
   };
 }
 
+// Compiling pays only over the many records of closed periods, and launch reads none.
+let compiledClosed: z.ZodType<Json> | undefined;
+
+const schemaOf = (kind: DocumentKind): z.ZodType<Json> =>
+  kind === "closed"
+    ? (compiledClosed ??= z.compile(DOCUMENTS.closed))
+    : DOCUMENTS[kind];
+
 export function parseDocument<Kind extends DocumentKind>(
   kind: Kind,
   text: string
@@ -70,9 +78,8 @@ export function parseDocument<Kind extends DocumentKind>(
   let json: Json | undefined;
   try {
     json = JSON.parse(text) as Json;
-    // Compiling a schema pays only over the many records of closed periods.
-    const { format, ...content } = DOCUMENTS[kind].parse(migrate(kind, json), {
-      jitless: kind !== "closed",
+    const { format, ...content } = schemaOf(kind).parse(migrate(kind, json), {
+      jitless: true,
     });
     return content as unknown as Content<Kind>;
   } catch (error) {
@@ -86,7 +93,7 @@ export function writeDocument<Kind extends DocumentKind>(
   kind: Kind,
   content: Content<Kind>
 ): string {
-  const result = DOCUMENTS[kind].safeParse({
+  const result = schemaOf(kind).safeParse({
     format: STORED_FORMAT,
     ...content,
   });
