@@ -112,14 +112,23 @@ export class AppDriver {
     await this.lacks(testId);
   }
 
-  /** Two real taps on one spot, whatever has come to lie there by the second. */
+  /**
+   * Two real taps on one spot, whatever has come to lie there by the second.
+   * The page's clock is held, so that a slow machine cannot part them further.
+   */
   async doubleTap(testId, apart = 175) {
     const target = this.id(testId).last();
     await target.click({ trial: true });
     const { x, y, width, height } = await target.boundingBox();
-    await this.page.mouse.click(x + width / 2, y + height / 2);
+    const { clock, mouse } = this.page;
+    // A pause can only be set ahead of the running clock.
+    await clock.pauseAt(await this.page.evaluate(() => Date.now() + 60_000));
+    await mouse.click(x + width / 2, y + height / 2);
+    // Saving and drawing take real time.
     await this.page.waitForTimeout(apart);
-    await this.page.mouse.click(x + width / 2, y + height / 2);
+    await clock.runFor(apart);
+    await mouse.click(x + width / 2, y + height / 2);
+    await clock.resume();
     await this.lacks("tap-shield");
   }
 
