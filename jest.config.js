@@ -7,10 +7,8 @@ const PUBLISHED_AS_SOURCE = [
   "@?expo",
   "@shopify",
   "@gorhom",
-  "victory-native",
+
   "standard-navigation",
-  "d3-",
-  "internmap",
 ];
 
 const phone = (platform) => ({
@@ -22,7 +20,7 @@ const phone = (platform) => ({
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/phone/native-modules.tsx"],
-  transform: { "\\.mjs$": "babel-jest" },
+
   transformIgnorePatterns: [
     `node_modules/(?!${PUBLISHED_AS_SOURCE.join("|")})`,
   ],

@@ -1,8 +1,11 @@
 import { useEffect } from "react";
 
-import { navigationRef } from "@/app/navigation/navigation-ref";
+import { navigate, navigationRef } from "@/app/navigation/routes";
+import { screens } from "@/app/navigation/screens";
 import { useCopy } from "@/hooks/use-copy";
+import { loadDrawings } from "@/hooks/use-drawings";
 import { clearCachedFiles } from "@/lib/backup/files";
+import { askToKeepData, keepOffline } from "@/lib/install";
 import { canRemind, onReminderTap } from "@/lib/reminders/notifier";
 import { followReminders } from "@/lib/reminders/reminders";
 import { actions, useAppStore } from "@/lib/store";
@@ -21,11 +24,12 @@ export function BackgroundWork(): null {
 
   useEffect(() => {
     if (!hasBudget || !isReadable) return undefined;
+    void askToKeepData();
     return onReminderTap(() => {
       // A form that is open may hold input, and stays as it is.
       if (navigationRef.getCurrentRoute()?.name === "Entry") return;
       actions.showSheet(undefined);
-      navigationRef.navigate("Entry", {});
+      navigate("Entry", {});
     });
   }, [hasBudget, isReadable]);
 
@@ -37,6 +41,13 @@ export function BackgroundWork(): null {
       .store.tidy()
       .catch(() => undefined);
   }, [generation, isReadable]);
+
+  useEffect(() => {
+    void loadDrawings();
+    keepOffline();
+    // The screen that is opened most is ready before its first tap.
+    screens.Entry();
+  }, []);
 
   return null;
 }

@@ -16,3 +16,5 @@ export const CULTURE_ANSWERS = ["rare", "monthly", "weekly"] as const;
 
 export const RHYTHMS = ["monthly", "weekly", "fortnightly", "varies"] as const;
 export const LANGUAGES = ["ko", "en"] as const;
+
+export const THEMES = ["dark", "light", "phone"] as const;

@@ -1,10 +1,11 @@
 import { useDeferredValue } from "react";
 
+import { addDays } from "@/lib/engine/basics/dates";
 import { todayIn } from "@/lib/engine/periods/period";
 import { applyChange } from "@/lib/engine/periods/settle";
 import type { StoredBudget } from "@/lib/storage/stored-format";
 import { useAppStore } from "@/lib/store";
-import type { Budget, BudgetWithHistory, Change, Day, Moment } from "@/types";
+import type { Budget, BudgetWithHistory, Day, Moment } from "@/types";
 
 /** The clock's day, or the open period's first if the clock is before it. */
 export const useToday = (): Day =>
@@ -27,13 +28,9 @@ export function useDeferredBudget(): ReturnType<typeof useBudget> {
 }
 
 /** A preview runs the change that Save will, and then throws it away. */
-export const previewMoment = (today: Day): Moment => ({
-  today,
-  now: `${today}T00:00:00Z`,
-});
-
-export const preview = (
+export const preview = <Result extends Budget>(
   budget: BudgetWithHistory,
-  change: Change,
+  change: (budget: BudgetWithHistory, moment: Moment) => Result,
   today: Day
-): Budget => applyChange(budget, change, previewMoment(today));
+): Result =>
+  applyChange(budget, change, { today, now: `${addDays(today, 1)}T12:00:00Z` });

@@ -1,9 +1,13 @@
+import { stopSeries } from "@/lib/engine/bills/bills";
+import { paymentsOf } from "@/lib/engine/bills/series";
+import { deleteExpense } from "@/lib/engine/entries/expenses";
+import { deleteReceipt } from "@/lib/engine/entries/receipts";
 import { newId } from "@/lib/new-id";
-import { actions } from "@/lib/store";
-import type { BillSeries, Expense, Receipt } from "@/types";
+import { actions, useAppStore } from "@/lib/store";
+import type { Change, Expense, Receipt } from "@/types";
 
-import { useCopy } from "./use-copy";
-import { useMoney } from "./use-money";
+import { useCopy, useMoney } from "./use-copy";
+import { useFailureToast } from "./use-task";
 
 /** Each asks first, and resolves to whether anything was removed. */
 export function useRemoval() {
@@ -11,10 +15,18 @@ export function useRemoval() {
   const text = copy.bills;
   const money = useMoney();
 
-  const done = (message: string) => {
-    actions.showToast({ message });
+  const toastFailure = useFailureToast();
+  async function remove(change: Change, message: string): Promise<boolean> {
+    const undo = await actions.commitUndoably(change);
+    actions.showToast({
+      message,
+      action: {
+        label: copy.category.undo,
+        run: () => void undo().catch(toastFailure),
+      },
+    });
     return true;
-  };
+  }
 
   async function deleteOne(
     record: Expense | Receipt,
@@ -30,14 +42,25 @@ export function useRemoval() {
       isDestructive: true,
     };
     if (!isSure && !(await actions.confirm(question))) return false;
-    await ("kind" in record ? actions.deleteReceipt : actions.deleteExpense)(
-      record.id
+    return remove(
+      (budget) =>
+        ("kind" in record ? deleteReceipt : deleteExpense)(budget, record.id),
+      copy.expense.deleted
     );
-    return done(copy.expense.deleted);
   }
 
-  async function stop(series: BillSeries, from?: Expense): Promise<boolean> {
-    const question = series.instalments
+  /** "Stop repeating" spares a payment whose day has come; a deletion does not. */
+  async function stop(bill: Expense, isDeletion = false): Promise<boolean> {
+    const { budget } = useAppStore.getState();
+    const { today } = actions.readClock();
+    const from =
+      (!isDeletion &&
+        budget &&
+        paymentsOf(budget, bill).find(
+          ({ date }) => date > today && date >= bill.date
+        )) ||
+      bill;
+    const question = bill.instalments
       ? {
           title: text.stopInstalments,
           body: text.stopInstalmentsBody,
@@ -46,27 +69,21 @@ export function useRemoval() {
         }
       : {
           title: text.stopTitle,
-          body: text.stopBody,
+          body: text.stopBody(copy.dates.full(from.date)),
           yes: text.stop,
           isDestructive: true,
         };
     const answer =
-      from && !series.instalments ? "yes" : await actions.ask(question);
+      isDeletion && !bill.instalments ? "yes" : await actions.ask(question);
     if (!answer) return false;
-    const payOffId =
-      series.instalments && answer === "yes" ? newId() : undefined;
-    await actions.stopSeries({
-      seriesId: series.id,
-      fromId: from?.id,
-      payOffId,
-    });
-    return done(text.stopped);
+    const payOffId = bill.instalments && answer === "yes" ? newId() : undefined;
+    return remove(
+      (before, at) => stopSeries(before, { fromId: from.id, payOffId }, at),
+      text.stopped
+    );
   }
 
-  async function deleteOccurrence(
-    bill: Expense,
-    series: BillSeries
-  ): Promise<boolean> {
+  async function deleteOccurrence(bill: Expense): Promise<boolean> {
     const answer = await actions.ask({
       title: text.deleteWhich,
       yes: text.onlyThis,
@@ -74,7 +91,7 @@ export function useRemoval() {
       isDestructive: true,
     });
     if (!answer) return false;
-    return answer === "yes" ? deleteOne(bill, true) : stop(series, bill);
+    return answer === "yes" ? deleteOne(bill, true) : stop(bill, true);
   }
 
   return { deleteOne, deleteOccurrence, stop };

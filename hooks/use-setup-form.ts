@@ -1,84 +1,91 @@
 import { useState } from "react";
 
-import { attempt } from "@/lib/engine/basics/refusal";
-import { recommendShares } from "@/lib/engine/categories/coach";
+import { earlier } from "@/lib/engine/basics/dates";
+import { recommendShares, type Shares } from "@/lib/engine/categories/shares";
 import { changePlan, startBudget } from "@/lib/engine/periods/plan";
-import { settle } from "@/lib/engine/periods/settle";
+import { makeLast } from "@/lib/engine/periods/varying-pay";
 import {
   openingValues,
   readPlan,
-  sharesAfter,
-  STEPS,
   type SetupValues,
+  sharesAfter,
+  type Step,
+  stepsFor,
 } from "@/lib/input/setup-values";
+import { newId } from "@/lib/new-id";
 import { actions } from "@/lib/store";
-import type { BudgetWithHistory, Day } from "@/types";
+import type { Budget, BudgetWithHistory, Day, Moment } from "@/types";
 
-import { preview, previewMoment } from "./use-budget";
+import { useToday } from "./use-budget";
 import { useCopy } from "./use-copy";
-import { useDraft } from "./use-draft";
-import { useForm } from "./use-form";
-import { useLeaveGuard } from "./use-leave-guard";
+import { useScreenForm } from "./use-form";
 
 /** The steps of first setup or, given the current budget, of a replay. */
-export function useSetupForm(today: Day, current?: BudgetWithHistory) {
+export function useSetupForm(current?: BudgetWithHistory) {
   const copy = useCopy();
-  const [opening] = useState(() => openingValues(current));
-  const draft = useDraft(opening);
-  const [index, setIndex] = useState(0);
-  const { values } = draft;
-  const step = STEPS[index] ?? "shares";
-
-  const previewOf = (given: SetupValues) =>
-    attempt(() => {
-      const plan = readPlan(given, index, today, current);
-      const moment = previewMoment(today);
-      return current
-        ? preview(current, (b, at) => changePlan(b, plan, at), today)
-        : settle(startBudget("preview", plan, moment), moment);
-    });
-  const previewed = previewOf(values);
-  const form = useForm(previewed.refusal);
-  const leave = useLeaveGuard(current !== undefined && draft.isEdited);
-
-  const save = async () => {
-    const plan = readPlan(values, index, today, current);
-    if (!current) return actions.startBudget(plan);
-    await actions.changePlan(plan);
-    leave();
-    actions.showToast({ message: copy.settings.planSaved });
-  };
-  const goTo = (next: number, changes: Partial<SetupValues> = {}) => {
-    form.reset();
-    draft.set(changes);
-    setIndex(next);
-  };
-  const answered = () => ({
-    ...sharesAfter(values, recommendShares(values.answers)),
-    hasAnswered: true,
+  const clockDay = useToday();
+  // The day on which the balance was given, so that midnight refuses no date that was entered.
+  const [begunOn, setBegunOn] = useState<Day>();
+  const today = earlier(clockDay, begunOn ?? clockDay);
+  const [id] = useState(newId);
+  const [defaults] = useState(() => openingValues(current));
+  const [step, setStep] = useState<Step>("balance");
+  function change(values: SetupValues, before: Budget, moment: Moment) {
+    const at = current
+      ? moment
+      : { ...moment, today: earlier(today, moment.today) };
+    const plan = readPlan(values, step, at.today, current);
+    if (current) return changePlan(before, plan, at);
+    const picked =
+      values.rhythm === "varies" ? values.nextIncomeDate : plan.nextIncomeDate;
+    return makeLast(
+      step === "balance" ? plan.nextIncomeDate : picked,
+      at.today,
+      at,
+      (nextIncomeDate) => startBudget(id, { ...plan, nextIncomeDate }, at)
+    );
+  }
+  const form = useScreenForm({
+    defaults,
+    change,
+    commit: current ? actions.commit : actions.start,
+    guards: () => current !== undefined,
+    onSaved: () =>
+      current && actions.showToast({ message: copy.settings.planSaved }),
   });
+  const { values } = form;
+  const steps = stepsFor(values.rhythm, current !== undefined);
+  const index = steps.indexOf(step);
+  const setIndex = (next: number) => setStep(steps[next] ?? step);
 
+  function leaveQuestions(shares: Shares, hasAnswered: boolean) {
+    form.set({ ...sharesAfter(values, shares), hasAnswered });
+    setIndex(index + 1);
+  }
+  function next() {
+    if (step === "shares") return form.save();
+    if (!form.check()) return;
+    if (!current) setBegunOn(today);
+    if (step === "questions")
+      leaveQuestions(recommendShares(values.answers), true);
+    else setIndex(index + 1);
+  }
   return {
     step,
     index,
-    draft,
+    stepCount: steps.length,
+    today,
+    /** The open period's first day, in a replay. */
+    startedOn: current?.open.period.startDate,
     form,
     /** The amounts hold even while the shares do not add up. */
-    planned:
-      previewed.value ?? previewOf({ ...values, shares: opening.shares }).value,
-    next: () =>
-      form.submit(() =>
-        step === "shares"
-          ? save()
-          : goTo(index + 1, step === "questions" ? answered() : {})
-      ),
-    skip: () =>
-      goTo(index + 1, {
-        ...sharesAfter(values, opening.shares),
-        hasAnswered: false,
-      }),
-    back: index > 0 ? () => goTo(index - 1) : undefined,
+    planned: form.after ?? form.afterWith({ shares: defaults.shares }),
+    next,
+    skip: () => leaveQuestions(defaults.shares, false),
+    back: index > 0 ? () => setIndex(index - 1) : undefined,
   };
 }
 
-export type SetupForm = ReturnType<typeof useSetupForm>;
+export interface StepProps {
+  setup: ReturnType<typeof useSetupForm>;
+}

@@ -1,4 +1,4 @@
-import { addDays } from "@/lib/engine/basics/days";
+import { addDays } from "@/lib/engine/basics/dates";
 import type { Day, Moment } from "@/types";
 
 import { offsetAt, refreshTimeZone } from "./time-zone";

@@ -1,7 +1,5 @@
 import { chromium } from "@playwright/test";
 
-import { en } from "@/constants/copy/en";
-import { ko } from "@/constants/copy/ko";
 import { AppDriver } from "@/tests/support/app-driver";
 import { launchOptions, PHONE } from "@/tests/support/chromium";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
@@ -14,26 +12,20 @@ const history = JSON.stringify(
 /** The generated memos are in both languages; each set of pictures has one. */
 const EDITIONS = {
   en: {
-    copy: en,
     memos: { 점심: "Lunch", 편의점: "Snacks", 월세: "Rent", 통신비: "Phone" },
   },
-  ko: { copy: ko, memos: { Coffee: "커피", Groceries: "장보기" } },
+  ko: { memos: { Coffee: "커피", Groceries: "장보기" } },
 };
 
 async function shootIn(language, browser, url) {
-  const { copy, memos } = EDITIONS[language];
+  const { memos } = EDITIONS[language];
   const page = await browser.newPage({
     ...PHONE,
     locale: language,
     deviceScaleFactor: 2,
   });
   const app = new AppDriver(page, url);
-  const shoot = async (name, top) => {
-    if (top)
-      await app.text(new RegExp(`^${top}$`)).evaluate((title) => {
-        title.style.scrollMargin = "28px";
-        title.scrollIntoView();
-      });
+  const shoot = async (name) => {
     await page.waitForTimeout(1_500);
     await page.screenshot({ path: `docs/screenshots/${language}/${name}.png` });
   };
@@ -45,11 +37,20 @@ async function shootIn(language, browser, url) {
   await app.launch(HISTORY_TODAY);
   await app.id("today-limit").waitFor();
   await shoot("today");
-  await shoot("categories", copy.today.week);
+
   await app.tap("tab-calendar");
   await shoot("calendar");
-  await app.tap("tab-flow", "month-previous");
-  await shoot("month", copy.flow.summary);
+  await app.tap("tab-flow", "flow-months", "month-previous");
+  await shoot("month");
+  await app.tap(
+    "tab-today",
+    "open-settings",
+    "theme-light",
+    "back",
+    "category-row-food",
+    "transfer-open"
+  );
+  await shoot("categories");
 }
 
 /** Retakes the READMEs' pictures from the web build, on generated data. */

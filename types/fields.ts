@@ -1,20 +1,16 @@
-import * as z from "zod";
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { z } from "zod";
 
 import {
+  FIRST_YEAR,
   LAST_DAY_OF_MONTH,
+  LAST_YEAR,
   MAX_EXPENSE,
+  MAX_MEMO_LENGTH,
   MAX_STORED_AMOUNT,
+  MAX_WEIGHT,
 } from "@/constants/bounds";
 import { CATEGORIES, METHODS } from "@/constants/categories";
-
-import {
-  fitsMemo,
-  isDay,
-  isInstant,
-  isTimeOfDay,
-  isWeight,
-  isWholePercent,
-} from "./values";
 
 /** What a value failed to be: a code, which the catalogue puts into words. */
 export type Requirement =
@@ -30,8 +26,7 @@ export type Requirement =
         | "share"
         | "memo"
         | "someWeight"
-        | "twoCategories"
-        | "receiptSign";
+        | "twoCategories";
     };
 
 export const requires = (requirement: Requirement) => ({ params: requirement });
@@ -67,6 +62,43 @@ export const whole = (min: number, max: number) =>
     min,
     max,
   });
+
+// What a single value may be. The schemas and the engine both ask here.
+
+const DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const TIME_IN_INSTANT =
+  /^.{10}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+/** Marks can be piled on one character without end; no emoji needs more. */
+const LONGEST_CHARACTER = 16;
+
+export function isDay(text: string): boolean {
+  if (!DATE.test(text)) return false;
+  const year = Number(text.slice(0, 4));
+  if (year < FIRST_YEAR || year > LAST_YEAR) return false;
+  const date = Number(text.slice(8));
+  return date <= 28 || new Date(text).getUTCDate() === date;
+}
+
+const isInstant = (text: string): boolean =>
+  TIME_IN_INSTANT.test(text) && isDay(text.slice(0, 10));
+
+export const isTimeOfDay = (text: string): boolean =>
+  /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+
+const isWholeNumberOf = (parts: number, value: number): boolean =>
+  Math.abs(value * parts - Math.round(value * parts)) < 1e-9;
+
+export const isWeight = (weight: number): boolean =>
+  weight >= 0 && weight <= MAX_WEIGHT && isWholeNumberOf(10, weight);
+
+const isWholePercent = (share: number): boolean =>
+  share >= 0 && share <= 1 && isWholeNumberOf(100, share);
+
+/** Counts characters as a reader sees them. */
+export const fitsMemo = (memo: string): boolean =>
+  memo.length <= MAX_MEMO_LENGTH ||
+  (memo.length <= MAX_MEMO_LENGTH * LONGEST_CHARACTER &&
+    countGraphemes(memo) <= MAX_MEMO_LENGTH);
 
 export const field = {
   id: z.string(),

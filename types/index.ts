@@ -27,12 +27,16 @@ export type Language = (typeof LANGUAGES)[number];
 export type PerCategory<Value> = Record<Category, Value>;
 
 export type Settings = z.infer<typeof records.settingsSchema>;
-export type Period = z.infer<typeof records.periodSchema>;
+export type PaySchedule = z.infer<typeof records.scheduleSchema>;
+export type Period = z.infer<typeof records.openPeriodSchema>;
+export type ClosedPeriod = z.infer<typeof records.closedPeriodSchema>;
 export type CloseChoices = z.infer<typeof records.closeChoicesSchema>;
-export type CategoryBudget = z.infer<typeof records.categoryBudgetSchema>;
+
 export type Expense = z.infer<typeof records.expenseSchema>;
 export type BillSeries = z.infer<typeof records.billSeriesSchema>;
 export type Receipt = z.infer<typeof records.receiptSchema>;
+export type Refund = Extract<Receipt, { kind: "refund" }>;
+export type Match = Extract<Receipt, { kind: "correction" }>;
 export type Transfer = z.infer<typeof records.transferSchema>;
 export type CoachAnswers = z.infer<typeof records.coachAnswersSchema>;
 export type PeriodReport = z.infer<typeof records.reportSchema>;
@@ -40,10 +44,34 @@ export type PeriodReport = z.infer<typeof records.reportSchema>;
 export type Ledger = z.infer<typeof budget.ledgerSchema>;
 export type ClosedLedger = z.infer<typeof budget.closedLedgerSchema>;
 export type Budget = z.infer<typeof budget.budgetSchema>;
-export type PeriodDigest = z.infer<typeof budget.digestSchema>;
 
-export type Weights = Pick<Settings, "weekdayWeight" | "weekendWeight">;
-export type PeriodOutline = PeriodDigest["period"];
+export type Weights = Pick<
+  Settings,
+  "weekdayWeight" | "weekendWeight" | "holidaysAsWeekend"
+>;
+
+export interface UsualEntry extends Pick<
+  Expense,
+  "amount" | "category" | "method" | "memo"
+> {
+  count: number;
+}
+
+/** What can be known of a closed period without reading it. */
+export interface PeriodDigest extends Pick<PeriodReport, "goalMet"> {
+  /** By how much the goal was met or missed. */
+  margin: number;
+  period: Pick<
+    ClosedPeriod,
+    "id" | "startDate" | "arrivedOn" | "savingsGoal" | "pay" | "closedAt"
+  >;
+  creditTotal: number;
+  lastCreditOn?: Day;
+  /** Kept for the last few periods only. */
+  commonEntries?: UsualEntry[];
+  spentByMonth: Record<Month, number>;
+  extraIncomeByMonth: Record<Month, number>;
+}
 
 export interface BudgetWithHistory extends Budget {
   /** Closed periods, oldest first. */
@@ -54,6 +82,7 @@ export interface BudgetWithHistory extends Budget {
 export interface Revision extends Budget {
   justClosed?: ClosedLedger;
   justReopened?: boolean;
+  justExported?: boolean;
 }
 
 /** All of the user's data, as a backup holds it. */

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import { z } from "zod";
 
 import {
   FIRST_YEAR,
@@ -11,18 +11,18 @@ import {
   MIN_INSTALMENTS,
 } from "@/constants/bounds";
 import {
-  CATEGORIES,
   CULTURE_ANSWERS,
   LANGUAGES,
   RHYTHMS,
   SHOPPING_ANSWERS,
+  THEMES,
   TRANSPORT_ANSWERS,
 } from "@/constants/categories";
 
 import { field, requires, whole } from "./fields";
 
-// A field added here is typed, stored, backed up and salvaged with no other
-// edit. Objects are strict, so a garbled name is damage and not a lost value.
+// docs/formats.md has the recipe for adding a field. Objects are strict, so a
+// garbled name is damage and not a lost value.
 
 const {
   id,
@@ -38,12 +38,16 @@ const {
   memo,
 } = field;
 const instalments = whole(MIN_INSTALMENTS, MAX_INSTALMENTS).optional();
+/** A match of the record's own day which, the user says, holds it already. */
+const heldBy = id.optional();
+const everyMonths = z.literal([1, 3, 12]);
 const MOST_OCCURRENCES = 12 * (LAST_YEAR - FIRST_YEAR + 1);
 
 export const settingsSchema = z
   .strictObject({
     weekdayWeight: field.weight,
     weekendWeight: field.weight,
+    holidaysAsWeekend: flag,
     reminderEnabled: z.boolean(),
     reminderTime: field.time,
     lastMethod: method,
@@ -52,10 +56,13 @@ export const settingsSchema = z
     lastCategory: category.optional(),
     amountsHidden: flag,
     language: z.enum(LANGUAGES).optional(),
+    theme: z.enum(THEMES).optional(),
     cardClosingDay: dayOfMonth.optional(),
     cardPaymentDay: dayOfMonth.optional(),
     savedElsewhere: won.optional(),
     billsAsked: flag,
+    /** Set when data from before money was kept for later first keeps some. */
+    explainsKept: flag,
     /** The user has answered for the days before this one. */
     caughtUpOn: day.optional(),
   })
@@ -70,53 +77,85 @@ export const closeChoicesSchema = z.strictObject({
   makesUsual: flag,
   savedSoFar: won.optional(),
   toSave: won.optional(),
+  /** The pay of paydays that the arrival has passed. */
+  skippedPay: won.optional(),
 });
 
-export const periodSchema = z.strictObject({
+export const scheduleSchema = z.strictObject({
+  rhythm: z.enum(RHYTHMS),
+  payday: dayOfMonth,
+  /** Any one usual payday, which fixes the weekday and the fortnight. */
+  usualPayDate: day,
+  businessDayBefore: z.boolean(),
+});
+
+const eachCategory = <Value extends z.ZodType>(value: Value) =>
+  z.record(category, value);
+
+export const openPeriodSchema = z.strictObject({
   id,
   startDate: day,
+  /** When the pay is now expected. */
   nextIncomeDate: day,
+  /** The income date that it opened with, unless the schedule has changed since. */
+  dueOn: day,
+  postponements: whole(0, MAX_POSTPONEMENTS),
   startBalance: signedWon,
   expectedIncome: won.optional(),
+  /** The last three of the expected income and the pays since, of which the lowest is the usual pay. */
+  recentPays: z.array(won),
+  /** The day as of which `kept` is worked out. */
+  plannedOn: day.optional(),
+  /** K: what it keeps for later bills. */
+  kept: won.optional(),
+  /** The earliest of those bills, and how many others there are. */
+  keptFor: z
+    .strictObject({ date: day, category, memo, isCardBill: flag, others: won })
+    .optional(),
+  /** The payday form of a close that was undone, and the day of the undo. */
+  undone: z
+    .strictObject({
+      on: day,
+      arrivedOn: day,
+      pay: won,
+      choices: closeChoicesSchema,
+    })
+    .optional(),
   savingsGoal: won,
   /** The part of the goal that was saved before this period. */
-  savedSoFar: won.optional(),
-  status: z.enum(["open", "closed"]),
-  closedAt: instant.optional(),
-  actualIncome: won.optional(),
-  rhythm: z.enum(RHYTHMS).optional(),
-  payday: dayOfMonth.optional(),
-  /** Any one usual payday, which fixes the weekday and the fortnight. */
-  usualPayDate: day.optional(),
-  fridayBefore: flag,
-  postponements: whole(0, MAX_POSTPONEMENTS).optional(),
-  /** The income date before the first "Not yet". */
-  firstDueDate: day.optional(),
-  /** The income date just before the close replaced it with the arrival. */
-  plannedIncomeDate: day.optional(),
-  closeChoices: closeChoicesSchema.optional(),
+  savedSoFar: won,
+  schedule: scheduleSchema,
+  /** Whole percents. */
+  shares: eachCategory(whole(0, 100)),
 });
 
-export const categoryBudgetSchema = z.strictObject({
-  id,
-  periodId: id,
-  category,
-  share: field.share,
-  limit: signedWon,
+/** A period as it stood just before its close, and the pay that closed it. */
+export const closedPeriodSchema = openPeriodSchema.extend({
+  arrivedOn: day,
+  pay: won,
+  closedAt: instant.optional(),
+  /** The match that the pay moved. */
+  payHeldBy: heldBy,
+  choices: closeChoicesSchema,
 });
 
 export const expenseSchema = z.strictObject({
   id,
-  periodId: id,
   date: day,
   amount: price,
   category,
   method,
   memo,
   fixed: flag,
+  /** It was entered as spending, and is a bill only because it was dated ahead. */
+  byDate: flag,
+  /** It pays for card purchases made before setup. */
+  isCardBill: flag,
+  heldBy,
   /** For a repeating bill: its series, and its place in it, from 1. */
   seriesId: id.optional(),
   occurrence: whole(1, MOST_OCCURRENCES).optional(),
+  everyMonths: everyMonths.optional(),
   instalments,
   createdAt: instant,
   updatedAt: instant,
@@ -126,9 +165,11 @@ export const billSeriesSchema = z.strictObject({
   id,
   firstMonth: field.month,
   dayOfMonth,
-  /** Each month's, or the total of the instalments. */
-  amount: price,
+  everyMonths: everyMonths.default(1),
+  /** Where it ends. Without them, it goes on until it is stopped. */
   instalments,
+  /** Each payment's, or the total of the instalments. */
+  amount: price,
   category,
   method,
   memo,
@@ -137,29 +178,35 @@ export const billSeriesSchema = z.strictObject({
   createdAt: instant,
 });
 
-export const receiptSchema = z
-  .strictObject({
-    id,
-    periodId: id,
-    kind: z.enum(["income", "refund", "correction"]),
-    date: day,
-    amount: signedWon,
-    /** A refund without it is for something earlier. */
+const received = z.strictObject({
+  id,
+  date: day,
+  amount: whole(1, MAX_STORED_AMOUNT),
+  memo,
+  heldBy,
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const receiptSchema = z.discriminatedUnion("kind", [
+  received.extend({ kind: z.literal("income") }),
+  received.extend({
+    kind: z.literal("refund"),
+    /** Missing where it is for something earlier. */
     expenseId: id.optional(),
     toCard: flag,
-    memo,
-    createdAt: instant,
-    updatedAt: instant,
-  })
-  .refine(
-    ({ kind, amount }) => (kind === "correction" ? amount !== 0 : amount > 0),
-    requires({ kind: "receiptSign" })
-  );
+  }),
+  received.extend({
+    kind: z.literal("correction"),
+    amount: signedWon,
+    /** An undo has moved it, so it holds the next pay that arrives on its own day. */
+    awaitsPay: flag,
+  }),
+]);
 
 export const transferSchema = z
   .strictObject({
     id,
-    periodId: id,
     fromCategory: category,
     toCategory: category,
     amount: whole(1, MAX_STORED_AMOUNT),
@@ -171,7 +218,6 @@ export const transferSchema = z
   );
 
 export const dayLimitSchema = z.strictObject({
-  periodId: id,
   date: day,
   limit: won,
   base: won.optional(),
@@ -190,15 +236,9 @@ export const coachAnswersSchema = z.strictObject({
 const outcome = z.strictObject({ limit: signedWon, spent: won });
 
 export const reportSchema = z.strictObject({
-  periodId: id,
   plannedSpend: signedWon,
   actualSpend: won,
-  perCategory: z.strictObject(
-    Object.fromEntries(CATEGORIES.map((name) => [name, outcome])) as Record<
-      (typeof CATEGORIES)[number],
-      typeof outcome
-    >
-  ),
+  perCategory: eachCategory(outcome),
   savedVsPlan: signedWon,
   goalMet: z.boolean(),
 });

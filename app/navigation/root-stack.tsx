@@ -5,25 +5,27 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
+import { useTheme } from "react-native-paper";
 
-import { Later } from "@/app/later";
-import { navigationTheme } from "@/constants/library-themes";
-import { palette } from "@/constants/theme";
+import { navigationThemeOf } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
 
-import { BackButton, eyeInHeader, HEADER_OPTIONS } from "./header-parts";
 import { MainTabs } from "./main-tabs";
-import { navigationRef } from "./navigation-ref";
-import type { Routes } from "./routes";
-import { stackLayout } from "./screen-layouts";
+import { navigationRef, type Routes } from "./routes";
+import {
+  BackButton,
+  eyeInHeader,
+  HEADER_OPTIONS,
+  stackLayout,
+} from "./screen-parts";
+import { screens } from "./screens";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const OPTIONS: NativeStackNavigationOptions = {
   ...HEADER_OPTIONS,
-  headerLeft: ({ canGoBack }) => canGoBack && <BackButton />,
+  headerLeft: ({ canGoBack }) => (canGoBack ? <BackButton /> : null),
   headerBackVisible: false,
-  contentStyle: { backgroundColor: palette.background },
   // On the web, a FlashList on a hidden screen mounts every row. On phones,
   // a native modal would cover the sheets and the dialog.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
@@ -35,21 +37,33 @@ interface RootStackProps {
 
 export function RootStack({ stage }: RootStackProps): ReactElement {
   const copy = useCopy();
-  const form = (title: string) => ({ title, headerRight: eyeInHeader });
+  const screen = (
+    name: keyof Routes & keyof typeof screens,
+    title: string,
+    options?: NativeStackNavigationOptions
+  ) => (
+    <Stack.Screen
+      name={name}
+      getComponent={screens[name]}
+      options={{ title, ...options }}
+    />
+  );
+  const theme = useTheme();
+  const withEye = { headerRight: eyeInHeader };
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={navigationTheme}
+      theme={navigationThemeOf(theme)}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={OPTIONS} screenLayout={stackLayout}>
-        {stage === "setup" && (
-          <Stack.Screen
-            name="Setup"
-            component={Later.Setup}
-            options={{ title: copy.appName }}
-          />
-        )}
+      <Stack.Navigator
+        screenOptions={{
+          ...OPTIONS,
+          contentStyle: { backgroundColor: theme.colors.background },
+        }}
+        screenLayout={stackLayout}
+      >
+        {stage === "setup" && screen("Setup", copy.appName)}
         {stage === "budget" && (
           <>
             <Stack.Screen
@@ -59,82 +73,36 @@ export function RootStack({ stage }: RootStackProps): ReactElement {
             />
             <Stack.Screen
               name="Entry"
-              component={Later.Entry}
+              getComponent={screens.Entry}
               options={({ route: { params } }) => ({
-                ...form(
-                  params.expense || params.receipt
-                    ? copy.expense.edit
-                    : copy.expense.newEntry
-                ),
+                ...withEye,
+                title:
+                  copy.expense[
+                    params.expense || params.receipt ? "edit" : "newEntry"
+                  ],
                 animation: "slide_from_bottom",
               })}
             />
             <Stack.Screen
-              name="Expenses"
-              component={Later.Expenses}
-              options={{ title: copy.expense.listTitle }}
-            />
-            <Stack.Screen
               name="Category"
-              component={Later.Category}
+              getComponent={screens.Category}
               options={({ route }) => ({
                 title: copy.categories[route.params.category],
               })}
             />
-            <Stack.Screen
-              name="Bills"
-              component={Later.Bills}
-              options={{ title: copy.bills.title }}
-            />
-            <Stack.Screen
-              name="Match"
-              component={Later.Match}
-              options={form(copy.match.title)}
-            />
-            <Stack.Screen
-              name="CardDates"
-              component={Later.CardDates}
-              options={{ title: copy.card.title }}
-            />
-            <Stack.Screen
-              name="Payday"
-              component={Later.Payday}
-              options={form(copy.today.incomeArrived)}
-            />
-            <Stack.Screen
-              name="History"
-              component={Later.History}
-              options={{ title: copy.period.history }}
-            />
-            <Stack.Screen
-              name="Report"
-              component={Later.Report}
-              options={{ title: copy.period.report }}
-            />
-            <Stack.Screen
-              name="Settings"
-              component={Later.Settings}
-              options={{ title: copy.settings.title }}
-            />
-            <Stack.Screen
-              name="Plan"
-              component={Later.Plan}
-              options={form(copy.settings.changePlan)}
-            />
-            <Stack.Screen
-              name="Coach"
-              component={Later.Coach}
-              options={form(copy.setup.replayTitle)}
-            />
+            {screen("Expenses", copy.expense.listTitle)}
+            {screen("Bills", copy.bills.title)}
+            {screen("Match", copy.match.title, withEye)}
+            {screen("CardDates", copy.card.title)}
+            {screen("Payday", copy.today.incomeArrived, withEye)}
+            {screen("History", copy.period.history)}
+            {screen("Report", copy.period.report)}
+            {screen("Settings", copy.settings.title)}
+            {screen("Plan", copy.settings.changePlan, withEye)}
+            {screen("Coach", copy.setup.replayTitle, withEye)}
           </>
         )}
-        {stage !== "setup" && (
-          <Stack.Screen
-            name="Recovery"
-            component={Later.Recovery}
-            options={{ title: copy.recovery.title }}
-          />
-        )}
+        {stage !== "setup" && screen("Recovery", copy.recovery.title)}
       </Stack.Navigator>
     </NavigationContainer>
   );

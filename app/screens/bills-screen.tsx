@@ -1,20 +1,17 @@
 import type { ReactElement } from "react";
 
-import { AddEntryButton } from "@/components/expenses/add-expense";
 import { EntryRow } from "@/components/expenses/entry-row";
-import { FormFooter } from "@/components/form/form-footer";
+import { AddEntryButton } from "@/components/expenses/expense-list";
+import { FormFooter } from "@/components/form/form-screen";
 import { TitledCard } from "@/components/ui/card";
-import { CardStack } from "@/components/ui/card-stack";
-import { EmptyList } from "@/components/ui/empty-list";
 import { Figure } from "@/components/ui/figure";
-import { FoldedList } from "@/components/ui/folded-list";
-import { Screen } from "@/components/ui/screen";
-import { palette } from "@/constants/theme";
+import { EmptyList, FoldedList } from "@/components/ui/lists";
+import { CardStack, Screen } from "@/components/ui/screen";
 import { useBudget } from "@/hooks/use-budget";
-import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
-import { billsOverview } from "@/lib/engine/bills/overview";
+import { useCopy, useMoney } from "@/hooks/use-copy";
+import { billsOverview } from "@/lib/engine/bills/bills";
 import { expenseEntries } from "@/lib/engine/entries/lists";
+import { provisions } from "@/lib/engine/limits/kept";
 
 const SECTIONS = [
   ["toCome", "calendar-clock"],
@@ -23,10 +20,16 @@ const SECTIONS = [
 ] as const;
 
 export function BillsScreen(): ReactElement {
-  const text = useCopy().bills;
+  const copy = useCopy();
+  const text = copy.bills;
   const money = useMoney();
   const { budget, today } = useBudget();
   const overview = billsOverview(budget, today);
+  const provided = provisions(budget, today);
+  function noteFor(id: string) {
+    const kept = provided.find(({ bill }) => bill.id === id)?.kept;
+    return kept === undefined ? undefined : copy.kept.soFar(money.won(kept));
+  }
   const sections = SECTIONS.filter(([name]) => overview[name].length > 0);
   return (
     <Screen
@@ -51,9 +54,9 @@ export function BillsScreen(): ReactElement {
           <TitledCard
             icon="repeat"
             title={text.monthlyTotal}
-            accent={palette.blue}
+            accent="secondary"
           >
-            <Figure size={28} color={palette.blue} testID="bills-monthly-total">
+            <Figure size={28} color="secondary" testID="bills-monthly-total">
               {money.won(overview.monthlyTotal)}
             </Figure>
           </TitledCard>
@@ -73,6 +76,7 @@ export function BillsScreen(): ReactElement {
                   entry={entry}
                   isBare
                   showsDate
+                  note={noteFor(entry.record.id)}
                   testID="bill-row"
                 />
               )}

@@ -1,24 +1,36 @@
-import { useState, type ReactElement } from "react";
+import { type NavigationProp, useNavigation } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DayCard } from "@/components/calendar/day-card";
-import { MarksKey } from "@/components/calendar/marks-key";
-import { MonthGrid } from "@/components/calendar/month-grid";
-import { HistoryPending } from "@/components/recovery/history-pending";
+import { navigate } from "@/app/navigation/routes";
+import {
+  dayTitle,
+  MarksKey,
+  marksOf,
+  MonthGrid,
+} from "@/components/calendar/month-grid";
+import { EntryRow } from "@/components/expenses/entry-row";
+import { GapNotice, HistoryPending } from "@/components/periods/period-rows";
 import { AppText } from "@/components/ui/app-text";
-import { CardStack } from "@/components/ui/card-stack";
+import { IconButton } from "@/components/ui/button";
+import { TitledCard } from "@/components/ui/card";
+import { FoldedList } from "@/components/ui/lists";
 import { MonthSwitcher } from "@/components/ui/month-switcher";
-import { Screen } from "@/components/ui/screen";
+import { AmountRow, ValueRow } from "@/components/ui/row";
+import { CardStack, Screen, useRevealed } from "@/components/ui/screen";
 import { space } from "@/constants/theme";
-import { useBrowsedMonth } from "@/hooks/use-browsed-month";
-import { useDeferredBudget } from "@/hooks/use-budget";
-import { useCopy } from "@/hooks/use-copy";
-import { isWithin } from "@/lib/engine/basics/days";
-import { monthRange } from "@/lib/engine/basics/months";
-import { entriesOn } from "@/lib/engine/entries/lists";
+import { useDeferredBudget, useToday } from "@/hooks/use-budget";
+import { useCopy, useMoney } from "@/hooks/use-copy";
+import { useBrowsedMonth } from "@/hooks/use-history";
+import { isWithin, monthRange } from "@/lib/engine/basics/dates";
+import { withWaiting } from "@/lib/engine/entries/expenses";
+import { entriesOn, type Entry } from "@/lib/engine/entries/lists";
 import { monthsWithPlans } from "@/lib/engine/periods/history";
 import { heldRange } from "@/lib/engine/periods/period";
-import { calendarDays } from "@/lib/engine/summaries/calendar";
+import {
+  type CalendarDay,
+  calendarDays,
+} from "@/lib/engine/summaries/calendar";
 import type { Day } from "@/types";
 
 export function CalendarScreen(): ReactElement {
@@ -37,6 +49,17 @@ export function CalendarScreen(): ReactElement {
   const day =
     days.find(({ date }) => date === picked?.date) ??
     days.find(({ date }) => date === today);
+
+  const navigation =
+    useNavigation<NavigationProp<{ Calendar: { date?: Day } }>>();
+  const dateToAdd =
+    day && day.date === picked?.date && day.date >= budget.open.period.startDate
+      ? day.date
+      : undefined;
+  useEffect(
+    () => navigation.setParams({ date: dateToAdd }),
+    [navigation, dateToAdd]
+  );
 
   return (
     <Screen>
@@ -59,25 +82,103 @@ export function CalendarScreen(): ReactElement {
           )}
         </View>
         <HistoryPending closed={closed} />
+        <GapNotice range={monthRange(month)} />
         {day && !closed.isLoading && (
           <DayCard
             day={day}
-            entries={entriesOn([...closed.ledgers, budget.open], day.date)}
+            entries={entriesOn(
+              [...closed.ledgers, withWaiting(budget)],
+              day.date
+            )}
             canAdd={isWithin(day.date, heldRange(budget.open.period, today))}
             tap={picked}
           />
         )}
-        <View style={styles.key}>
-          <MarksKey />
-          <AppText kind="caption">{copy.calendar.cellKey}</AppText>
-        </View>
       </CardStack>
     </Screen>
+  );
+}
+
+interface DayCardProps {
+  day: CalendarDay;
+  entries: Entry[];
+  canAdd: boolean;
+  /** Each new one scrolls the figures into view. */
+  tap?: unknown;
+}
+
+function DayCard({ day, entries, canAdd, tap }: DayCardProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.calendar;
+  const money = useMoney();
+  const figures = useRevealed(tap);
+  const { date, isTracked, limit, spent, left, bills } = day;
+  const isAhead = date > useToday();
+  const marks = marksOf(day);
+  return (
+    <>
+      <View ref={figures} collapsable={false}>
+        <TitledCard
+          icon="calendar-today"
+          title={dayTitle(date, copy)}
+          action={
+            canAdd && (
+              <IconButton
+                icon="plus-circle"
+                color="primary"
+                label={text.addFor(copy.dates.short(date))}
+                onPress={() => navigate("Entry", { date })}
+                testID="day-add"
+              />
+            )
+          }
+          testID="day-card"
+        >
+          {marks.length > 0 && <MarksKey marks={marks} />}
+          {isTracked ? (
+            (limit !== undefined || !isAhead) && (
+              <ValueRow
+                label={isAhead ? text.projectedLimit : copy.limit}
+                value={limit === undefined ? text.noLimit : money.won(limit)}
+                testID="day-limit"
+              />
+            )
+          ) : (
+            <AppText color="onSurfaceVariant">{text.outside}</AppText>
+          )}
+          {isTracked && !isAhead && (
+            <AmountRow label={copy.spent} amount={spent} testID="day-spent" />
+          )}
+          {!isAhead && left !== undefined && (
+            <ValueRow
+              isTotal
+              label={text.difference}
+              value={
+                left < 0
+                  ? copy.category.overAmount(money.won(-left))
+                  : text.underBy(money.won(left))
+              }
+              color={left < 0 ? "error" : "primary"}
+              testID="day-difference"
+            />
+          )}
+          <AmountRow
+            isOptional
+            label={isAhead ? copy.flow.billsToCome : copy.bills.title}
+            amount={bills}
+          />
+        </TitledCard>
+      </View>
+      <FoldedList
+        key={date}
+        items={entries}
+        renderItem={(entry) => <EntryRow key={entry.record.id} entry={entry} />}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   // Seven columns need all the width there is.
   month: { marginHorizontal: -space.sm, marginTop: -space.sm },
-  key: { gap: space.xs },
 });

@@ -1,26 +1,20 @@
 import type { ReactElement } from "react";
 
-import { FormFooter } from "@/components/form/form-footer";
+import { FormScreen } from "@/components/form/form-screen";
 import { Stepper } from "@/components/form/stepper";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TitledCard } from "@/components/ui/card";
-import { CardStack } from "@/components/ui/card-stack";
 import { Notice } from "@/components/ui/notice";
-import { Screen } from "@/components/ui/screen";
 import { LAST_DAY_OF_MONTH } from "@/constants/bounds";
 import { useBudget } from "@/hooks/use-budget";
 import { useCopy } from "@/hooks/use-copy";
-import { useDraft } from "@/hooks/use-draft";
-import { useForm } from "@/hooks/use-form";
-import { useLeaveGuard } from "@/hooks/use-leave-guard";
-import { attempt } from "@/lib/engine/basics/refusal";
+import { useScreenForm } from "@/hooks/use-form";
 import {
   cardDatesOf,
   COMMON_CARD_DATES,
   setCardDates,
   statementDates,
-  type CardDates,
 } from "@/lib/engine/summaries/statements";
 import { actions } from "@/lib/store";
 
@@ -29,74 +23,52 @@ export function CardDatesScreen(): ReactElement {
   const text = copy.card;
   const { budget, today } = useBudget();
   const current = cardDatesOf(budget.settings);
-  const draft = useDraft(current ?? COMMON_CARD_DATES);
-  const previewed = attempt(() => {
-    setCardDates(budget, draft.values);
-    return statementDates(draft.values, today).at(-1);
+  const form = useScreenForm({
+    defaults: current ?? COMMON_CARD_DATES,
+    change: (dates, before) => setCardDates(before, dates),
   });
-  const form = useForm(previewed.refusal);
-  const leave = useLeaveGuard(draft.isEdited);
-  const example = previewed.value;
-
-  const store = (dates?: CardDates) => async () => {
-    await actions.setCardDates(dates);
-    leave();
-  };
+  const example = form.after && statementDates(form.values, today).at(-1);
+  const forget = () =>
+    actions
+      .commit((before) => setCardDates(before, undefined))
+      .then(form.leave);
   return (
-    <Screen
-      footer={
-        <FormFooter
-          error={form.error}
-          note={
-            example && (
-              <Notice
-                text={text.example(
-                  copy.dates.range(example),
-                  copy.dates.short(example.due)
-                )}
-                testID="card-example"
-              />
-            )
-          }
-        >
-          <Button
-            grows
-            title={copy.save}
-            isBusy={form.isBusy}
-            onPress={() => form.submit(store(draft.values))}
-            testID="card-save"
+    <FormScreen
+      form={form}
+      testID="card-save"
+      note={
+        example && (
+          <Notice
+            text={text.example(
+              copy.dates.range(example),
+              copy.dates.short(example.due)
+            )}
+            testID="card-example"
           />
-        </FormFooter>
+        )
       }
     >
-      <CardStack>
-        <TitledCard
-          icon="credit-card-clock-outline"
-          title={copy.methods.credit}
-        >
-          {(["closingDay", "paymentDay"] as const).map((name) => (
-            <Stepper
-              key={name}
-              label={text[name]}
-              value={draft.values[name]}
-              min={1}
-              max={LAST_DAY_OF_MONTH}
-              onChange={(day) => draft.set({ [name]: day })}
-              error={form.errorFor(name)}
-              testID={`card-${name}`}
-            />
-          ))}
-          <AppText kind="caption">{text.hint}</AppText>
-        </TitledCard>
-        {current && (
-          <Button
-            look="outlined"
-            title={text.forget}
-            onPress={() => form.run(store())}
-            testID="card-forget"
+      <TitledCard icon="credit-card-clock-outline" title={copy.methods.credit}>
+        {(["closingDay", "paymentDay"] as const).map((name) => (
+          <Stepper
+            key={name}
+            label={text[name]}
+            {...form.field(name)}
+            min={1}
+            max={LAST_DAY_OF_MONTH}
+            testID={`card-${name}`}
           />
-        )}
-      </CardStack>
-    </Screen>
+        ))}
+        <AppText kind="caption">{text.hint}</AppText>
+      </TitledCard>
+      {current && (
+        <Button
+          look="outlined"
+          title={text.forget}
+          onPress={() => form.run(forget)}
+          testID="card-forget"
+        />
+      )}
+    </FormScreen>
   );
 }

@@ -1,68 +1,80 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { Searchbar } from "react-native-paper";
 
 import type { ScreenProps } from "@/app/navigation/routes";
+import { detailsOf } from "@/components/expenses/entry-row";
 import {
   AddEntryButton,
+  ExpenseList,
   NoExpensesYet,
-} from "@/components/expenses/add-expense";
-import { ExpenseFilters } from "@/components/expenses/expense-filters";
-import { ExpenseList } from "@/components/expenses/expense-list";
-import { SearchBar } from "@/components/expenses/search-bar";
-import { FormFooter } from "@/components/form/form-footer";
-import { HistoryPending } from "@/components/recovery/history-pending";
-import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-import { EmptyList } from "@/components/ui/empty-list";
-import { Screen } from "@/components/ui/screen";
-import { ValueRow } from "@/components/ui/value-row";
-import { useBudget } from "@/hooks/use-budget";
-import { useClosedLedgers } from "@/hooks/use-closed-ledgers";
-import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
-import { monthRange } from "@/lib/engine/basics/months";
-import { attempt } from "@/lib/engine/basics/refusal";
+} from "@/components/expenses/expense-list";
 import {
+  categoryChoices,
+  type Choice,
+  ChoiceChips,
+  methodChoices,
+} from "@/components/form/choices";
+import { FormFooter } from "@/components/form/form-screen";
+import { HistoryPending } from "@/components/periods/period-rows";
+import { AppText, Icon } from "@/components/ui/app-text";
+import { Button, IconButton } from "@/components/ui/button";
+import { EmptyList } from "@/components/ui/lists";
+import { Notice } from "@/components/ui/notice";
+import { AmountRow, Row } from "@/components/ui/row";
+import { Screen } from "@/components/ui/screen";
+import { space } from "@/constants/theme";
+import { useBudget } from "@/hooks/use-budget";
+import { useCopy } from "@/hooks/use-copy";
+import { useClosedLedgers } from "@/hooks/use-history";
+import { monthRange } from "@/lib/engine/basics/dates";
+import { withWaiting } from "@/lib/engine/entries/expenses";
+import {
+  type EntryFilter,
   findEntries,
   spentIn,
-  type EntryFilter,
 } from "@/lib/engine/entries/lists";
 import { closedWithin } from "@/lib/engine/periods/history";
-import { readAmount } from "@/lib/input/read-amount";
+import { nameOf } from "@/lib/format";
+import { searchFor } from "@/lib/search";
 import { actions } from "@/lib/store";
-
-function searchFor(typed: string): EntryFilter["search"] {
-  const words = typed.trim();
-  return words
-    ? { words, amount: attempt(() => readAmount("amount", words)).value }
-    : undefined;
-}
 
 export function ExpensesScreen({
   route: { params },
 }: ScreenProps<"Expenses">): ReactElement {
   const copy = useCopy();
   const text = copy.expense;
-  const money = useMoney();
-  const { open, history } = useBudget().budget;
+  const { budget } = useBudget();
+  const { history } = budget;
   const [filter, setFilter] = useState<EntryFilter>({
     category: params?.category,
   });
   const [typed, setTyped] = useState("");
-  const search = searchFor(useDeferredValue(typed));
+  const query = useDeferredValue(typed);
+  const search = searchFor(query, (entry) => [
+    nameOf(entry.record, copy),
+    ...detailsOf(entry, copy),
+  ]);
   const range = params && monthRange(params.month);
 
   // A search goes through every period; a month's list, through its own.
   const closed = useClosedLedgers(
     range ? closedWithin(history, range) : search ? history : []
   );
-  const sources = closed.isLoading ? [] : [...closed.ledgers, open];
-  const entries = findEntries(sources, { ...filter, range, search });
+  const sources = closed.isLoading
+    ? []
+    : [...closed.ledgers, search ? withWaiting(budget) : budget.open];
+  const entries = findEntries(sources, { ...filter, range, isWanted: search });
   const { category, method } = filter;
   const filterNames = [
     category && copy.categories[category],
     method && copy.methods[method],
   ].filter(Boolean);
 
+  const hidden =
+    search && filterNames.length > 0
+      ? findEntries(sources, { isWanted: search }).length - entries.length
+      : 0;
   const clear = () => {
     setFilter({});
     setTyped("");
@@ -70,7 +82,7 @@ export function ExpensesScreen({
   const noMatch = (
     <EmptyList
       icon="filter-off-outline"
-      title={search ? text.notFound : text.noMatch}
+      title={search && !hidden ? text.notFound : text.noMatch}
     >
       <Button
         look="outlined"
@@ -94,13 +106,31 @@ export function ExpensesScreen({
       }
     >
       {!params && (
-        <SearchBar
+        <Searchbar
           value={typed}
-          onChange={setTyped}
+          onChangeText={setTyped}
+          placeholder={text.search}
+          aria-label={text.search}
+          searchAccessibilityLabel={text.search}
+          clearAccessibilityLabel={text.clearSearch}
+          icon={() => <Icon name="magnify" color="onSurfaceVariant" />}
+          right={() =>
+            typed !== "" && (
+              <IconButton
+                icon="close"
+                label={text.clearSearch}
+                onPress={() => setTyped("")}
+              />
+            )
+          }
+          autoCorrect={false}
+          style={styles.search}
+          testID="expense-search"
           onFocus={() => void actions.loadClosed(history)}
         />
       )}
       <ExpenseList
+        query={query}
         entries={entries}
         empty={closed.isLoading ? undefined : empty}
       >
@@ -109,11 +139,21 @@ export function ExpensesScreen({
         )}
         <ExpenseFilters filter={filter} onChange={setFilter} />
         <HistoryPending closed={closed} />
+        {hidden > 0 && (
+          <Row spread wraps>
+            <Notice text={text.hidden(hidden)} testID="search-hidden" />
+            <Button
+              look="plain"
+              title={text.clearFilters}
+              onPress={() => setFilter({})}
+            />
+          </Row>
+        )}
         {entries.length > 0 && (
-          <ValueRow
+          <AmountRow
             isTotal
             label={text.total(filterNames.join(" · "), search !== undefined)}
-            value={money.won(spentIn(entries))}
+            amount={spentIn(entries)}
             testID="list-total"
           />
         )}
@@ -121,3 +161,69 @@ export function ExpensesScreen({
     </Screen>
   );
 }
+
+interface ExpenseFiltersProps {
+  filter: EntryFilter;
+  onChange(filter: EntryFilter): void;
+}
+
+function ExpenseFilters({
+  filter,
+  onChange,
+}: ExpenseFiltersProps): ReactElement {
+  const copy = useCopy();
+  const text = copy.expense;
+  return (
+    <>
+      <FilterLine
+        label={text.category}
+        any={text.allCategories}
+        choices={categoryChoices("filter", copy)}
+        value={filter.category}
+        onChange={(category) => onChange({ ...filter, category })}
+      />
+      <FilterLine
+        label={text.method}
+        any={text.allMethods}
+        choices={methodChoices("filter", copy)}
+        value={filter.method}
+        onChange={(method) => onChange({ ...filter, method })}
+      />
+    </>
+  );
+}
+
+interface FilterLineProps<Value> {
+  label: string;
+  any: string;
+  choices: Choice<Value>[];
+  value: Value | undefined;
+  onChange(value: Value | undefined): void;
+}
+
+function FilterLine<Value>({
+  any,
+  choices,
+  ...chips
+}: FilterLineProps<Value>): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.line}
+      contentContainerStyle={styles.chips}
+    >
+      <ChoiceChips
+        {...chips}
+        hidesLabel
+        choices={[{ value: undefined, title: any }, ...choices]}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { marginHorizontal: -space.lg },
+  chips: { paddingHorizontal: space.lg },
+  search: { margin: space.lg, marginBottom: 0 },
+});

@@ -2,11 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { ScreenProps } from "@/app/navigation/routes";
-import { ClosedPeriodRow } from "@/components/periods/closed-period-row";
+import { ClosedPeriodRow } from "@/components/periods/period-rows";
 import { UndoCloseButton } from "@/components/periods/undo-close-button";
 import { Button } from "@/components/ui/button";
-import { EmptyList } from "@/components/ui/empty-list";
-import { SafeList } from "@/components/ui/safe-list";
+import { EmptyList, SafeList } from "@/components/ui/lists";
 import { Screen } from "@/components/ui/screen";
 import { space } from "@/constants/theme";
 import { useBudget } from "@/hooks/use-budget";

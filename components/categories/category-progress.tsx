@@ -2,16 +2,13 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LimitBar } from "@/components/charts/limit-bar";
-import { AmountLeft } from "@/components/ui/amount-left";
-import { AppText } from "@/components/ui/app-text";
+import { AppText, Icon } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import type { Copy } from "@/constants/copy";
-import { space } from "@/constants/theme";
-import { useCopy } from "@/hooks/use-copy";
-import { useMoney, type MoneyText } from "@/hooks/use-money";
+import { categoryIcons, space } from "@/constants/theme";
+import { type MoneyText, useCopy, useMoney } from "@/hooks/use-copy";
 import type { Outcome, PacedStanding } from "@/lib/engine/categories/standings";
-
-import { CategoryIcon } from "./category-icon";
+import type { Category } from "@/types";
 
 /** A closed period's categories have no pace, and their transfers are over. */
 type Progress = Outcome & Partial<PacedStanding>;
@@ -24,13 +21,14 @@ export function describeStanding(
 ): string {
   const text = copy.category;
   const { category, left, movedIn, movedOut, pace } = standing;
-  const { spent, limit } = standing.dayToDay ?? standing;
+  const { spent, limit } = standing.dayToDay;
   return [
     copy.categories[category],
-    text.spentOf(money.won(spent), money.won(limit)),
+
     left < 0
       ? text.overAmount(money.won(-left))
       : text.leftAmount(money.won(left)),
+    text.spentOf(money.won(spent), money.won(limit)),
     movedIn && text.movedInAmount(money.won(movedIn)),
     movedOut && text.movedOutAmount(money.won(movedOut)),
     pace !== undefined && text.paceAt(money.won(pace)),
@@ -54,12 +52,11 @@ export function CategoryBar({
 }: CategoryBarProps): ReactElement {
   const copy = useCopy();
   const money = useMoney();
-  const { limit, spent } = standing.dayToDay ?? standing;
+  const { limit, spent } = standing.dayToDay;
   return (
     <LimitBar
       limit={limit}
       spent={spent}
-      allotted={standing.allotted}
       pace={standing.pace}
       label={isInControl ? undefined : describeStanding(standing, copy, money)}
       testID={testID}
@@ -78,7 +75,7 @@ export function CategoryProgress({
 }: CategoryProgressProps): ReactElement {
   const copy = useCopy();
   const money = useMoney();
-  const { category, left, spent, limit, dayToDay } = bar.standing;
+  const { category, left, dayToDay, pace } = bar.standing;
   return (
     <View style={styles.progress}>
       <Row spread wraps>
@@ -86,19 +83,35 @@ export function CategoryProgress({
           <CategoryIcon category={category} />
           <AppText kind="strong">{copy.categories[category]}</AppText>
         </Row>
-        <AmountLeft
-          left={left}
-          money={money}
-          testID={`${name}-left-${category}`}
-        />
+        <Row wraps style={styles.words}>
+          <AppText
+            kind="strong"
+            color={left < 0 ? "error" : undefined}
+            testID={`${name}-left-${category}`}
+          >
+            {money.leftOrOver(left)}
+          </AppText>
+          {left >= 0 && <AppText kind="caption">{copy.left}</AppText>}
+        </Row>
       </Row>
       <CategoryBar {...bar} testID={`${name}-bar-${category}`} />
       {/* A report has no detail screen to say this. */}
-      {!dayToDay && (
-        <AppText kind="caption">{`${money.won(spent)} / ${money.won(limit)}`}</AppText>
+      {pace === undefined && (
+        <AppText kind="caption">{`${money.won(dayToDay.spent)} / ${money.won(dayToDay.limit)}`}</AppText>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ progress: { paddingVertical: space.sm } });
+interface CategoryIconProps {
+  category: Category;
+}
+
+export function CategoryIcon({ category }: CategoryIconProps): ReactElement {
+  return <Icon name={categoryIcons[category]} color={category} size={18} />;
+}
+
+const styles = StyleSheet.create({
+  progress: { paddingVertical: space.xs, gap: 2 },
+  words: { columnGap: space.xs, alignItems: "baseline" },
+});

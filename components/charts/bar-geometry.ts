@@ -1,45 +1,28 @@
-import { palette } from "@/constants/theme";
-import { isOver as isOverLimit } from "@/lib/engine/limits/daily-limits";
+import type { ColorRole } from "@/constants/theme";
+import { isOver } from "@/lib/engine/limits/daily-limits";
 
-export const BAR_HEIGHT = 16;
+export const BAR = { height: 12, thickness: 6, tick: 2 };
 
 export interface BarFigures {
   limit: number;
   spent: number;
-  /** The limit before transfers, where there are any. */
-  allotted?: number;
+  /** Where spending would be tonight at an even pace. */
   pace?: number;
 }
 
 /** Places along the bar, from 0 to 1. */
 export interface BarGeometry {
-  limitAt: number;
   spentAt: number;
-  allottedAt: number;
   paceAt?: number;
-  color: string;
-  isOver: boolean;
+  color: ColorRole;
 }
 
-export function barGeometry({
-  limit,
-  spent,
-  allotted = limit,
-  pace,
-}: BarFigures): BarGeometry {
-  const isOver = isOverLimit({ spent, limit });
-  const length = Math.max(limit, spent, allotted);
-  const at = (amount: number) =>
-    length > 0 ? Math.max(0, amount) / length : 0;
-  const isWithinHalf = at(spent) <= at(limit) / 2;
-  const usual = isWithinHalf ? palette.green : palette.orange;
+export function barGeometry({ limit, spent, pace }: BarFigures): BarGeometry {
+  if (isOver({ spent, limit })) return { spentAt: 1, color: "error" };
+  if (limit <= 0) return { spentAt: 0, color: "primary" };
   return {
-    // With nothing to measure, it is an empty track, or all red if negative.
-    limitAt: length > 0 || isOver ? at(limit) : 1,
-    spentAt: isOver && spent === 0 ? 1 : at(spent),
-    allottedAt: length > 0 || isOver ? at(allotted) : 1,
-    paceAt: pace === undefined || limit <= 0 ? undefined : at(pace),
-    color: isOver ? palette.red : usual,
-    isOver,
+    spentAt: spent / limit,
+    paceAt: pace === undefined ? undefined : pace / limit,
+    color: spent > (pace ?? limit) ? "warning" : "primary",
   };
 }

@@ -1,24 +1,18 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ListRow } from "@/components/ui/list-row";
-import { categoryLook, palette, type IconName } from "@/constants/theme";
-import { useCopy } from "@/hooks/use-copy";
-import { useFailureToast } from "@/hooks/use-explain";
-import { useMoney } from "@/hooks/use-money";
+import { navigate } from "@/app/navigation/routes";
+import { ListRow } from "@/components/ui/lists";
+import { ValueRow } from "@/components/ui/row";
+import type { Copy } from "@/constants/copy";
+import { categoryIcons, type IconName } from "@/constants/theme";
+import { useCopy, useMoney } from "@/hooks/use-copy";
 import { useRemoval } from "@/hooks/use-removal";
+import { useFailureToast } from "@/hooks/use-task";
+import type { ExpenseInput } from "@/lib/engine/entries/expenses";
 import type { Entry } from "@/lib/engine/entries/lists";
-import { nameOf } from "@/lib/format/names";
+import { nameOf } from "@/lib/format";
 import { useAppStore } from "@/lib/store";
 import type { Receipt } from "@/types";
-
-interface EntryRowProps {
-  entry: Entry;
-  /** Inside a card, a row has no frame of its own. */
-  isBare?: boolean;
-  showsDate?: boolean;
-  testID?: string;
-}
 
 const RECEIPT_ICONS: Record<Receipt["kind"], IconName> = {
   income: "arrow-down",
@@ -26,89 +20,143 @@ const RECEIPT_ICONS: Record<Receipt["kind"], IconName> = {
   correction: "bank",
 };
 
+/** What a row says under its name, but for amounts. */
+export function detailsOf(
+  entry: Entry,
+  copy: Copy,
+  isStopped = false
+): (string | false | undefined)[] {
+  const { memo } = entry.record;
+  if (entry.type === "receipt") {
+    const { record, paidFor } = entry;
+    return [
+      memo && copy.receiptKinds[record.kind],
+      paidFor
+        ? copy.received.forExpense(nameOf(paidFor, copy))
+        : copy.received.origins[record.kind],
+      record.kind === "refund" && record.toCard && copy.received.toCardShort,
+    ];
+  }
+  const {
+    category,
+    method,
+    fixed,
+    isCardBill,
+    seriesId,
+    occurrence = 1,
+    instalments,
+    everyMonths = 1,
+  } = entry.record;
+  const series = isStopped
+    ? copy.bills.hasStopped
+    : copy.bills.every[everyMonths];
+  const repeats = instalments
+    ? copy.bills.instalment(occurrence, instalments)
+    : series;
+  return [
+    memo && copy.categories[category],
+    !isCardBill && copy.methods[method],
+    fixed && (seriesId ? repeats : copy.bills.oneOff),
+  ];
+}
+
+interface EntryRowProps {
+  entry: Entry;
+  /** Inside a card, a row has no frame of its own. */
+  isBare?: boolean;
+  /** One more thing to say of it. */
+  note?: string;
+  showsDate?: boolean;
+  testID?: string;
+}
+
 /** Opens Edit, unless its period is closed. A correction can only be deleted. */
 export function EntryRow({
   entry,
   isBare,
+  note,
   showsDate,
-  testID,
+  testID = "expense-row",
 }: EntryRowProps): ReactElement {
   const copy = useCopy();
   const money = useMoney();
-  const navigation = useNavigation();
   const { deleteOne } = useRemoval();
   const toastFailure = useFailureToast();
-  const { record } = entry;
-  const isOpen = useAppStore(
-    (state) => state.budget?.open.period.id === record.periodId
+  const { type, record, isClosed } = entry;
+  const isStopped = useAppStore(
+    ({ budget }) =>
+      type === "expense" &&
+      !isClosed &&
+      !budget?.billSeries.some(({ id }) => id === record.seriesId)
   );
-
-  const details = (...own: (string | false | undefined)[]) =>
-    [
-      showsDate && copy.dates.withWeekday(record.date),
-      ...own,
-      !isOpen && copy.expense.closed,
-    ]
-      .filter(Boolean)
-      .join(" · ");
-  const row = { title: nameOf(record, copy), isBare };
-  const whileOpen = (onPress: () => void) => (isOpen ? onPress : undefined);
-
-  if (entry.type === "receipt") {
-    const { record: receipt, paidFor } = entry;
-    const { kind, memo, amount } = receipt;
-    const target = paidFor
-      ? copy.received.forExpense(nameOf(paidFor, copy))
-      : copy.received.origins[kind];
+  const detail = [
+    showsDate && copy.dates.withWeekday(record.date),
+    ...detailsOf(entry, copy, isStopped),
+    type === "expense" &&
+      entry.cost !== record.amount &&
+      copy.received.price(money.won(record.amount)),
+    note,
+    isClosed && copy.expense.closed,
+  ];
+  function open() {
+    if (type === "expense") navigate("Entry", { expense: record });
+    else if (record.kind === "correction")
+      deleteOne(record).catch(toastFailure);
+    else navigate("Entry", { receipt: record });
+  }
+  const row = {
+    title: nameOf(record, copy),
+    detail: detail.filter(Boolean).join(" · "),
+    isBare,
+    onPress: isClosed ? undefined : open,
+  };
+  if (type === "expense")
     return (
       <ListRow
         {...row}
-        icon={RECEIPT_ICONS[kind]}
-        color={amount > 0 ? palette.green : palette.muted}
-        detail={details(
-          memo && copy.receiptKinds[kind],
-          target,
-          receipt.toCard && copy.received.toCardShort
-        )}
-        amount={money.signed(amount)}
-        amountColor={amount > 0 ? palette.green : undefined}
-        onPress={whileOpen(() =>
-          kind === "correction"
-            ? void deleteOne(receipt).catch(toastFailure)
-            : navigation.navigate("Entry", { receipt })
-        )}
-        testID="receipt-row"
+        icon={categoryIcons[record.category]}
+        color={record.category}
+        amount={money.won(entry.cost)}
+        testID={testID}
       />
     );
-  }
-
-  const { record: expense, cost } = entry;
-  const {
-    category,
-    memo,
-    method,
-    fixed,
-    seriesId,
-    occurrence = 1,
-    instalments,
-  } = expense;
-  const repeats = instalments
-    ? copy.bills.instalment(occurrence, instalments)
-    : copy.bills.monthly;
+  const color = record.amount > 0 ? "primary" : undefined;
   return (
     <ListRow
       {...row}
-      {...categoryLook[category]}
-      detail={details(
-        memo && copy.categories[category],
-        copy.methods[method],
-        fixed && (seriesId ? repeats : copy.expense.types.bill),
-        cost !== expense.amount &&
-          copy.received.price(money.won(expense.amount))
-      )}
-      amount={money.won(cost)}
-      onPress={whileOpen(() => navigation.navigate("Entry", { expense }))}
-      testID={testID ?? "expense-row"}
+      icon={RECEIPT_ICONS[record.kind]}
+      color={color ?? "onSurfaceVariant"}
+      amount={money.signed(record.amount)}
+      amountColor={color}
+      testID="receipt-row"
+    />
+  );
+}
+
+interface EntryLineProps {
+  record: ExpenseInput | Receipt;
+}
+
+/** A record as one line of a sum: its day, its name and its amount. */
+export function EntryLine({ record }: EntryLineProps): ReactElement {
+  const copy = useCopy();
+  const money = useMoney();
+  return (
+    <ValueRow
+      label={[
+        copy.dates.short(record.date),
+        nameOf(record, copy),
+        !("kind" in record) &&
+          record.instalments &&
+          copy.bills.instalment(record.occurrence ?? 1, record.instalments),
+      ]
+        .filter(Boolean)
+        .join(" · ")}
+      value={
+        "kind" in record
+          ? money.signed(record.amount)
+          : money.won(record.amount)
+      }
     />
   );
 }

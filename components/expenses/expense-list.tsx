@@ -1,19 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { navigate, type Routes } from "@/app/navigation/routes";
 import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { EmptyList, SafeList } from "@/components/ui/lists";
 import { Row } from "@/components/ui/row";
-import { SafeList } from "@/components/ui/safe-list";
-import { palette, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import { useToday } from "@/hooks/use-budget";
-import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
+import { useCopy, useMoney } from "@/hooks/use-copy";
 import {
-  groupByDay,
   type DayGroup,
   type Entry,
+  groupByDay,
 } from "@/lib/engine/entries/lists";
-import { yearOf } from "@/lib/format/dates";
+import { yearOf } from "@/lib/format";
+import type { Category } from "@/types";
 
 import { EntryRow } from "./entry-row";
 
@@ -31,15 +34,23 @@ interface ExpenseListProps {
   /** Cards that scroll away above the list. */
   children: ReactNode;
   empty?: ReactElement;
+  /** Each new one starts at the top. */
+  query?: string;
 }
 
 export function ExpenseList({
   entries,
   children,
   empty,
+  query,
 }: ExpenseListProps): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   return (
     <SafeList
+      ref={list}
       data={groupByDay(entries).flatMap<Item>((group) => [
         group,
         ...group.entries,
@@ -65,15 +76,54 @@ function DayHeading({
     <Row spread wraps style={styles.heading}>
       <AppText
         kind="strong"
-        color={palette.muted}
+        color="onSurfaceVariant"
         role="heading"
         aria-level={2}
         testID="day-heading"
       >
         {isThisYear ? dates.withWeekday(date) : dates.fullWithWeekday(date)}
       </AppText>
-      {total > 0 && <AppText color={palette.muted}>{money.won(total)}</AppText>}
+      {total > 0 && (
+        <AppText color="onSurfaceVariant">{money.won(total)}</AppText>
+      )}
     </Row>
+  );
+}
+
+interface AddEntryButtonProps {
+  /** What the form starts with. */
+  start: Routes["Entry"];
+  title?: string;
+  look?: "filled" | "outlined";
+  testID: string;
+}
+
+export function AddEntryButton({
+  start,
+  title,
+  ...button
+}: AddEntryButtonProps): ReactElement {
+  const copy = useCopy();
+  return (
+    <Button
+      {...button}
+      grows
+      icon="plus"
+      title={title ?? copy.expense.add}
+      onPress={() => navigate("Entry", start)}
+    />
+  );
+}
+
+interface NoExpensesYetProps {
+  category?: Category;
+}
+
+export function NoExpensesYet({ category }: NoExpensesYetProps): ReactElement {
+  return (
+    <EmptyList icon="receipt-text-outline" title={useCopy().expense.empty}>
+      <AddEntryButton start={{ category }} testID="empty-add" />
+    </EmptyList>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { ErrorNotice } from "@/components/ui/notice";
-import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
+import { type Palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
 
 export interface FieldProps {
   label: string;
@@ -13,13 +13,13 @@ export interface FieldProps {
   error?: string;
 }
 
-export const inputBox = (hasError: boolean) =>
+export const inputBox = (colors: Palette, hasError: boolean) =>
   ({
     minHeight: TOUCH_SIZE,
     borderWidth: 1,
     borderRadius: radius.control,
-    borderColor: hasError ? palette.red : palette.outline,
-    backgroundColor: palette.background,
+    borderColor: hasError ? colors.error : colors.outline,
+    backgroundColor: colors.background,
   }) satisfies ViewStyle;
 
 /** A control with its label above, and its error or hint beneath. */

@@ -3,17 +3,18 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
 
-import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { AppText, Icon } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
 import { Touchable } from "@/components/ui/touchable";
-import { palette, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
 import { useCopy } from "@/hooks/use-copy";
 import { localDayOf, localInstant, localTimeOf } from "@/lib/clock";
 import type { DayRange } from "@/types";
 
-import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
+import { FieldFrame, type FieldProps, inputBox } from "./field-frame";
 
 export interface PickerFieldProps extends FieldProps {
   mode: "date" | "time";
@@ -36,7 +37,9 @@ export function PickerField({
   testID,
   ...field
 }: PickerFieldProps): ReactElement {
+  const colors = useColors();
   const copy = useCopy();
+  const { dark } = useTheme();
   const isDate = mode === "date";
   const picker = {
     mode,
@@ -49,9 +52,12 @@ export function PickerField({
       onChange(isDate ? localDayOf(picked) : localTimeOf(picked)),
   };
   const shown = isDate ? copy.dates.withWeekday(value) : value;
-  const box = [inputBox(field.error !== undefined), styles.box];
+  const box = [inputBox(colors, field.error !== undefined), styles.box];
   const icon = (
-    <Icon name={isDate ? "calendar" : "clock-outline"} color={palette.muted} />
+    <Icon
+      name={isDate ? "calendar" : "clock-outline"}
+      color="onSurfaceVariant"
+    />
   );
 
   return (
@@ -82,8 +88,8 @@ export function PickerField({
             {...picker}
             display="compact"
             locale={copy.language}
-            themeVariant="dark"
-            accentColor={palette.green}
+            themeVariant={dark ? "dark" : "light"}
+            accentColor={colors.primary}
             accessibilityLabel={field.label}
             testID={testID}
           />

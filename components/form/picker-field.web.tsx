@@ -1,6 +1,7 @@
 import type { CSSProperties, ReactElement } from "react";
 
-import { palette, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
 
 import { FieldFrame, inputBox } from "./field-frame";
 import type { PickerFieldProps } from "./picker-field";
@@ -14,6 +15,7 @@ export function PickerField({
   testID,
   ...field
 }: PickerFieldProps): ReactElement {
+  const colors = useColors();
   return (
     <FieldFrame {...field}>
       <input
@@ -24,7 +26,11 @@ export function PickerField({
         max={range?.last}
         onChange={(event) => onChange(event.target.value)}
         data-testid={testID}
-        style={{ ...inputBox(field.error !== undefined), ...input }}
+        style={{
+          ...inputBox(colors, field.error !== undefined),
+          ...input,
+          color: colors.onSurface,
+        }}
       />
     </FieldFrame>
   );
@@ -35,7 +41,6 @@ const input: CSSProperties = {
   width: "100%",
   borderStyle: "solid",
   paddingInline: space.md,
-  color: palette.text,
   fontFamily: "Roboto, system-ui, sans-serif",
   fontSize: 16,
 };

@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { TextInput, useWindowDimensions, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { AppText } from "@/components/ui/app-text";
-import { IconButton } from "@/components/ui/icon-button";
+import { IconButton } from "@/components/ui/button";
 import { Row } from "@/components/ui/row";
-import { palette } from "@/constants/theme";
+import { themedStyles, useColors } from "@/hooks/use-colors";
 import { useCopy } from "@/hooks/use-copy";
 import { readCount } from "@/lib/input/read-amount";
 
@@ -34,6 +35,8 @@ export function Stepper({
   children,
   testID,
 }: StepperProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   const copy = useCopy();
   const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
@@ -62,10 +65,10 @@ export function Stepper({
               onChange(readCount(text));
             }}
             keyboardType="number-pad"
-            keyboardAppearance="dark"
+            keyboardAppearance={useTheme().dark ? "dark" : "light"}
             selectTextOnFocus
             style={[
-              inputBox(error !== undefined),
+              inputBox(colors, error !== undefined),
               styles.input,
               { width: 56 * fontScale },
             ]}
@@ -84,15 +87,15 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { justifyContent: "flex-end", columnGap: 0 },
   title: { flexGrow: 1, flexBasis: 96, maxWidth: "100%" },
   controls: { columnGap: 0 },
   input: {
     padding: 0,
-    color: palette.text,
+    color: colors.onSurface,
     fontSize: 16,
     fontWeight: "700",
     textAlign: "center",
   },
-});
+}));

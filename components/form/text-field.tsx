@@ -1,17 +1,31 @@
-import { useState, type ComponentType, type ReactElement } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+  useContext,
+  useState,
+} from "react";
+import { TextInput, type TextInputProps } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import { AppText } from "@/components/ui/app-text";
 import { Row } from "@/components/ui/row";
-import { bareInput, palette, space } from "@/constants/theme";
+import { bareInput, space } from "@/constants/theme";
+import { themedStyles, useColors } from "@/hooks/use-colors";
 
-import { FieldFrame, inputBox, type FieldProps } from "./field-frame";
+import { KeysContext } from "./amount-keys";
+import { FieldFrame, type FieldProps, inputBox } from "./field-frame";
 
-export interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, "onChange"> {
+  value: string;
+  onChange(text: string): void;
   /** The input as it was understood, shown at the end of the box. */
   echo?: string;
+  onFocusChange?(isFocused: boolean): void;
   /** A sheet needs its own kind of input, to keep clear of the keyboard. */
   as?: ComponentType<TextInputProps>;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -21,30 +35,41 @@ export function TextField({
   error,
   echo,
   as: Input = TextInput,
+  onFocusChange,
+  onChange,
   style,
   ...input
 }: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
+  const { setKeys } = useContext(KeysContext);
+  const focus = (has: boolean) => {
+    setFocused(has);
+    onFocusChange?.(has);
+    if (has && !onFocusChange) setKeys(undefined);
+  };
 
   return (
     <FieldFrame label={label} hidesLabel={hidesLabel} hint={hint} error={error}>
       <Row
         wraps
         style={[
-          inputBox(error !== undefined),
+          inputBox(colors, error !== undefined),
           styles.box,
           isFocused && !error && styles.focused,
         ]}
       >
         <Input
           aria-label={label}
+          onChangeText={onChange}
           autoComplete="off"
           autoCorrect={false}
-          keyboardAppearance="dark"
-          selectionColor={palette.green}
-          placeholderTextColor={palette.muted}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          keyboardAppearance={useTheme().dark ? "dark" : "light"}
+          selectionColor={colors.primary}
+          placeholderTextColor={colors.onSurfaceVariant}
+          onFocus={() => focus(true)}
+          onBlur={() => focus(false)}
           style={[styles.input, style]}
           {...input}
         />
@@ -54,8 +79,13 @@ export function TextField({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: { paddingHorizontal: space.md },
-  focused: { borderColor: palette.green },
-  input: { ...bareInput, flexGrow: 1, flexBasis: "55%" },
-});
+  focused: { borderColor: colors.primary },
+  input: {
+    ...bareInput,
+    color: colors.onSurface,
+    flexGrow: 1,
+    flexBasis: "55%",
+  },
+}));

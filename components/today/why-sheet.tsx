@@ -1,17 +1,13 @@
 import type { ReactElement } from "react";
 
-import { Sheet } from "@/components/animated";
-import { ExtrasRows } from "@/components/periods/extras-rows";
-import { OverdraftNotice } from "@/components/periods/overdraft-notice";
+import { ExtrasRows, OverdraftNotice } from "@/components/periods/period-rows";
 import { AppText } from "@/components/ui/app-text";
-import { Notice } from "@/components/ui/notice";
-import { ValueRow } from "@/components/ui/value-row";
-import { palette } from "@/constants/theme";
+import { AmountRow } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/sheet";
 import { useBudget } from "@/hooks/use-budget";
-import { useCopy } from "@/hooks/use-copy";
-import { useMoney } from "@/hooks/use-money";
-import { limitTerms } from "@/lib/engine/limits/limit-terms";
-import { todayFigures } from "@/lib/engine/limits/today";
+import { useCopy, useMoney } from "@/hooks/use-copy";
+import { limitTerms, todayFigures } from "@/lib/engine/limits/today";
+import { nameOf } from "@/lib/format";
 
 export function WhySheet(): ReactElement | null {
   const copy = useCopy();
@@ -20,67 +16,79 @@ export function WhySheet(): ReactElement | null {
   const { budget, today } = useBudget();
   const terms = limitTerms(budget, today);
   if (!terms) return null;
-  const { debt, toShare, daysLeft, weight, weightToEnd } = terms;
+  const { debt, toShare, daysLeft } = terms;
+  const { keptFor } = budget.open.period;
   const pot = money.won(toShare);
   const share = terms.isEven
     ? text.evenShare(daysLeft, pot)
-    : text.share(daysLeft, weight, weightToEnd, pot);
+    : text.share(
+        daysLeft,
+        pot,
+        budget.settings.weekdayWeight,
+        budget.settings.weekendWeight
+      );
   const less = (label: string, amount: number, name: string) => (
-    <ValueRow label={label} value={money.won(-amount)} testID={`why-${name}`} />
+    <AmountRow label={label} amount={-amount} testID={`why-${name}`} />
   );
 
   return (
     <Sheet title={copy.today.why}>
-      <ValueRow
+      <AmountRow
         label={text.startBalance}
-        value={money.won(terms.startBalance)}
+        amount={terms.startBalance}
         testID="why-start"
       />
       {less(copy.savingsGoal, terms.savingsGoal, "goal")}
       <ExtrasRows extras={terms.extras} name="why" />
       {less(text.bills, terms.bills, "bills")}
+      {keptFor &&
+        less(
+          copy.kept.term(
+            nameOf(keptFor, copy),
+            copy.dates.short(keptFor.date),
+            keptFor.others
+          ),
+          terms.kept,
+          "kept"
+        )}
       {less(text.spentBefore, terms.spentBefore, "spent")}
-      <ValueRow
+      <AmountRow
         isTotal
         label={text.moneyLeft}
-        value={money.won(terms.moneyLeft)}
+        amount={terms.moneyLeft}
         testID="why-left"
       />
       {debt > 0 && (
         <>
-          <ValueRow
+          <AmountRow
             label={text.debt}
-            value={money.signed(debt)}
+            isSigned
+            amount={debt}
             testID="why-debt"
           />
-          <ValueRow isTotal label={text.toShare} value={money.won(toShare)} />
+          <AmountRow isTotal label={text.toShare} amount={toShare} />
         </>
       )}
-      <AppText color={palette.muted} testID="why-share">
+      <AppText color="onSurfaceVariant" testID="why-share">
         {toShare > 0 ? share : text.nothingToShare}
       </AppText>
-      <ValueRow
-        label={text.base}
-        value={money.won(terms.base)}
-        testID="why-base"
-      />
+      <AmountRow label={text.base} amount={terms.base} testID="why-base" />
       {terms.cut > 0 && less(text.cut, terms.cut, "cut")}
       {terms.shortfall > 0 &&
         less(text.shortfall, terms.shortfall, "shortfall")}
-      <ValueRow
+      <AmountRow
         isTotal
         label={copy.today.limit}
-        value={money.won(terms.limit)}
-        color={palette.green}
+        amount={terms.limit}
+        color="primary"
         testID="why-limit"
       />
-      <ValueRow
+      <AmountRow
         label={text.weekLeft}
-        value={money.won(todayFigures(budget, today).weekLeft)}
+        amount={todayFigures(budget, today).weekLeft}
         testID="week-left"
       />
       <OverdraftNotice />
-      <Notice text={text.steady} />
     </Sheet>
   );
 }

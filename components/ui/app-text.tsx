@@ -1,3 +1,4 @@
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json";
 import type { ReactElement, ReactNode, Ref } from "react";
 import {
   Platform,
@@ -8,12 +9,12 @@ import {
 } from "react-native";
 import type { MD3TypescaleKey } from "react-native-paper";
 
-import { paperTheme } from "@/constants/library-themes";
-import { palette } from "@/constants/theme";
+import { type ColorRole, type IconName, themes } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
 
 export interface AppTextProps extends TextProps {
   kind?: keyof typeof styles;
-  color?: string;
+  color?: ColorRole;
   ref?: Ref<Text>;
 }
 
@@ -26,7 +27,7 @@ const keepWordsWhole = (text: ReactNode): ReactNode =>
 /** All of the app's text. Captions are muted unless given a colour. */
 export function AppText({
   kind = "body",
-  color,
+  color = kind === "caption" ? "onSurfaceVariant" : "onSurface",
   style,
   children,
   ...rest
@@ -34,7 +35,7 @@ export function AppText({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      style={[styles[kind], color !== undefined && { color }, style]}
+      style={[styles[kind], { color: useColors()[color] }, style]}
       {...rest}
     >
       {keepWordsWhole(children)}
@@ -42,22 +43,58 @@ export function AppText({
   );
 }
 
-const variant = (
-  name: `${MD3TypescaleKey}`,
-  color: string = palette.text
-): TextStyle => ({
-  ...paperTheme.fonts[name],
-  color,
+const variant = (name: `${MD3TypescaleKey}`): TextStyle => ({
+  ...themes.dark.fonts[name],
   flexShrink: 1,
   minWidth: 0,
   letterSpacing: 0.1,
   fontVariant: ["tabular-nums"],
 });
 
+interface IconProps {
+  name: IconName;
+  color?: ColorRole;
+  size?: number;
+}
+
+/**
+ * Decorative: the text or label beside it carries the meaning. It has its size
+ * before the font has loaded, so nothing moves when that does.
+ */
+export function Icon({
+  name,
+  color = "primary",
+  size = 24,
+}: IconProps): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        styles.glyph,
+        {
+          color: useColors()[color],
+          fontSize: size,
+          lineHeight: size,
+          width: size,
+          height: size,
+        },
+      ]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { ...variant("titleLarge"), fontSize: 20, fontWeight: "600" },
   heading: variant("titleMedium"),
   body: variant("bodyMedium"),
   strong: variant("titleSmall"),
-  caption: variant("bodySmall", palette.muted),
+  caption: variant("bodySmall"),
+  glyph: {
+    fontFamily: "material-community",
+    flexShrink: 0,
+    userSelect: "none",
+  },
 });

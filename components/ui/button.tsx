@@ -1,17 +1,21 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, Keyboard, StyleSheet } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 
 import {
-  palette,
+  type ColorRole,
+  type IconName,
   radius,
   space,
   tintBorder,
-  type IconName,
+  TOUCH_SIZE,
 } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
+import { useAmountsHidden, useCopy } from "@/hooks/use-copy";
+import { actions } from "@/lib/store";
 
-import { AppText } from "./app-text";
-import { Icon } from "./icon";
-import { Touchable } from "./touchable";
+import { AppText, Icon } from "./app-text";
+import { shielded, Touchable } from "./touchable";
 
 interface ButtonProps {
   title: string;
@@ -19,7 +23,7 @@ interface ButtonProps {
   /** Where the title alone does not say enough out of context. */
   label?: string;
   look?: "filled" | "outlined" | "plain";
-  accent?: string;
+  accent?: ColorRole;
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
@@ -33,13 +37,14 @@ export function Button({
   title,
   label = title,
   look = "filled",
-  accent = palette.green,
+  accent = "primary",
   icon,
   isBusy,
   grows,
   ...rest
 }: ButtonProps): ReactElement {
-  const color = look === "filled" ? palette.background : accent;
+  const colors = useColors();
+  const color = look === "filled" ? "onPrimary" : accent;
   return (
     <Touchable
       {...rest}
@@ -48,12 +53,13 @@ export function Button({
       style={[
         styles.button,
         grows && styles.growing,
-        look === "filled" && { backgroundColor: accent },
-        look === "outlined" && { borderColor: tintBorder(accent) },
+        look === "plain" && styles.plain,
+        look === "filled" && { backgroundColor: colors[accent] },
+        look === "outlined" && { borderColor: tintBorder(colors[accent]) },
       ]}
     >
       {isBusy ? (
-        <ActivityIndicator size={18} color={color} aria-hidden />
+        <ActivityIndicator size={18} color={colors[color]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={18} color={color} />
       )}
@@ -61,6 +67,62 @@ export function Button({
         {title}
       </AppText>
     </Touchable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  color?: ColorRole;
+  disabled?: boolean;
+  repeats?: boolean;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  color = "onSurface",
+  label,
+  onPress,
+  repeats,
+  ...rest
+}: IconButtonProps): ReactElement {
+  return (
+    <PaperIconButton
+      {...rest}
+      icon={() => (
+        <Icon name={icon} color={rest.disabled ? "outline" : color} />
+      )}
+      accessibilityLabel={label}
+      onPress={repeats ? () => onPress() : shielded(onPress)}
+      style={styles.square}
+    />
+  );
+}
+
+interface EyeButtonProps {
+  color?: ColorRole;
+}
+
+export function EyeButton({ color }: EyeButtonProps): ReactElement {
+  const text = useCopy().today;
+  const isHidden = useAmountsHidden();
+
+  const toggle = () => {
+    // A toast may still be showing an amount.
+    actions.showToast(undefined);
+    Keyboard.dismiss();
+    actions.hideAmounts(!isHidden);
+  };
+  return (
+    <IconButton
+      icon={isHidden ? "eye-off" : "eye"}
+      label={isHidden ? text.show : text.hide}
+      color={color}
+      onPress={toggle}
+      testID="toggle-amounts"
+    />
   );
 }
 
@@ -76,6 +138,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  plain: { paddingHorizontal: space.sm, minWidth: TOUCH_SIZE },
   growing: { flexGrow: 1 },
   title: { textAlign: "center", fontWeight: "700" },
+  square: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    borderRadius: TOUCH_SIZE / 2,
+    margin: 0,
+  },
 });

@@ -2,21 +2,22 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import {
-  palette,
+  type ColorRole,
+  type Palette,
+  type IconName,
   radius,
   space,
   tint,
   tintBorder,
-  type IconName,
 } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
 
-import { AppText } from "./app-text";
-import { Icon } from "./icon";
+import { AppText, Icon } from "./app-text";
 import { Row } from "./row";
 
-export const cardFrame = (accent?: string): ViewStyle => ({
-  backgroundColor: accent ? tint(accent) : palette.card,
-  borderColor: accent ? tintBorder(accent) : palette.hairline,
+export const cardFrame = (colors: Palette, accent?: ColorRole): ViewStyle => ({
+  backgroundColor: accent ? tint(colors[accent]) : colors.card,
+  borderColor: accent ? tintBorder(colors[accent]) : colors.outlineVariant,
   borderWidth: 1,
   borderRadius: radius.card,
 });
@@ -25,9 +26,9 @@ interface TitledCardProps {
   icon: IconName;
   title: string;
   /** Tints the card, which makes it a figure card. */
-  accent?: string;
-  /** A figure at the end of the title's line. */
-  aside?: ReactNode;
+  accent?: ColorRole;
+  /** Closer spacing, for what must fit on the first screen. */
+  isCompact?: boolean;
   /** A control at the end of the title's line. */
   action?: ReactNode;
   children: ReactNode;
@@ -38,13 +39,20 @@ export function TitledCard({
   icon,
   title,
   accent,
-  aside,
+  isCompact,
   action,
   children,
   testID,
 }: TitledCardProps): ReactElement {
   return (
-    <View style={[cardFrame(accent), styles.card]} testID={testID}>
+    <View
+      style={[
+        cardFrame(useColors(), accent),
+        styles.card,
+        isCompact && styles.compact,
+      ]}
+      testID={testID}
+    >
       <Row spread wraps>
         <Row style={styles.title}>
           <Icon name={icon} color={accent} />
@@ -52,7 +60,7 @@ export function TitledCard({
             {title}
           </AppText>
         </Row>
-        {aside}
+
         {action && <View style={styles.action}>{action}</View>}
       </Row>
       {children}
@@ -62,6 +70,7 @@ export function TitledCard({
 
 const styles = StyleSheet.create({
   card: { padding: space.lg, gap: space.md },
+  compact: { paddingVertical: space.md, gap: space.xs },
   title: { flexGrow: 1, flexBasis: "55%" },
   // The touch area reaches into the padding, so the title stays in line.
   action: { marginVertical: -space.md, marginRight: -space.sm },

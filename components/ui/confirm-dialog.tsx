@@ -1,22 +1,18 @@
-import { useEffect, useState, type ReactElement } from "react";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { type ReactElement, useEffect, useState } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Modal } from "react-native-paper";
 
 import { TextField } from "@/components/form/text-field";
-import { palette, radius, space } from "@/constants/theme";
+import { radius, space } from "@/constants/theme";
 import { useBack } from "@/hooks/use-back";
+import { themedStyles } from "@/hooks/use-colors";
 import { useCopy } from "@/hooks/use-copy";
+import { useKeyboard } from "@/hooks/use-keyboard";
 import type { OverlaySlice } from "@/lib/store/overlay-slice";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
-import { shielded } from "./tap-shield";
+import { shielded } from "./touchable";
 
 interface ConfirmDialogProps {
   question: NonNullable<OverlaySlice["question"]>;
@@ -24,6 +20,7 @@ interface ConfirmDialogProps {
 
 /** The one dialog; `actions.confirm` asks through it. */
 export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
+  const styles = useStyles();
   const copy = useCopy();
   const { title, body, yes, other, isDestructive, typed, answer } = question;
   const [text, setText] = useState("");
@@ -33,7 +30,7 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, { bottom: useKeyboard().covered }]}>
       {/* Paper's Dialog is this Modal, but keeps its backdrop's label in English. */}
       <Modal
         visible
@@ -51,12 +48,12 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
           <AppText kind="screen" role="heading">
             {title}
           </AppText>
-          {body && <AppText color={palette.muted}>{body}</AppText>}
+          {body && <AppText color="onSurfaceVariant">{body}</AppText>}
           {typed && (
             <TextField
               label={copy.typeToConfirm(typed)}
               value={text}
-              onChangeText={setText}
+              onChange={setText}
               autoCapitalize="characters"
               testID="confirm-text"
             />
@@ -65,45 +62,45 @@ export function ConfirmDialog({ question }: ConfirmDialogProps): ReactElement {
         <View style={[styles.buttons, !other && styles.inLine]}>
           <Button
             title={yes}
-            accent={isDestructive ? palette.red : palette.green}
+            accent={isDestructive ? "error" : "primary"}
             disabled={
               typed !== undefined &&
               text.trim().normalize().toUpperCase() !== typed
             }
             onPress={() => answer("yes")}
-            testID="confirm-yes"
+            testID={question.testIDs?.[0] ?? "confirm-yes"}
           />
           {other && (
             <Button
               look="outlined"
               title={other}
-              accent={isDestructive ? palette.red : palette.green}
+              accent={isDestructive ? "error" : "primary"}
               onPress={() => answer("other")}
-              testID="confirm-other"
+              testID={question.testIDs?.[1] ?? "confirm-other"}
             />
           )}
           <Button
             look="plain"
-            accent={palette.text}
+            accent="onSurface"
             title={copy.cancel}
             onPress={cancel}
             testID="confirm-no"
           />
         </View>
       </Modal>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   dialog: {
     maxHeight: "92%",
     marginHorizontal: space.lg,
     paddingTop: space.xl,
     borderRadius: radius.sheet,
-    backgroundColor: palette.surface,
+    backgroundColor: colors.surface,
   },
   content: { paddingHorizontal: space.xl, gap: space.md },
   buttons: { padding: space.lg, gap: space.sm },
   inLine: { flexDirection: "row-reverse", flexWrap: "wrap" },
-});
+}));

@@ -1,17 +1,16 @@
-import { useState, type ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ChoiceChips } from "@/components/form/choice-chips";
-import { palette, space } from "@/constants/theme";
+import { ChoiceChips } from "@/components/form/choices";
+import { space } from "@/constants/theme";
 import { useCopy } from "@/hooks/use-copy";
-import { addMonths, listMonths } from "@/lib/engine/basics/months";
+import { addMonths, listMonths } from "@/lib/engine/basics/dates";
 import type { MonthSpan } from "@/lib/engine/periods/history";
-import { yearOf } from "@/lib/format/dates";
+import { yearOf } from "@/lib/format";
 import type { Month } from "@/types";
 
-import { AppText } from "./app-text";
-import { Icon } from "./icon";
-import { IconButton } from "./icon-button";
+import { AppText, Icon } from "./app-text";
+import { IconButton } from "./button";
 import { Row } from "./row";
 import { Touchable } from "./touchable";
 
@@ -62,7 +61,10 @@ export function MonthSwitcher({
           <AppText kind="heading" style={styles.centred}>
             {title}
           </AppText>
-          <Icon name={isOpen ? "menu-up" : "menu-down"} color={palette.muted} />
+          <Icon
+            name={isOpen ? "menu-up" : "menu-down"}
+            color="onSurfaceVariant"
+          />
         </Touchable>
         <IconButton
           repeats

@@ -1,13 +1,11 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
-import { palette, type IconName } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
+import type { IconName } from "@/constants/theme";
 
-import { AppText } from "./app-text";
-import { useRevealed } from "./card-stack";
-import { Icon } from "./icon";
+import { AppText, Icon } from "./app-text";
 import { Row } from "./row";
+import { useRevealed } from "./screen";
 
 interface NoticeProps {
   /** Nothing is drawn without a text. */
@@ -24,7 +22,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactElement | null {
   if (!text) return null;
-  const color = tone === "info" ? palette.muted : palette.red;
+  const color = tone === "info" ? "onSurfaceVariant" : "error";
   return (
     <Row style={styles.notice}>
       <Icon name={icon} color={color} size={18} />
@@ -48,6 +46,13 @@ export function ErrorNotice({
       <Notice tone="warning" text={text} testID={testID} />
     </View>
   );
+}
+
+/** Live regions do not speak on phones, so a message is read out as it appears. */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }
 
 const styles = StyleSheet.create({

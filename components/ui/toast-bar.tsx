@@ -1,89 +1,60 @@
-import { useEffect, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Snackbar } from "react-native-paper";
 
-import { palette, radius, space, TOUCH_SIZE } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/use-announcement";
-import { actions, useAppStore } from "@/lib/store";
+import { radius } from "@/constants/theme";
+import { useColors } from "@/hooks/use-colors";
+import { actions } from "@/lib/store";
+import type { Toast } from "@/lib/store/overlay-slice";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
+import { Row } from "./row";
 
 const PLAIN_MS = 3_000;
 const WITH_ACTION_MS = 8_000;
-/** Clear of the tab bar, and of a form's main button. */
-const LIFT = 88;
 
-/** Taps pass through it, so it never stands between the user and the app. */
-export function ToastBar(): ReactElement {
-  const toast = useAppStore((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
-
-  useAnnouncement(toast?.message);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(
-      () => actions.showToast(undefined),
-      toast.action ? WITH_ACTION_MS : PLAIN_MS
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  const action = toast?.action;
+/** It takes room of its own above a screen's footer, so it covers nothing. */
+export function ToastBar({
+  toast: { message, isWarning, action },
+}: {
+  toast: Toast;
+}): ReactElement {
+  const colors = useColors();
+  const dismiss = () => actions.showToast(undefined);
   return (
-    <View aria-live="polite" style={[styles.place, { bottom: bottom + LIFT }]}>
-      {toast && (
-        <View style={styles.toast}>
-          <View style={styles.message}>
-            <AppText
-              color={toast.isWarning ? palette.red : undefined}
-              testID="toast"
-            >
-              {toast.message}
-            </AppText>
-          </View>
-          {action && (
-            <Button
-              title={action.label}
-              testID="toast-action"
-              onPress={() => {
-                actions.showToast(undefined);
-                action.run();
-              }}
-            />
-          )}
-        </View>
-      )}
-    </View>
+    <Snackbar
+      visible
+      duration={action ? WITH_ACTION_MS : PLAIN_MS}
+      onDismiss={dismiss}
+      wrapperStyle={styles.place}
+      style={[styles.toast, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <Row spread wraps>
+        <AppText
+          color={isWarning ? "error" : undefined}
+          style={styles.message}
+          testID="toast"
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            title={action.label}
+            onPress={() => {
+              dismiss();
+              action.run();
+            }}
+            testID="toast-action"
+          />
+        )}
+      </Row>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: "absolute",
-    left: space.lg,
-    right: space.lg,
-    pointerEvents: "box-none",
-  },
-  toast: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    minHeight: TOUCH_SIZE,
-    padding: space.sm,
-    borderRadius: radius.card,
-    backgroundColor: palette.surface,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    boxShadow: "0 4px 16px #00000099",
-    pointerEvents: "box-none",
-  },
-  message: {
-    flexGrow: 1,
-    flexBasis: "45%",
-    padding: space.sm,
-    pointerEvents: "none",
-  },
+  place: { position: "relative", paddingBottom: 0 },
+  toast: { borderRadius: radius.control },
+  message: { flexGrow: 1, flexBasis: "45%" },
 });

@@ -1,10 +1,11 @@
-import type { Language } from "@/types";
-
-import { en } from "./en";
-import { ko } from "./ko";
+import { en } from "@/constants/copy/en";
+import { ko } from "@/constants/copy/ko";
+import { PAY_WORDS } from "@/constants/copy/ko/formats";
+import type { Language, Rhythm } from "@/types";
 
 /** Every string the app shows. Amounts and dates arrive already formatted. */
 export type Copy = typeof en;
 
 /** A catalogue that lacks one of English's strings does not compile. */
-export const catalogues: Record<Language, Copy> = { en, ko };
+export const catalogueFor = (language: Language, rhythm: Rhythm): Copy =>
+  language === "ko" ? ko(PAY_WORDS[rhythm]) : en;

@@ -6,6 +6,9 @@ import { Platform } from "react-native";
 import { FILE_TYPES, type OutgoingFile } from "./outgoing-file";
 import type { PickedFile } from "./read-backup";
 
+/** Android's picker refuses Download and the storage root, so it starts here. */
+const DOCUMENTS =
+  "content://com.android.externalstorage.documents/document/primary%3ADocuments";
 const EXPORTS = "exports";
 /** Where expo-document-picker puts its copies, on both platforms. */
 const PICKED = "DocumentPicker";
@@ -13,16 +16,17 @@ const PICKED = "DocumentPicker";
 /** Android's share sheet may have no way to keep a file on the phone. */
 export const offersFolder: boolean = Platform.OS === "android";
 
-/** Resolves on cancel too, so it does not mean that the file was kept. */
+/** Resolves to undefined: the share sheet does not say whether the file was kept. */
 export async function shareFile({
   name,
   type,
   text,
-}: OutgoingFile): Promise<void> {
+}: OutgoingFile): Promise<boolean | undefined> {
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ intermediates: true, overwrite: true });
-  file.write(text);
+  await file.write(text);
   await shareAsync(file.uri, FILE_TYPES[type]);
+  return undefined;
 }
 
 /** False if the user picks no folder. */
@@ -31,12 +35,12 @@ export async function saveToFolder({
   type,
   text,
 }: OutgoingFile): Promise<boolean> {
-  const folder = await Directory.pickDirectoryAsync().catch(
+  const folder = await Directory.pickDirectoryAsync(DOCUMENTS).catch(
     (error: { code?: string }) => {
       if (error.code !== "ERR_PICKER_CANCELLED") throw error;
     }
   );
-  folder?.createFile(name, FILE_TYPES[type].mimeType).write(text);
+  await folder?.createFile(name, FILE_TYPES[type].mimeType).write(text);
   return folder !== undefined;
 }
 

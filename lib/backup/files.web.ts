@@ -11,7 +11,7 @@ export async function shareFile({
   name,
   type,
   text,
-}: OutgoingFile): Promise<void> {
+}: OutgoingFile): Promise<boolean | undefined> {
   clearCachedFiles();
   lastDownload = URL.createObjectURL(
     new Blob([text], { type: FILE_TYPES[type].mimeType })
@@ -20,10 +20,11 @@ export async function shareFile({
   link.href = lastDownload;
   link.download = name;
   link.click();
+  return true;
 }
 
 export const saveToFolder = (file: OutgoingFile): Promise<boolean> =>
-  shareFile(file).then(() => true);
+  shareFile(file).then(Boolean);
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const { assets } = await getDocumentAsync({ type: "*/*", base64: false });

@@ -1,19 +1,19 @@
-import * as z from "zod";
+import { z } from "zod";
 
-import { salvage, type Salvage } from "@/lib/recovery/salvage";
-import { HEAD, type Dump } from "@/lib/storage/documents";
+import { perCategory } from "@/lib/engine/basics/money";
+import { type Salvage, salvage } from "@/lib/recovery/salvage";
+import { type Dump, HEAD } from "@/lib/storage/documents";
+import { isObject, type Json } from "@/lib/storage/stored-format";
 import type { Day } from "@/types";
 import { requirementOf } from "@/types/fields";
 
-import { assembleArchive } from "./assemble-archive";
-import {
-  backupSchema,
-  MAX_BACKUP_BYTES,
-  OPTIONAL_LISTS,
-} from "./backup-format";
-import { InvalidBackup, type BackupFault } from "./invalid-backup";
+import { backupSchema, MAX_BACKUP_BYTES, toArchive } from "./backup-format";
+import { type BackupFault, InvalidBackup } from "./invalid-backup";
 
 const LONGEST_QUOTE = 40;
+
+/** Data that is about to replace the app's. Only a salvage has more than the archive. */
+export type Incoming = Pick<Salvage, "archive"> & Partial<Salvage>;
 
 export interface PickedFile {
   size: number;
@@ -27,7 +27,7 @@ export interface PickedFile {
 export async function readBackup(
   file: PickedFile,
   today: Day
-): Promise<Pick<Salvage, "archive" | "losses">> {
+): Promise<Incoming> {
   if (file.size > MAX_BACKUP_BYTES)
     throw new InvalidBackup({ kind: "tooLarge" });
   const json = parseJson(await file.bytes());
@@ -36,17 +36,13 @@ export async function readBackup(
   if (HEAD in json) {
     const saved = salvage(json as Dump, today);
     if (!saved) throw new InvalidBackup({ kind: "nothingReadable" });
-    return saved;
+    return { archive: saved.archive, losses: saved.losses };
   }
-  const given = {
-    ...Object.fromEntries(OPTIONAL_LISTS.map((name) => [name, []])),
-    ...(knownParts(backupSchema, json) as object),
-  };
   const result = z
     .compile(backupSchema)
-    .safeParse(given, { reportInput: true });
+    .safeParse(knownParts(backupSchema, json), { reportInput: true });
   if (!result.success) throw new InvalidBackup(faultOf(result.error.issues[0]));
-  return { archive: assembleArchive(result.data), losses: [] };
+  return { archive: toArchive(result.data) };
 }
 
 function parseJson(bytes: Uint8Array): unknown {
@@ -67,24 +63,34 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-const isObject = (value: unknown): value is Record<string, unknown> =>
-  typeof value === "object" && value !== null && !Array.isArray(value);
-
 /** Leaves out unknown keys and nulls, which make no difference to a backup. */
 function knownParts(schema: z.core.$ZodType, value: unknown): unknown {
   if (typeof value !== "object") return value;
-  if (schema instanceof z.ZodOptional)
+  if (schema instanceof z.ZodOptional || schema instanceof z.ZodDefault)
     return knownParts(schema.unwrap(), value);
   if (schema instanceof z.ZodArray && Array.isArray(value)) {
     return value.map((item) => knownParts(schema.element, item));
   }
-  if (!(schema instanceof z.ZodObject && isObject(value))) return value;
-  const known: Record<string, unknown> = {};
-  for (const name in schema.shape) {
-    if (value[name] != null)
-      known[name] = knownParts(schema.shape[name], value[name]);
+  if (!isObject(value)) return value;
+  const shape = shapeOf(schema, value);
+  if (!shape) return value;
+  const known: Json = {};
+  for (const [name, part] of Object.entries(shape)) {
+    if (value[name] != null) known[name] = knownParts(part, value[name]);
   }
   return known;
+}
+
+function shapeOf(
+  schema: z.core.$ZodType,
+  { kind }: Json
+): z.ZodRawShape | undefined {
+  if (schema instanceof z.ZodRecord) return perCategory(() => schema.valueType);
+  if (schema instanceof z.ZodUnion)
+    return (schema.options as z.ZodObject[]).find(
+      ({ shape }) => shape.kind.value === kind
+    )?.shape;
+  return schema instanceof z.ZodObject ? schema.shape : undefined;
 }
 
 const quote = (value: unknown): string | undefined =>

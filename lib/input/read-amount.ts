@@ -1,11 +1,16 @@
-import { Refusal, type Field, type Problem } from "@/lib/engine/basics/refusal";
+import { portion, sumBy } from "@/lib/engine/basics/money";
+import { type Field, type Problem, Refusal } from "@/lib/engine/basics/refusal";
 
 const FULL_WIDTH_OFFSET = 0xfee0;
+/** What a paste may bring along: zero-width and direction marks, soft hyphens and fillers. */
+const INVISIBLE =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3164\ufeff]|\ufe0f/g;
 
 /** Not NFKC, which would also read ² and ① as digits. */
 export const toHalfWidth = (text: string): string =>
   text
     .normalize()
+    .replace(INVISIBLE, "")
     .replace(/[！-～]/g, (wide) =>
       String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET)
     )
@@ -22,6 +27,7 @@ const UNITS: Record<string, number> = {
   만: 1e4,
   억: 1e8,
 };
+const NUMERALS = "일이삼사오육칠팔구";
 const HAS_UNIT = /[십백천만억]/;
 const GROUPED = /^(\d+|\d{1,3}((,\s?|\s)\d{3})+)$/;
 
@@ -77,9 +83,35 @@ export function readAmount(field: Field, text: string): number {
     .replace(CURRENCY_MARKS, "")
     .replace(/。/g, ".");
   if (plain === "") refuse("amountMissing");
-  if (/[-+−–]/.test(plain)) refuse("amountHasSign");
-  if (/[^\d,.\s십백천만억]/.test(plain)) refuse("amountHasLetters");
-  return readWithUnits(plain, refuse);
+  if (/^[-+−–]/.test(plain)) refuse("amountHasSign");
+  if (/[-+−–/÷*×]/.test(plain)) refuse("amountIsSum");
+  // 이삼만 is "twenty or thirty thousand".
+  if (
+    /[일이삼사오육칠팔구]\s*[\d일이삼사오육칠팔구]|\d\s*[일이삼사오육칠팔구]/.test(
+      plain
+    )
+  )
+    refuse("amountAmbiguous");
+  const digits = plain.replace(/[일이삼사오육칠팔구]/g, (numeral) =>
+    String(NUMERALS.indexOf(numeral) + 1)
+  );
+  if (/[^\d,.\s십백천만억]/.test(digits)) refuse("amountHasLetters");
+  return readWithUnits(digits, refuse);
+}
+
+/** An amount, a sum or an even split. Each `/` is worked before the `+`, and rounds down. */
+export function readSum(field: Field, text: string): number {
+  const terms = toHalfWidth(text).split(/(?!^)\+/);
+  return sumBy(terms, (term) =>
+    term
+      .split(/[/÷]/)
+      .map((part) => readAmount(field, part))
+      .reduce((amount, people) => {
+        if (people === 0)
+          throw new Refusal(field, { kind: "amountSplitByZero" });
+        return portion(amount, 1, people);
+      })
+  );
 }
 
 export function readSignedAmount(field: Field, text: string): number {
@@ -92,7 +124,7 @@ export function readSignedAmount(field: Field, text: string): number {
 export const readOptionalAmount = (
   field: Field,
   text: string
-): number | null => (text.trim() === "" ? null : readAmount(field, text));
+): number | null => (toHalfWidth(text) === "" ? null : readAmount(field, text));
 
 export const readAmountOrZero = (field: Field, text: string): number =>
   readOptionalAmount(field, text) ?? 0;

@@ -1,162 +1,206 @@
-import { CATEGORIES } from "@/constants/categories";
 import {
-  badRefunds,
-  daysOf,
-  hasSoundShares,
-  identityOf,
-  isPayable,
-  leastMade,
-} from "@/lib/backup/soundness";
-import { earlier, later } from "@/lib/engine/basics/days";
+  MAX_BILL_SERIES,
+  MAX_EXPENSES_PER_PERIOD,
+  MAX_RECEIPTS_PER_PERIOD,
+  MAX_TRANSFERS_PER_PERIOD,
+} from "@/constants/bounds";
+import type { BackupFault } from "@/lib/backup/invalid-backup";
+import { ANY_DAY, earlier, later } from "@/lib/engine/basics/dates";
 import { sumOfCategories } from "@/lib/engine/basics/money";
-import {
-  DEFAULT_SHARES,
-  newCategoryBudgets,
-  sharesOf,
-} from "@/lib/engine/categories/shares";
-import { storeCategoryLimits } from "@/lib/engine/categories/standings";
-import { inPeriod } from "@/lib/engine/periods/closing";
-import { lastDayOf } from "@/lib/engine/periods/period";
+import { dateOfOccurrence, hasOccurrence } from "@/lib/engine/bills/series";
+import { DEFAULT_SHARES } from "@/lib/engine/categories/shares";
+import { paidBackFor, paidForId } from "@/lib/engine/entries/costs";
+import { isCapped, liveExpenses } from "@/lib/engine/entries/expenses";
+import { periodSpan, withPeriod } from "@/lib/engine/periods/period";
 import { buildReport, isReportTrue } from "@/lib/engine/periods/report";
+import { newId } from "@/lib/new-id";
 import type {
   Archive,
+  BillSeries,
+  Budget,
   ClosedLedger,
+  ClosedPeriod,
   Day,
   Expense,
   Ledger,
   Period,
 } from "@/types";
-import { LIST_NAMES, type ListName } from "@/types/budget";
+import { mapValues, periodLists } from "@/types/lists";
 
-/** Makes readable records fit together again, keeping all that it can. */
-export function mendArchive(archive: Archive): Archive {
-  const isNew = firstOfEach();
-  const periods = withoutOverlaps([...archive.closed, archive.open], isNew);
+// What makes records fit together, each rule with its mend. An import is a
+// mend whose `report` throws.
 
-  const closed = archive.closed.map((ledger, index) => {
-    const mended = mendLedger(
-      { ...ledger, period: periods[index] ?? ledger.period },
-      [],
-      isNew
+type Report = (fault: BackupFault) => void;
+
+/** Keeps all that it can. A closed period that is sound stays the same object. */
+export function mendArchive(archive: Archive, report: Report): Archive {
+  const seen = new Set<string>();
+  const unique = <Item extends object>(
+    list: string,
+    records: Item[],
+    onFault = report,
+    periodId = ""
+  ): Item[] =>
+    records.filter((record) => {
+      const {
+        id = `${periodId} ${(record as { date?: Day }).date ?? JSON.stringify(record)}`,
+      } = record as { id?: string };
+      if (!seen.has(`${list} ${id}`)) return seen.add(`${list} ${id}`);
+      onFault({ kind: "repeated", list, id });
+      return false;
+    });
+
+  const gaps = [...archive.gaps];
+  const closed: ClosedLedger[] = [];
+  function mend<Kind extends Ledger>(
+    given: Kind,
+    waiting: Expense[],
+    onFault: Report
+  ): Kind {
+    const before = closed.at(-1)?.period;
+    const period = mendPeriod(given.period, before, onFault);
+    if (before && before.arrivedOn < period.startDate)
+      gaps.push({ first: before.arrivedOn, last: period.startDate });
+    const lists = mapValues(periodLists, (_list, name) =>
+      unique<object>(name, given[name], onFault, period.id)
     );
-    const result = { ...mended, report: ledger.report };
-    // The same object where nothing changed, so that it need not be stored again.
-    if (JSON.stringify(result) === JSON.stringify(ledger) && isReportOf(ledger))
-      return ledger;
-    return isReportOf(result) ? result : withNewReport(mended);
-  });
+    return mendRecords({ ...given, ...lists, period }, waiting, onFault);
+  }
 
-  const period = periods.at(-1) ?? archive.open.period;
-  const waitingBills = movedInto(
-    period,
-    archive.waitingBills.filter((bill) => isNew("expenses", bill))
+  for (const ledger of archive.closed) {
+    if (unique("periods", [ledger.period]).length === 0) continue;
+    let isSound = true;
+    const note: Report = (fault) => {
+      isSound = false;
+      report(fault);
+    };
+    const mended = mend(ledger, [], note);
+    if (!isReportTrue(mended))
+      note({ kind: "reportDisagrees", id: ledger.period.id });
+
+    closed.push(isSound ? ledger : { ...mended, report: buildReport(mended) });
+  }
+  const isTaken = unique("periods", [archive.open.period]).length === 0;
+  const open = mend(
+    (isTaken ? withPeriod(archive, { id: newId() }) : archive).open,
+    archive.waitingBills,
+    report
   );
-  const open = mendLedger({ ...archive.open, period }, waitingBills, isNew);
+  const waitingBills = movedInto(
+    open.period,
+    unique("expenses", archive.waitingBills),
+    report
+  );
   const budget = { ...archive, closed, open, waitingBills };
+  if (archive.billSeries.length > MAX_BILL_SERIES)
+    report({ kind: "tooManySeries" });
   return {
     ...budget,
-    billSeries: archive.billSeries
-      .filter((series) => isPayable(series) && isNew("billSeries", series))
-      .map((series) => ({
-        ...series,
-        made: Math.max(series.made, leastMade(series, budget)),
-      })),
+    gaps: [...new Map(gaps.map((gap) => [gap.first + gap.last, gap])).values()],
+    billSeries: unique("billSeries", archive.billSeries).flatMap((series) =>
+      mendSeries(series, budget, report)
+    ),
   };
 }
 
-const isReportOf = (ledger: ClosedLedger) =>
-  ledger.report.periodId === ledger.period.id && isReportTrue(ledger);
-
-/** Its category limits are those that the period stored. */
-export function withNewReport(ledger: Ledger): ClosedLedger {
-  const report = buildReport(ledger);
-  for (const { category, limit } of ledger.categoryBudgets)
-    report.perCategory[category].limit = limit;
-  return { ...ledger, report };
-}
-
-type IsNew = (
-  list: string,
-  record: Parameters<typeof identityOf>[0]
-) => boolean;
-
-function firstOfEach(): IsNew {
-  const seen = new Set<string>();
-  return (list, record) => {
-    const name = `${list} ${identityOf(record)}`;
-    return !seen.has(name) && Boolean(seen.add(name));
-  };
-}
-
-/** Where two periods overlap, the date that contradicts the records gives way. */
-function withoutOverlaps(ledgers: Ledger[], isNew: IsNew): Period[] {
-  const periods: Period[] = [];
-  ledgers.forEach(({ period }, index) => {
-    const before = periods.at(-1);
-    const isOpen = index === ledgers.length - 1;
-    let { startDate } = period;
-    if (before && before.nextIncomeDate > startDate) {
-      const lastUsed = lastDayOf(
-        ledgers[index - 1]?.expenses ?? [],
-        before.startDate
-      );
-      if (lastUsed <= startDate) before.nextIncomeDate = startDate;
-      else startDate = before.nextIncomeDate;
-    }
-    if (startDate > period.nextIncomeDate)
-      startDate = before?.nextIncomeDate ?? period.nextIncomeDate;
-    periods.push({
-      ...period,
-      id: isNew("periods", period) ? period.id : `${period.id}-${index}`,
-      startDate,
-      nextIncomeDate: later(startDate, period.nextIncomeDate),
-      status: isOpen ? "open" : "closed",
-    });
+function mendPeriod<Kind extends Period>(
+  given: Kind,
+  before: ClosedPeriod | undefined,
+  report: Report
+): Kind {
+  const period = { ...given };
+  const { id } = period;
+  if (periodSpan(period).last < period.startDate) {
+    report({ kind: "endsBeforeStart", id });
+    period.startDate = before?.arrivedOn ?? periodSpan(period).last;
+  }
+  if (before && before.arrivedOn > period.startDate) {
+    report({ kind: "overlap", id: before.id, other: id });
+    period.startDate = before.arrivedOn;
+  }
+  const end = "arrivedOn" in period ? "arrivedOn" : "nextIncomeDate";
+  Object.assign(period, {
+    [end]: later(period.startDate, periodSpan(period).last),
   });
-  return periods;
+  if (sumOfCategories(period.shares) !== 100) {
+    report({ kind: "shares", id });
+    period.shares = DEFAULT_SHARES;
+  }
+  return period;
 }
 
 /** A record dated outside its period moves to the nearest day, so that its money still counts. */
-function movedInto<Dated extends { periodId: string; date: Day }>(
+function movedInto<Dated extends { id: string; date: Day }>(
   period: Period,
-  records: Dated[]
+  records: Dated[],
+  report: Report
 ): Dated[] {
-  const { first, last } = daysOf(period);
-  return inPeriod(period.id, records).map((each) => ({
-    ...each,
-    date: later(first, earlier(last, each.date)),
-  }));
+  const last = "arrivedOn" in period ? periodSpan(period).last : ANY_DAY.last;
+  return records.map((record) => {
+    const date = later(period.startDate, earlier(last, record.date));
+    if (date === record.date) return record;
+    report({ kind: "outsidePeriod", id: record.id, date: record.date });
+    return { ...record, date };
+  });
 }
 
-function mendLedger(given: Ledger, waiting: Expense[], isNew: IsNew): Ledger {
-  const { period } = given;
-  const lists = LIST_NAMES.map((name) => [
-    name,
-    inPeriod<Ledger[ListName][number]>(period.id, given[name]).filter(
-      (record) => isNew(name, record)
-    ),
-  ]);
-  const ledger: Ledger = {
-    period,
-    ...(Object.fromEntries(lists) as Pick<Ledger, ListName>),
-  };
-  ledger.expenses = movedInto(period, ledger.expenses);
-  ledger.receipts = ledger.receipts.flatMap((each) =>
-    each.expenseId ? each : movedInto(period, [each])
-  );
-  const bad = badRefunds(ledger, waiting);
-  ledger.receipts = ledger.receipts.filter((each) => !bad.includes(each));
-  if (hasSoundShares(ledger)) return ledger;
+function mendRecords<Kind extends Ledger>(
+  ledger: Kind,
+  waiting: Expense[],
+  report: Report
+): Kind {
+  const { period } = ledger;
+  const counts = [
+    // Twice the cap, since release 1.1.0 could pass it and export the result.
+    [
+      "expenses",
+      ledger.expenses.filter(isCapped).length,
+      2 * MAX_EXPENSES_PER_PERIOD,
+    ],
+    ["transfers", ledger.transfers.length, MAX_TRANSFERS_PER_PERIOD],
+    ["receipts", ledger.receipts.length, MAX_RECEIPTS_PER_PERIOD],
+  ] as const;
+  for (const [list, count, most] of counts) {
+    if (count > most) report({ kind: "tooMany", id: period.id, list, most });
+  }
+  const expenses = movedInto(period, ledger.expenses, report);
+  const paidBack = paidBackFor(ledger.receipts);
+  const receipts = ledger.receipts.flatMap((receipt) => {
+    const expenseId = paidForId(receipt);
+    if (!expenseId) return movedInto(period, [receipt], report);
+    const expense = [...expenses, ...waiting].find(
+      ({ id }) => id === expenseId
+    );
+    if (
+      expense &&
+      expense.date <= receipt.date &&
+      expense.amount >= (paidBack.get(expenseId) ?? 0)
+    )
+      return receipt;
+    report({ kind: "badRefund", id: receipt.id });
+    return [];
+  });
+  return { ...ledger, expenses, receipts };
+}
 
-  const shares = sharesOf(ledger);
-  const lost = CATEGORIES.filter(
-    (name) => !ledger.categoryBudgets.some(({ category }) => category === name)
+/** A series that has made too few would charge something twice, or in the past. */
+function mendSeries(
+  series: BillSeries,
+  budget: Budget,
+  report: Report
+): BillSeries[] {
+  let made = liveExpenses(budget).reduce(
+    (most, { seriesId, occurrence = 0 }) =>
+      seriesId === series.id ? Math.max(most, occurrence) : most,
+    series.made
   );
-  const rest = 100 - sumOfCategories(shares);
-  const [onlyLost] = lost.length === 1 && rest >= 0 ? lost : [];
-  const categoryBudgets = newCategoryBudgets(
-    period.id,
-    onlyLost ? { ...shares, [onlyLost]: rest } : DEFAULT_SHARES
-  );
-  return storeCategoryLimits({ open: { ...ledger, categoryBudgets } }).open;
+  while (
+    hasOccurrence(series, made + 1) &&
+    dateOfOccurrence(series, made + 1) < budget.open.period.startDate
+  )
+    made++;
+  const isPayable = series.amount >= (series.instalments ?? 1);
+  if (!isPayable || made > series.made)
+    report({ kind: "badSeries", id: series.id });
+  return isPayable ? [{ ...series, made }] : [];
 }

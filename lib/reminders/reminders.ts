@@ -2,14 +2,23 @@ import { AppState } from "react-native";
 import { create } from "zustand";
 
 import type { Copy } from "@/constants/copy";
+import { localDayOf, localInstant } from "@/lib/clock";
+import { addDays, listDays } from "@/lib/engine/basics/dates";
 import { closedWithin } from "@/lib/engine/periods/history";
-import { oneAtATime } from "@/lib/one-at-a-time";
+import { createQueue } from "@/lib/queue";
 import type { StoredBudget } from "@/lib/storage/stored-format";
 import { actions, useAppStore } from "@/lib/store";
+import type { Expense } from "@/types";
 
-import { askPermission, hasPermission, type ReminderText } from "./notifier";
-import { reminderInstants } from "./schedule";
-import { createScheduler } from "./scheduler";
+import {
+  addReminder,
+  askPermission,
+  cancelAllReminders,
+  cancelReminder,
+  hasPermission,
+  nameChannel,
+  type ReminderText,
+} from "./notifier";
 
 export const useReminderTrouble = create<{
   trouble?: "noPermission" | "notScheduled";
@@ -67,7 +76,7 @@ export function followReminders(text: ReminderText): () => void {
     });
   }
   const sync = () =>
-    void inTurn(match).catch(() =>
+    void enqueue(match).catch(() =>
       useReminderTrouble.setState({ trouble: "notScheduled" })
     );
 
@@ -86,4 +95,53 @@ export function followReminders(text: ReminderText): () => void {
   };
 }
 
-const inTurn = oneAtATime();
+const enqueue = createQueue();
+
+/** A daily trigger cannot skip a day, so these are one-shots. iOS keeps 64. */
+const DAYS_SCHEDULED = 60;
+
+function reminderInstants(
+  time: string,
+  expenses: readonly Expense[],
+  now: Date
+): Date[] {
+  const today = localDayOf(now);
+  const hasRecordedToday = expenses.some(
+    ({ date, createdAt }) => date === today && localDayOf(createdAt) === today
+  );
+  return listDays({
+    first: hasRecordedToday ? addDays(today, 1) : today,
+    last: addDays(today, DAYS_SCHEDULED - 1),
+  })
+    .map((day) => localInstant(day, time))
+    .filter((instant) => instant > now);
+}
+
+/**
+ * Keeps the phone's reminders equal to a list, touching only those that differ.
+ * It starts from none, because Android drops an app's alarms when it is force-stopped.
+ */
+function createScheduler(
+  text: ReminderText
+): (instants: Date[]) => Promise<void> {
+  let known: Set<string> | undefined;
+  return async (instants) => {
+    if (!known) await cancelAllReminders();
+    const scheduled = (known ??= new Set());
+    const wanted = new Map(
+      instants.map((instant) => [instant.toISOString(), instant])
+    );
+    if (scheduled.size === 0 && wanted.size > 0) await nameChannel(text);
+
+    for (const id of [...scheduled].filter((each) => !wanted.has(each))) {
+      await cancelReminder(id);
+      scheduled.delete(id);
+    }
+    for (const [id, instant] of [...wanted].filter(
+      ([each]) => !scheduled.has(each)
+    )) {
+      await addReminder(id, instant, text);
+      scheduled.add(id);
+    }
+  };
+}

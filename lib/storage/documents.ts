@@ -1,13 +1,13 @@
 import { newId } from "@/lib/new-id";
 
-import type { StorageDevice } from "./device";
-import { toWriteFailure, UnreadableData, WriteFailure } from "./storage-errors";
 import {
-  parseDocument,
-  writeDocument,
-  type Content,
-  type DocumentKind,
-} from "./stored-format";
+  type StorageDevice,
+  toWriteFailure,
+  UnreadableData,
+  WriteFailure,
+} from "./device";
+import type { Content, DocumentKind } from "./document-schemas";
+import { parseDocument, writeDocument } from "./stored-format";
 
 const NAMESPACE = "paycheck-cycle-budget:";
 export const HEAD = `${NAMESPACE}head`;
@@ -64,35 +64,58 @@ export class Documents {
     kind: Kind,
     key: string
   ): Promise<Content<Kind>> {
-    return parseDocument(kind, await this.textOf(key));
+    return parseDocument(kind, (await this.get(key)) ?? "");
   }
 
-  /** For a change that builds on the stored documents, except those it removes. */
-  async requireNothingDropped(except: string[] = []): Promise<void> {
+  /** For a change that builds on the stored documents. */
+  async requireNothingDropped(): Promise<void> {
     for (const key of [...this.failedReads]) {
-      if (!except.includes(key)) await this.textOf(key);
+      if ((await this.get(key)) === null)
+        throw new UnreadableData("readFailed");
     }
   }
 
-  async commit(root: NewDocument | null, others: NewDocument[]): Promise<void> {
+  /** The last document is the root. With none, the app is left with no data. */
+  async commit(
+    documents: NewDocument[],
+    knownHead?: string | null
+  ): Promise<void> {
     const { values } = this.device;
-    const documents = root ? [...others, root] : others;
+    const root = documents.at(-1);
     // Unknown only when replacing data that cannot be read anyway.
-    let previous = await this.get(HEAD).catch(() => undefined);
+    let previous = knownHead ?? (await this.get(HEAD).catch(() => undefined));
     try {
       if (previous === null && (await this.isBlank())) {
         // Or a first write that is cut off would look like a lost head.
         await values.setItem(HEAD, NO_DATA);
         previous = NO_DATA;
       }
-      if (root) await values.multiSet(documents.map((d) => [d.key, d.text]));
-      await values.setItem(HEAD, root?.key ?? NO_DATA);
+      const entries = documents.map(({ key, text }): [string, string] => [
+        key,
+        text,
+      ]);
+      const head: [string, string] = [HEAD, root?.key ?? NO_DATA];
+      if (this.device.isAtomic) await values.multiSet([...entries, head]);
+      else {
+        if (root) await values.multiSet(entries);
+        await values.setItem(...head);
+      }
     } catch (error) {
       await this.rollBack(previous, documents);
       throw toWriteFailure(error);
     }
     this.failedReads.clear();
-    this.mark(root !== null);
+    this.mark(root !== undefined);
+  }
+
+  /** Deletes without writing, for a store that is too full even for that. */
+  async wipe(failure: WriteFailure): Promise<void> {
+    if (failure.fault !== "full") throw failure;
+    await this.device.values.multiRemove([
+      HEAD,
+      ...(await this.documentKeys()),
+    ]);
+    this.mark(false);
   }
 
   /** Failures are let go: what is left is unreachable, and swept later. */
@@ -101,21 +124,29 @@ export class Documents {
     await this.device.values.multiRemove(keys).catch(() => undefined);
   }
 
-  async sweep(reachable: string[]): Promise<void> {
-    const keep = new Set(reachable);
-    const keys = await this.documentKeys().catch(() => []);
-    const others = keys.filter((key) => !keep.has(key));
-    // Where a document is missing, its key may be garbled, and it may be among these.
-    if (keys.length - others.length === keep.size) await this.discard(others);
-    this.mark(keep.size > 0);
+  async sweep(needed: string[], spare: string[] = []): Promise<void> {
+    const keys = new Set(await this.documentKeys().catch(() => []));
+    // Where a document is missing, its key may be garbled, and it may be among the others.
+    const isComplete = needed.every((key) => keys.delete(key));
+    for (const key of spare) keys.delete(key);
+    if (isComplete) await this.discard([...keys]);
+    this.mark(needed.length > 0);
   }
 
+  /** A read that fails is tried once more. */
   async dump(): Promise<Dump> {
-    const found: Dump = {};
-    for (const key of [HEAD, ...(await this.documentKeys())]) {
-      found[key] = await this.get(key).catch(() => null);
-    }
-    return found;
+    const keys = new Set([
+      HEAD,
+      ...(await this.documentKeys()),
+      ...this.failedReads,
+    ]);
+    const read = async (key: string) => [
+      key,
+      await this.get(key)
+        .catch(() => this.get(key))
+        .catch(() => null),
+    ];
+    return Object.fromEntries(await Promise.all([...keys].map(read)));
   }
 
   /** iOS keeps a head that failed to save, and would save it later. */
@@ -131,12 +162,6 @@ export class Documents {
     if (head !== undefined && head !== keys.at(-1)) await this.discard(keys);
   }
 
-  private async textOf(key: string): Promise<string> {
-    const text = await this.get(key);
-    if (text === null) throw new UnreadableData("damaged");
-    return text;
-  }
-
   private async get(key: string): Promise<string | null> {
     try {
       const text = await this.device.values.getItem(key);
@@ -148,7 +173,7 @@ export class Documents {
     }
   }
 
-  private async documentKeys(): Promise<string[]> {
+  async documentKeys(): Promise<string[]> {
     const keys = await this.device.values.getAllKeys();
     return keys.filter(isDocumentKey);
   }

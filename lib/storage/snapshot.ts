@@ -1,39 +1,36 @@
-import { CATEGORIES } from "@/constants/categories";
+import { PERIODS_OF_HABIT } from "@/lib/engine/entries/habits";
+import { digestOf } from "@/lib/engine/periods/history";
 import { withOpen } from "@/lib/engine/periods/period";
-import type { Budget } from "@/types";
+import type { Budget, ClosedLedger } from "@/types";
 import { budgetPartsOf } from "@/types/budget";
 
-import { Documents, newDocument, type NewDocument } from "./documents";
-import { UnreadableData } from "./storage-errors";
+import type { Content, DocumentKind, Links } from "./document-schemas";
+import { Documents, type NewDocument, newDocument } from "./documents";
 import type { IndexEntry, StoredBudget } from "./stored-format";
 
 /** Older expenses are kept in pages this long, so that a save rewrites only the newest. */
-const PAGE_LENGTH = 100;
+export const PAGE_LENGTH = 100;
 
-/** One stored state, and the keys that it lies under. */
-export interface Snapshot {
+/** One state of the data, and the keys that it lies under. */
+export interface Snapshot extends Links {
   rootKey: string;
-  pageKeys: string[];
-  indexKey: string | null;
   budget: StoredBudget;
+  /** Its documents that are yet to be stored, the root last. */
+  unsaved: NewDocument[];
 }
 
-const liveKeysOf = ({ rootKey, pageKeys, indexKey }: Snapshot): string[] => [
+/** The documents that a state cannot do without. */
+export const neededKeys = ({
+  rootKey,
+  pageKeys,
+  indexKey,
+  budget,
+}: Snapshot): string[] => [
   rootKey,
   ...pageKeys,
   ...(indexKey === null ? [] : [indexKey]),
+  ...budget.history.map(({ key }) => key),
 ];
-
-export const allKeysOf = (snapshot: Snapshot): string[] => [
-  ...liveKeysOf(snapshot),
-  ...snapshot.budget.history.map(({ key }) => key),
-];
-
-export function replacedKeys(before: Snapshot, after: Snapshot): string[] {
-  const keysOf = before.indexKey === after.indexKey ? liveKeysOf : allKeysOf;
-  const kept = new Set(keysOf(after));
-  return keysOf(before).filter((key) => !kept.has(key));
-}
 
 /** Reads no closed period, and no index that `known` already has. */
 export async function readSnapshot(
@@ -41,10 +38,16 @@ export async function readSnapshot(
   rootKey: string,
   known: Snapshot | null
 ): Promise<Snapshot> {
-  const { pageKeys, indexKey, closedCount, ...budget } = await documents.read(
-    "root",
-    rootKey
-  );
+  const root = await documents.read("root", rootKey);
+  const {
+    serial,
+    pageKeys,
+    indexKey,
+    closedCount,
+    previousKeys,
+    setAsideKeys,
+    ...budget
+  } = root;
   const readHistory = async () => {
     if (indexKey === null) return [];
     if (indexKey === known?.indexKey) return known.budget.history;
@@ -54,34 +57,37 @@ export async function readSnapshot(
     readHistory(),
     Promise.all(pageKeys.map((key) => documents.read("page", key))),
   ]);
-  if (
-    history.length !== (closedCount ?? history.length) ||
-    pages.some((page) => page.expenses.length !== PAGE_LENGTH) ||
-    budget.open.categoryBudgets.length !== CATEGORIES.length
-  ) {
-    throw new UnreadableData("damaged");
-  }
-  const expenses = [
-    ...pages.flatMap((page) => page.expenses),
-    ...budget.open.expenses,
-  ];
+  const expenses = [...pages, budget.open].flatMap((part) => part.expenses);
   return {
     rootKey,
+    serial,
     pageKeys,
     indexKey,
+    closedCount,
+    previousKeys,
+    setAsideKeys,
     budget: { ...withOpen(budget, { expenses }), history },
+    unsaved: [],
   };
 }
+
+/** A closed period that is new, or the index entry of one that is stored. */
+export type HistoryItem = ClosedLedger | IndexEntry;
 
 /** The documents of a new state. Whatever `before` holds unchanged is used again. */
 export function draftSnapshot(
   revision: Budget,
-  history: IndexEntry[],
-  before: Snapshot | null
-): { snapshot: Snapshot; root: NewDocument; others: NewDocument[] } {
-  const others: NewDocument[] = [];
-  const add = (document: NewDocument) => {
-    others.push(document);
+  items: HistoryItem[],
+  { serial, setAsideKeys }: Pick<Links, "serial" | "setAsideKeys">,
+  before?: Snapshot
+): Snapshot {
+  const unsaved = before?.unsaved.slice(0, -1) ?? [];
+  const add = <Kind extends DocumentKind>(
+    kind: Kind,
+    content: Content<Kind>
+  ) => {
+    const document = newDocument(kind, content);
+    unsaved.push(document);
     return document.key;
   };
 
@@ -97,36 +103,50 @@ export function draftSnapshot(
         (expense, index) => expense === stored[start + index]
       );
       return (
-        (isSame && before?.pageKeys[number]) ||
-        add(newDocument("page", { expenses: page }))
+        (isSame && before?.pageKeys[number]) || add("page", { expenses: page })
       );
     }
   );
 
+  let history = before?.budget.history ?? [];
   let indexKey = before?.indexKey ?? null;
-  if (history !== before?.budget.history) {
-    indexKey =
-      history.length > 0
-        ? add(newDocument("index", { entries: history }))
-        : null;
+  if (items !== history) {
+    history = items
+      .map((item) =>
+        "key" in item ? item : { ...digestOf(item), key: add("closed", item) }
+      )
+      .map((entry, index) =>
+        index < items.length - PERIODS_OF_HABIT
+          ? { ...entry, commonEntries: undefined }
+          : entry
+      );
+    indexKey = history.length > 0 ? add("index", { entries: history }) : null;
   }
 
-  const root = newDocument("root", {
-    ...withOpen(budget, {
-      expenses: expenses.slice(pageKeys.length * PAGE_LENGTH),
-    }),
+  const links = {
+    serial,
     pageKeys,
     indexKey,
     closedCount: history.length,
+    setAsideKeys,
+  };
+  const draft = {
+    ...links,
+    rootKey: "",
+    previousKeys: [],
+    budget: { ...budget, history },
+    unsaved,
+  };
+  const kept = new Set(neededKeys(draft));
+  const previousKeys = before
+    ? neededKeys(before).filter((key) => !kept.has(key))
+    : [];
+  const newest = withOpen(budget, {
+    expenses: expenses.slice(pageKeys.length * PAGE_LENGTH),
   });
   return {
-    snapshot: {
-      rootKey: root.key,
-      pageKeys,
-      indexKey,
-      budget: { ...budget, history },
-    },
-    root,
-    others,
+    ...draft,
+    previousKeys,
+    rootKey: add("root", { ...links, previousKeys, ...newest }),
   };
 }

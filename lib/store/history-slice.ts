@@ -1,10 +1,7 @@
-import type { StateCreator } from "zustand";
-
-import { oneAtATime } from "@/lib/one-at-a-time";
+import { createQueue } from "@/lib/queue";
 import type { ClosedByKey } from "@/lib/storage/budget-store";
 import type { IndexEntry } from "@/lib/storage/stored-format";
-
-import type { SessionSlice } from "./session-slice";
+import type { Slice } from "@/lib/store";
 
 export interface HistorySlice {
   /** Those read so far. A key is never written twice, so none goes stale. */
@@ -13,18 +10,13 @@ export interface HistorySlice {
   loadClosed(entries: readonly IndexEntry[], again?: boolean): Promise<void>;
 }
 
-export const historySlice: StateCreator<
-  SessionSlice & HistorySlice,
-  [],
-  [],
-  HistorySlice
-> = (set, get) => {
-  const inTurn = oneAtATime();
+export const historySlice: Slice<HistorySlice> = (set, get) => {
+  const enqueue = createQueue();
   return {
     closedByKey: new Map(),
 
     loadClosed: (entries, again) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const unread = entries.filter(
           ({ key }) => again || !get().closedByKey.has(key)
         );

@@ -1,20 +1,22 @@
-import { create } from "zustand";
+import { create, type StateCreator } from "zustand";
 
 import { readClock } from "@/lib/clock";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { thisDevice } from "@/lib/storage/this-device";
 
-import { budgetSlice, type BudgetSlice } from "./budget-slice";
-import { dataSlice, type DataSlice } from "./data-slice";
-import { historySlice, type HistorySlice } from "./history-slice";
-import { overlaySlice, type OverlaySlice } from "./overlay-slice";
-import { sessionSlice, type SessionSlice } from "./session-slice";
+import { type BudgetSlice, budgetSlice } from "./budget-slice";
+import { type DataSlice, dataSlice } from "./data-slice";
+import { type HistorySlice, historySlice } from "./history-slice";
+import { type OverlaySlice, overlaySlice } from "./overlay-slice";
+import { type SessionSlice, sessionSlice } from "./session-slice";
 
 export type AppStore = SessionSlice &
   HistorySlice &
   BudgetSlice &
   DataSlice &
   OverlaySlice;
+
+export type Slice<Part> = StateCreator<AppStore, [], [], Part>;
 
 export const useAppStore = create<AppStore>()((...args) => ({
   ...sessionSlice(new BudgetStore(thisDevice), readClock)(...args),

@@ -17,6 +17,8 @@ interface Question {
   isDestructive?: boolean;
   /** A word that must be typed before the answer can be yes. */
   typed?: string;
+  /** The test ids of the two answers. */
+  testIDs?: [yes: string, other: string];
 }
 
 type Answer = "yes" | "other" | undefined;

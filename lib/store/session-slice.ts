@@ -2,9 +2,9 @@ import type { StateCreator } from "zustand";
 
 import { applyChange, settle } from "@/lib/engine/periods/settle";
 import { BudgetStore } from "@/lib/storage/budget-store";
-import { UnreadableData, type Fault } from "@/lib/storage/storage-errors";
+import { type Fault, faultOf } from "@/lib/storage/device";
 import type { StoredBudget } from "@/lib/storage/stored-format";
-import type { Change, Day, Moment } from "@/types";
+import type { Change, Day, Moment, Settings } from "@/types";
 
 export interface SessionSlice {
   store: BudgetStore;
@@ -13,6 +13,8 @@ export interface SessionSlice {
   budget: StoredBudget | null | undefined;
   /** Set while the data cannot be opened. */
   fault?: Fault;
+  /** What could be read of them, so that Recovery keeps the language and the theme. */
+  salvagedSettings?: Settings;
   clockDay: Day;
   /** Reads the clock and the store again, and stores the day's limits. */
   refresh(): Promise<void>;
@@ -33,16 +35,19 @@ export const sessionSlice =
     async refresh() {
       try {
         const stored = await get().store.load();
-        // On a full disk the day's figures still show, and the next change stores them.
-        const settled =
-          stored &&
-          (await get()
+        get().setBudget(stored);
+        // The day's figures show first. On a full disk, the next change stores them.
+        if (stored)
+          await get()
             .store.update((budget) => settle(budget, readClock()))
-            .catch(() => stored));
-        get().setBudget(settled);
+            .catch(() => undefined);
       } catch (error) {
+        const saved = await get()
+          .store.salvage(readClock().today)
+          .catch(() => undefined);
         set({
-          fault: error instanceof UnreadableData ? error.fault : "readFailed",
+          fault: faultOf(error),
+          salvagedSettings: saved?.archive.settings,
         });
       }
     },

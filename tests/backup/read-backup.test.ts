@@ -1,7 +1,6 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { catalogues } from "@/constants/copy";
 import { writeBackup } from "@/lib/backup/backup-format";
 import { InvalidBackup } from "@/lib/backup/invalid-backup";
 import { readBackup } from "@/lib/backup/read-backup";
@@ -10,6 +9,7 @@ import { todayIn } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
 import { on } from "@/tests/support/budgets";
+import { catalogues } from "@/tests/support/catalogues";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { anyLifetime, live } from "@/tests/support/lifetimes";
 import { contentsOf, readText, storeOn } from "@/tests/support/stores";
@@ -62,7 +62,7 @@ test.each([
   expect(writeBackup(await readText(text))).toBe(clean);
 });
 
-test("a file with only the required fields imports, and exports as it came", async () => {
+test("a file with only the required fields imports, and its export has all of them", async () => {
   const added = [
     "fixed",
     "base",
@@ -76,6 +76,7 @@ test("a file with only the required fields imports, and exports as it came", asy
     "fridayBefore",
     "plannedIncomeDate",
     "closeChoices",
+    "firstDueDate",
     "seriesId",
     "occurrence",
     "billSeries",
@@ -85,7 +86,10 @@ test("a file with only the required fields imports, and exports as it came", asy
   const bare = rewritten((key, value) =>
     added.includes(key) ? undefined : value
   );
-  expect(writeBackup(await readText(bare))).toBe(bare);
+  // The open period's category limits are worked out again.
+  const given = JSON.parse(bare);
+  for (const each of given.categoryBudgets.slice(-6)) delete each.limit;
+  expect(JSON.parse(writeBackup(await readText(bare)))).toMatchObject(given);
 });
 
 test.each([
@@ -174,10 +178,10 @@ test.each([
     edited((b) => (b.expenses.at(-1).date = "2026-12-24")),
   ],
   [
-    "more than 3,000 expenses",
+    "more than 6,000 expenses",
     edited((b) =>
       b.expenses.push(
-        ...Array.from({ length: 3_000 }, (_, id) => ({
+        ...Array.from({ length: 6_000 }, (_, id) => ({
           ...b.expenses.find(({ fixed }) => !fixed),
           id: `e${id}`,
         }))
@@ -185,7 +189,9 @@ test.each([
     ),
   ],
 ])("is refused with the cause: %s", async (cause, content) => {
-  expect(await readText(content).catch(causeOf)).toContain(cause);
+  const error = await readText(content).catch((thrown) => thrown);
+  expect(causeOf(error)).toContain(cause);
+  expect(catalogues.ko.backup.cause(error.fault)).not.toMatch(/[a-z]/i);
 });
 
 test("a file over 25 MB is refused before it is read", async () => {

@@ -143,8 +143,8 @@ test("Acceptance check 7: period close", async ({ app }) => {
     "income-new-balance": "₩2,600,000",
     "income-first-limit": "₩77,419",
   });
-  await expect(app.id("income-saved")).toHaveValue("100000");
-  await expect(app.id("income-goal")).toHaveValue("100000");
+  await expect(app.id("income-saved")).toHaveValue("100,000");
+  await expect(app.id("income-goal")).toHaveValue("100,000");
   await app.tap("income-confirm");
   await app.says("Savings goal met");
   await app.shows({

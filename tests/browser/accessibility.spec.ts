@@ -1,5 +1,6 @@
 import axe from "axe-core";
 
+import { withSettings } from "@/lib/engine/periods/period";
 import { expect, test } from "@/tests/support/browser-test";
 import {
   billed,
@@ -25,29 +26,37 @@ for (const locale of ["en-GB", "ko-KR"]) {
   test.describe(locale, () => {
     test.use({ locale });
 
-    test("axe finds nothing serious on any screen or sheet", async ({
-      app,
-      page,
-    }) => {
-      await page.addInitScript(axe.source);
-      const history = generateHistory({ periods: 3, perPeriod: 40 });
-      const overspent = spend(history, HISTORY_TODAY, 300_000, {
-        category: "culture",
+    for (const theme of ["dark", "light"])
+      test(`axe finds nothing serious on any screen or sheet, ${theme}`, async ({
+        app,
+        page,
+      }) => {
+        await page.addInitScript(axe.source);
+        const history = generateHistory({ periods: 3, perPeriod: 40 });
+        const overspent = spend(history, HISTORY_TODAY, 300_000, {
+          category: "culture",
+        });
+        await tourEverything(
+          app,
+          withSettings(overspent, { theme }),
+          500_000,
+          async (name) => {
+            await fadesEnd(page);
+            const { violations } = await page.evaluate(() => window.axe.run());
+            const serious = violations
+              .filter(
+                ({ impact }) => impact === "serious" || impact === "critical"
+              )
+              .flatMap(({ id, nodes }) =>
+                nodes.map(
+                  (node) =>
+                    `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`
+                )
+              );
+            expect.soft(serious, name).toEqual([]);
+          }
+        );
       });
-      await tourEverything(app, overspent, 500_000, async (name) => {
-        await fadesEnd(page);
-        const { violations } = await page.evaluate(() => window.axe.run());
-        const serious = violations
-          .filter(({ impact }) => impact === "serious" || impact === "critical")
-          .flatMap(({ id, nodes }) =>
-            nodes.map(
-              (node) =>
-                `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`
-            )
-          );
-        expect.soft(serious, name).toEqual([]);
-      });
-    });
 
     for (const size of ["normal", "200%"]) {
       test(`Fault, large text: ${size} at 320 dp cuts no digit and hides no control`, async ({
@@ -106,6 +115,7 @@ test("Fault, keyboard: at 375×667, each form's main button works on the first t
   await app.tap("setup-next");
   await submit("setup-expected-income", 500_000, "setup-next");
   await submit("setup-goal", 1_000, "setup-next");
+  await submit("setup-card-amount", 1_000, "setup-next");
   await submit("coach-meetups", 1, "setup-next");
   await submit("setup-share-other", 10, "setup-start");
   await app.tap("add-expense");

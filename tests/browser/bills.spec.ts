@@ -1,4 +1,4 @@
-import { addDays } from "@/lib/engine/basics/days";
+import { addDays } from "@/lib/engine/basics/dates";
 import { withSettings } from "@/lib/engine/periods/period";
 import { expect, RED, test } from "@/tests/support/browser-test";
 import { billed, MONDAY, spend, started } from "@/tests/support/budgets";
@@ -13,12 +13,11 @@ test("rent entered ahead is visibly a fixed bill, and lowers every day a little"
   await app.fill({ "expense-amount": 50_000, "expense-date": "2027-01-10" });
   await expect(app.id("entry-bill")).toBeChecked();
   await app.shows({
-    "expense-effect":
-      "This is a fixed bill. Today's limit goes from ₩10,000 to ₩5,000.",
+    "expense-effect": "Today's limit goes from ₩10,000 to ₩5,000.",
   });
   await app.tap("expense-save");
   await app.shows({
-    toast: "Recorded a fixed bill of ₩50,000.",
+    toast: "Recorded a bill of ₩50,000 on 10 Jan.",
     "today-spent": "₩0",
     "week-limit-2027-01-10": "5,000",
   });
@@ -56,14 +55,19 @@ test("seven bills added at setup give the right first limit, and payday is still
   app,
 }) => {
   await app.launch(MONDAY);
-  await app.setUp({ balance: 180_000, incomeDate: PAYDAY, income: 350_000 });
-  await app.tap("setup-skip");
+  await app.setUp({
+    balance: 180_000,
+    incomeDate: PAYDAY,
+    income: 350_000,
+    staysOnBills: true,
+  });
   for (let day = 5; day <= 11; day++) {
     await app.addBill(10_000, {
       from: "setup-add-bill",
       date: addDays(MONDAY, day - 4),
     });
   }
+  await app.tap("setup-next", "setup-skip");
   await app.shows({ "setup-first-limit": "₩10,000" });
   await app.tap("setup-start");
   await app.shows({ "open-bills": /Next: Living, ₩10,000 on 5 Jan/ });
@@ -109,7 +113,7 @@ test("an occurrence is edited or deleted alone or with the later ones", async ({
   await app.shows({ "bills-waiting": /10 Mar/ });
   await app.id("bill-row").first().click();
   await app.tap("expense-delete", "confirm-other");
-  await app.says("No fixed bills yet");
+  await app.says("No bills yet");
 });
 
 test("instalments show their place, and can be paid off", async ({ app }) => {
@@ -120,16 +124,16 @@ test("instalments show their place, and can be paid off", async ({ app }) => {
   await app.shows({ "period-left": "₩400,000" });
 });
 
-test("someone with older data is asked once, and makes a bill monthly in a tap", async ({
+test("someone with older data is asked once, and makes a bill monthly from its form", async ({
   app,
 }) => {
-  const budget = spend(started(), "2027-01-10", 20_000, {
-    today: MONDAY,
+  const budget = billed(started(), "2027-01-10", 20_000, {
+    repeat: "once",
     memo: "Rent",
   });
   await app.launchWith(withSettings(budget, { billsAsked: undefined }), MONDAY);
-  await app.tap("bill-make-monthly", "bills-question-done");
-  await app.lacks("bills-question");
+  await app.tap("bills-question-add", "bill-row", "repeat-monthly");
+  await app.save();
   await app.launch(MONDAY);
   await app.tap("open-bills");
   await app.lacks("bills-question");

@@ -17,7 +17,7 @@ test("no screen, sheet or dialog has an English word", async ({
   );
   await tourEverything(app, inKorean, 500_000, async (name) => {
     const english = (await app.wordsOnShow()).filter(
-      (words) => /[A-Za-z₩]/.test(words) && words !== "on"
+      (words) => /[A-Za-z₩]/.test(words) && !["on", "English"].includes(words)
     );
     expect.soft(english, name).toEqual([]);
   });
@@ -105,7 +105,7 @@ test("Acceptance check 3, in Korean", async ({ app }) => {
   await app.addExpense("3만");
   await app.shows({
     "today-limit": "20,000원",
-    "today-left": "-10,000원",
+    "today-left": "10,000원 초과",
     "week-limit-2027-01-07": "18,000",
     "week-limit-2027-01-10": "27,000",
   });
@@ -129,8 +129,8 @@ test("a new user's two months: bills, an instalment, a shared dinner, a gift, a 
     incomeDate: "2027-02-25",
     income: "250만",
     goal: "30만",
+    staysOnBills: true,
   });
-  await app.tap("setup-skip");
   await app.addBill("55만", {
     from: "setup-add-bill",
     date: "2027-02-01",
@@ -141,7 +141,7 @@ test("a new user's two months: bills, an instalment, a shared dinner, a gift, a 
     date: "2027-02-25",
     memo: "통신비",
   });
-  await app.tap("setup-start");
+  await app.tap("setup-next", "setup-skip", "setup-start");
   await isTrue(1_650_000, 1, 35);
   await app.addBill("30만", {
     repeat: "instalments",
@@ -182,10 +182,22 @@ test("a new user's two months: bills, an instalment, a shared dinner, a gift, a 
   await app.launch("2027-03-25");
   await app.tap("income-confirm", "report-continue");
   await isTrue(3_990_000, 1, 35.5);
-  await app.tap("tab-flow", "month-previous");
+  await app.tap("tab-flow", "flow-months", "month-previous");
   await app.shows({
     "month-income": "2,500,000원",
     "month-spent": "705,000원",
     "month-saved": "1,080,000원",
   });
+});
+
+test("pay is named by its schedule, and Recovery keeps the chosen language", async ({
+  app,
+}) => {
+  await app.launchWith(started({ schedule: { rhythm: "weekly" } }), MONDAY);
+  await app.says("1월 14일 주급날까지");
+  await app.tap("open-settings", "language-en");
+  await app.says("Reminder");
+  await app.damageRoot((text) => text.replace('"serial"', '"serizl"'));
+  await app.launch(MONDAY);
+  await app.says("Your data could not be opened");
 });

@@ -28,6 +28,8 @@ test("each step refuses bad input with its cause, and Back loses nothing", async
   await app.tap("setup-next", "setup-next", "setup-next");
   await refuses("setup-goal", 500_000, /nothing to spend/);
   await accepts("setup-goal", 0);
+  await refuses("setup-card-amount", "1.5", /decimal point/);
+  await accepts("setup-card-amount", "");
   await refuses("coach-mealsOut", 15, "Enter a whole number from 0 to 14.");
   await accepts("coach-mealsOut", 14);
   await expect(app.id("setup-share-food")).toHaveValue("41");
@@ -49,7 +51,7 @@ test("replaying the coach corrects the starting balance, and keeps expenses and 
   await app.lacks("transfer-save");
   await app.tap("back", "open-settings", "replay-coach");
   await app.says("Balance on 4 Jan 2027");
-  await expect(app.id("setup-balance")).toHaveValue("100000");
+  await expect(app.id("setup-balance")).toHaveValue("100,000");
   await app.fill({ "setup-balance": -50_000 });
   await app.shows({ "field-error": /balance leaves nothing/ });
   await app.setUp({ balance: 200_000, incomeDate: "2027-01-14" });
@@ -57,8 +59,9 @@ test("replaying the coach corrects the starting balance, and keeps expenses and 
   await app.shows({
     "period-left": "₩160,000",
     "category-left-food": "₩35,000",
-    [`week-limit-${MONDAY}`]: "10,000",
   });
+  await app.tap("back", "tab-calendar", `calendar-day-${MONDAY}`);
+  await app.shows({ "day-limit": "₩10,000" });
 });
 
 test("a change of plan is previewed beside its button, and warns before limits of 0", async ({

@@ -1,5 +1,12 @@
+import { writeBackup } from "@/lib/backup/backup-format";
 import { expect, test } from "@/tests/support/browser-test";
-import { billed, MONDAY, spend, started } from "@/tests/support/budgets";
+import {
+  billed,
+  MONDAY,
+  spend,
+  started,
+  WEEKEND_HEAVY,
+} from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { tourApp } from "@/tests/support/tour";
 
@@ -58,11 +65,11 @@ test("when the period is over, every screen agrees that nothing is left, and on 
   );
   const agrees = () =>
     expect(app.id("overdraft").last()).toHaveText(
-      /Over by ₩72,000.*₩28,000 of your ₩100,000 savings/
+      /savings, which are down to ₩28,000/
     );
   await app.launchWith(budget, "2027-01-05");
-  await app.shows({ "period-left": "Over by ₩72,000", "today-limit": "₩0" });
-  await app.says("Savings down to ₩28,000");
+  await app.shows({ "period-left": "-₩72,000", "today-limit": "₩0" });
+  await app.shows({ "ways-out": /Add money.*Use savings/ });
   await agrees();
   await app.tap("today-limit");
   await app.shows({
@@ -79,31 +86,115 @@ test("when the period is over, every screen agrees that nothing is left, and on 
   await app.lacks("balance-summary");
 });
 
-test("an ordinary day shows at most 22 amounts, with its expense in view and nothing under the add button", async ({
+test("the first screen holds the figure, the days, the money and six categories in at most 13 amounts, however much is recorded", async ({
   app,
   page,
 }) => {
-  const budget = billed(
-    started({ startBalance: 900_000, toSave: 100_000 }),
-    "2027-01-10",
-    300_000
+  let budget = billed(
+    started({
+      startBalance: 900_000,
+      toSave: 100_000,
+      schedule: { rhythm: "weekly" },
+      expectedIncome: 200_000,
+    }),
+    "2027-02-01",
+    700_000
   );
-  await app.launchWith(spend(budget, MONDAY, 9_000), MONDAY);
-  await app.launch(MONDAY);
+  for (let count = 0; count < 12; count++)
+    budget = spend(budget, "2027-01-08", 1_000);
+  await app.launchWith(budget, "2027-01-08");
+  await app.launch("2027-01-08");
   await app.hasDrawn("today");
-  await expect(app.id("today-expense")).toBeInViewport({ ratio: 1 });
-  const amounts = (await page.locator("#root").innerText()).match(
-    /\d{1,3}(,\d{3})+/g
+  for (const id of [
+    "today-left",
+    "period-kept",
+    "days-left",
+    "period-left",
+    "catch-up",
+    "category-row-other",
+  ])
+    await expect(app.id(id)).toBeInViewport({ ratio: 1 });
+  const tabs = await app.id("tab-today").boundingBox();
+  const amounts = await page.evaluate(
+    (fold) =>
+      [...document.querySelectorAll("#root *")]
+        .filter(
+          (each) =>
+            each.childElementCount === 0 &&
+            each.getBoundingClientRect().bottom < fold
+        )
+        .flatMap((each) => each.textContent.match(/₩[\d,]+/g) ?? []),
+    tabs.y
   );
-  expect(amounts.length).toBeLessThanOrEqual(22);
-  const bottomOfCards = await app
-    .id("today-left")
-    .evaluate(
-      (each) => each.closest("[tabindex]").getBoundingClientRect().bottom
+  expect(amounts.length).toBeLessThanOrEqual(13);
+});
+
+test("a fresh morning says the limit once, and tomorrow's rises only above today's", async ({
+  app,
+}) => {
+  await app.launchWith(
+    started({
+      today: "2027-01-10",
+      nextIncomeDate: "2027-01-20",
+      startBalance: 115_000,
+      weights: WEEKEND_HEAVY,
+    }),
+    "2027-01-10"
+  );
+  await app.hasDrawn("today");
+  expect(
+    (await app.page.locator("#root").innerText()).match(/₩15,000/g)
+  ).toHaveLength(1);
+  await app.addExpense(1_000);
+  await app.shows({ tomorrow: "Tomorrow's limit is ₩11,400." });
+});
+
+test("on the last days, a large remainder is saved with one tap", async ({
+  app,
+}) => {
+  await app.launchWith(spend(started(), "2027-01-11", 20_000), "2027-01-12");
+  await app.shows({ surplus: /₩60,000 to spare/ });
+  await app.tap("save-surplus");
+  await app.shows({ "today-limit": "₩10,000" });
+  await app.launch("2027-01-14");
+  await expect(app.id("income-saved")).toHaveValue("60,000");
+  await expect(app.id("income-goal")).toHaveValue("0");
+});
+
+test("the theme is dark until another is chosen, and an import leaves the eye shut", async ({
+  app,
+  page,
+}) => {
+  const isLight = async (light) =>
+    expect(page.locator("body")).toHaveCSS(
+      "color-scheme",
+      light ? "light" : "dark"
     );
-  expect((await app.id("add-expense").boundingBox()).y).toBeGreaterThanOrEqual(
-    bottomOfCards
+  await app.launchWith(started(), MONDAY);
+  await isLight(false);
+  await app.tap("toggle-amounts", "open-settings", "theme-light");
+  await isLight(true);
+  await app.tap("theme-phone");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await isLight(false);
+  await app.chooseFile(writeBackup(started()));
+  await app.tap("confirm-yes");
+  await app.shows({ "today-limit": "₩••••" });
+});
+
+test("the phone's theme is followed even where the browser sent no word of its change", async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(
+    () => (MediaQueryList.prototype.addListener = () => {})
   );
+  await app.launchWith(started(), MONDAY);
+  await app.tap("open-settings", "theme-light");
+  await expect(page.locator("body")).toHaveCSS("color-scheme", "light");
+  await page.emulateMedia({ colorScheme: "dark" });
+  await app.tap("theme-phone");
+  await expect(page.locator("body")).toHaveCSS("color-scheme", "dark");
 });
 
 test("the figure shows without the drawing engine, and nothing moves when that arrives", async ({
@@ -146,7 +237,7 @@ test("the eye hides every amount but what is typed, labels and prefilled fields 
   await page.reload();
   const isHidden = async (name) => {
     const words = (await app.wordsOnShow()).filter(
-      (each) => !["12000", "₩12,000", "₩0"].includes(each)
+      (each) => !["12,000", "₩0"].includes(each)
     );
     expect
       .soft(
@@ -159,8 +250,11 @@ test("the eye hides every amount but what is typed, labels and prefilled fields 
   await app.launch("2027-01-25");
   await expect(app.id("income-confirm")).toBeVisible();
   await isHidden("payday");
+  await app.fill({ "income-amount": 2_400_000 });
+  await app.id("income-amount").blur();
+  await isHidden("typed pay");
   await app.tap("toggle-amounts");
-  await expect(app.id("income-amount")).toHaveValue("2500000");
+  await expect(app.id("income-amount")).toHaveValue("2,400,000");
 });
 
 test("with ten years stored, launch reads no closed period, and a month only its own", async ({
@@ -172,20 +266,22 @@ test("with ten years stored, launch reads no closed period, and a month only its
     HISTORY_TODAY
   );
   await page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
+    const { get } = IDBObjectStore.prototype;
     window.closedRead = new Set();
-    Storage.prototype.getItem = function (key) {
-      const text = getItem.call(this, key);
-      if (text?.includes('"report"'))
-        window.closedRead.add(JSON.parse(text).period.startDate);
-      return text;
+    IDBObjectStore.prototype.get = function (key) {
+      const request = get.call(this, key);
+      request.addEventListener("success", () => {
+        if (request.result?.includes('"report"'))
+          window.closedRead.add(JSON.parse(request.result).period.startDate);
+      });
+      return request;
     };
   });
   const closedRead = () => page.evaluate(() => [...window.closedRead]);
   await app.launch(HISTORY_TODAY);
   await app.addExpense(1_000);
   expect(await closedRead()).toEqual([]);
-  await app.tap("tab-flow", "month-previous");
+  await app.tap("tab-flow", "flow-months", "month-previous");
   await app.shows({ "month-title": /December 2026/ });
   expect(await closedRead()).toEqual(["2026-11-25", "2026-10-25"]);
 });

@@ -1,33 +1,48 @@
-import { expect, test } from "@jest/globals";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { expect, test } from "@jest/globals";
+
+import { CATEGORIES } from "@/constants/categories";
+import { unflattenPeriod } from "@/lib/backup/flat-period";
+import { listDays } from "@/lib/engine/basics/dates";
+import { holidayOn } from "@/lib/engine/basics/holidays";
 import { perCategory } from "@/lib/engine/basics/money";
-import { recommendShares } from "@/lib/engine/categories/coach";
 import {
   DEFAULT_SHARES,
-  newCategoryBudgets,
+  recommendShares,
 } from "@/lib/engine/categories/shares";
 import { standings } from "@/lib/engine/categories/standings";
 import { planDays } from "@/lib/engine/limits/daily-limits";
 import { closePeriod } from "@/lib/engine/periods/closing";
 import { digestOf } from "@/lib/engine/periods/history";
 import { remaining } from "@/lib/engine/periods/period";
+import { buildReport } from "@/lib/engine/periods/report";
 import { summariseMonth } from "@/lib/engine/summaries/month-summary";
 import { closeInput, EVEN, on } from "@/tests/support/budgets";
+import {
+  emptyLists,
+  lastingLists,
+  mapValues,
+  periodLists,
+} from "@/types/lists";
 
 const casesIn = (name) =>
   JSON.parse(readFileSync(join(__dirname, `${name}.json`), "utf8"));
 
-const ledgerOf = ({
-  period,
-  expenses = [],
-  transfers = [],
-  dayLimits = [],
-  shares,
-}) => ({
-  period: { id: "p", startBalance: 0, savingsGoal: 0, ...period },
-  receipts: [],
+const ledgerOf = (
+  { period, expenses = [], transfers = [], dayLimits = [], shares },
+  before
+) => ({
+  ...emptyLists(periodLists),
+  period: unflattenPeriod(
+    { id: "p", status: "open", startBalance: 0, savingsGoal: 0, ...period },
+    CATEGORIES.map((category) => ({
+      category,
+      share: shares?.[category] ?? DEFAULT_SHARES[category] / 100,
+    })),
+    before
+  ),
   expenses: expenses.map((each, index) => ({
     id: `e${index}`,
     category: "food",
@@ -36,9 +51,6 @@ const ledgerOf = ({
   })),
   transfers,
   dayLimits,
-  categoryBudgets: shares
-    ? Object.entries(shares).map(([category, share]) => ({ category, share }))
-    : newCategoryBudgets("p", DEFAULT_SHARES),
 });
 
 test.each(casesIn("daily-limits"))("daily limits: $name", (given) => {
@@ -54,10 +66,9 @@ test.each(casesIn("daily-limits"))("daily limits: $name", (given) => {
 });
 
 test.each(casesIn("coach"))("coach: $name", ({ answers, expected }) => {
-  const records = newCategoryBudgets("p", recommendShares(answers));
-  expect(Object.fromEntries(records.map((r) => [r.category, r.share]))).toEqual(
-    expected
-  );
+  expect(
+    mapValues(recommendShares(answers), (percent) => percent / 100)
+  ).toEqual(expected);
 });
 
 test.each(casesIn("categories"))("categories: $name", (given) => {
@@ -72,10 +83,10 @@ test.each(casesIn("closing"))("closing: $name", (given) => {
   const today = given.today ?? arrivedOn;
   const budget = {
     settings: EVEN,
-    open: ledgerOf(given),
-    billSeries: [],
-    waitingBills: [],
-    history: [{ period: { savingsGoal: keptBefore }, savedVsPlan: 0 }],
+    open: ledgerOf(given, [
+      { period: { savingsGoal: keptBefore }, report: { savedVsPlan: 0 } },
+    ]),
+    ...emptyLists(lastingLists),
   };
   const input = closeInput(budget, today, { arrivedOn, actualIncome });
   const { justClosed, open } = closePeriod(budget, input, on(today));
@@ -93,7 +104,7 @@ test.each(casesIn("closing"))("closing: $name", (given) => {
 
 test.each(casesIn("months"))(
   "months: $name",
-  ({ month, periods, expenses, expected }) => {
+  ({ today, month, periods, expenses, expected }) => {
     const closed = periods.map((period, index) =>
       ledgerOf({
         period,
@@ -101,13 +112,23 @@ test.each(casesIn("months"))(
       })
     );
     const open = closed.pop();
-    const budget = { settings: EVEN, open, history: closed.map(digestOf) };
-    const summary = summariseMonth(
-      budget,
-      closed,
-      month,
-      open.period.startDate
-    );
+    const budget = {
+      settings: EVEN,
+      open,
+      ...emptyLists(lastingLists),
+      history: closed.map((each) =>
+        digestOf({ ...each, report: buildReport(each) })
+      ),
+    };
+    const summary = summariseMonth(budget, closed, month, today);
     expect(summary).toMatchObject(expected);
+  }
+);
+
+test.each(Object.entries(casesIn("holidays")))(
+  "holidays: %s",
+  (year, expected) => {
+    const days = listDays({ first: `${year}-01-01`, last: `${year}-12-31` });
+    expect(days.filter(holidayOn).map((day) => day.slice(5))).toEqual(expected);
   }
 );

@@ -1,19 +1,19 @@
-import { expect, test } from "@jest/globals";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { expect, test } from "@jest/globals";
+
+import { listMonths } from "@/lib/engine/basics/dates";
 import { perCategory } from "@/lib/engine/basics/money";
-import { listMonths } from "@/lib/engine/basics/months";
 import { standings } from "@/lib/engine/categories/standings";
 import { liveExpenses } from "@/lib/engine/entries/expenses";
-import { oldestFirst } from "@/lib/engine/entries/lists";
 import { planDays } from "@/lib/engine/limits/daily-limits";
 import { todayFigures } from "@/lib/engine/limits/today";
 import { monthsWithData } from "@/lib/engine/periods/history";
-import { datedAfter, todayIn } from "@/lib/engine/periods/period";
+import { keptBy, todayIn } from "@/lib/engine/periods/period";
 import { summariseMonth } from "@/lib/engine/summaries/month-summary";
 import { cardStatements } from "@/lib/engine/summaries/statements";
-import { nextId } from "@/tests/support/budgets";
+import { nextId, repeatOf } from "@/tests/support/budgets";
 import { appOn } from "@/tests/support/stores";
 
 const lives = JSON.parse(readFileSync(join(__dirname, "lives.json"), "utf8"));
@@ -26,40 +26,38 @@ const expenseOf = ({ id, date, amount, category, method }) => ({
   method,
 });
 
+const paymentOn = (app, { bill, date }) =>
+  liveExpenses(app.budget).find(
+    (each) => (each.seriesId ?? each.id) === bill && each.date === date
+  );
+
 /** Each step, as the action that the app's screens call for it. */
 const STEPS = {
   open() {},
-  start: (app, { balance, goal, nextIncomeDate, rhythm }) =>
+  start: (app, { balance, goal, nextIncomeDate, rhythm, expectedIncome }) =>
     app.startBudget({
       startBalance: balance,
       toSave: goal,
       nextIncomeDate,
       schedule: { rhythm },
+      expectedIncome,
     }),
   spend: (app, step) => app.addEntry({ type: "spent", ...expenseOf(step) }),
   bill: (app, step) =>
-    app.addEntry({ type: "bill", ...expenseOf(step), repeat: step.repeat }),
-  skipBill: (app, { bill, date }) =>
-    app.deleteExpense(
-      liveExpenses(app.budget).find(
-        (each) => (each.seriesId ?? each.id) === bill && each.date === date
-      ).id
-    ),
-  changeBill(app, { bill, amount, on: today }) {
-    const [next] = oldestFirst(
-      datedAfter(today, liveExpenses(app.budget)).filter(
-        ({ seriesId }) => seriesId === bill
-      )
-    );
-    return app.editEntry({
+    app.addEntry({
       type: "bill",
-      ...expenseOf(next),
-      amount,
-      repeat: "once",
+      ...expenseOf(step),
+      repeat: repeatOf(step.repeat),
+    }),
+  skipBill: (app, step) => app.deleteExpense(paymentOn(app, step).id),
+  changeBill: (app, step) =>
+    app.editEntry({
+      type: "bill",
+      ...expenseOf(paymentOn(app, step)),
+      amount: step.amount,
       andLater: true,
-    });
-  },
-  stopBill: (app, { bill }) => app.stopSeries({ seriesId: bill }),
+    }),
+  stopBill: (app, step) => app.stopSeries({ fromId: paymentOn(app, step).id }),
   receive: (app, { id, kind, date, amount, expense, toCard }) =>
     app.addEntry({
       type: "received",
@@ -78,16 +76,22 @@ const STEPS = {
     app.matchBank({ id, have, elsewhere: savedElsewhere, unpaid: unpaidCard }),
   plan: (
     app,
-    { saveThisPeriod, nextIncomeDate, weekendWeight, fridayBefore }
+    {
+      saveThisPeriod,
+      nextIncomeDate,
+      expectedIncome,
+      businessDayBefore,
+      weekendWeight = app.budget.settings.weekendWeight,
+      holidaysAsWeekend = app.budget.settings.holidaysAsWeekend,
+    }
   ) =>
     app.changePlan({
       toSave: saveThisPeriod,
       nextIncomeDate,
-      weights:
-        weekendWeight === undefined
-          ? undefined
-          : { weekdayWeight: app.budget.settings.weekdayWeight, weekendWeight },
-      schedule: fridayBefore === undefined ? undefined : { fridayBefore },
+      expectedIncome,
+      weights: { weekdayWeight: 1, weekendWeight, holidaysAsWeekend },
+      schedule:
+        businessDayBefore === undefined ? undefined : { businessDayBefore },
     }),
   notYet: (app) => app.postponeIncome(),
   close: (app, { amount, arrivedOn, nextIncomeDate }) =>
@@ -120,7 +124,8 @@ test.each(lives)("lives: $name", async ({ steps, expected }) => {
     expect({
       index,
       limit: day?.limit ?? null,
-      left: periodLeft,
+      kept: day ? keptBy(app().budget.open) : null,
+      left: day ? periodLeft : null,
       nextIncomeDate,
       savingsGoal,
     }).toEqual({

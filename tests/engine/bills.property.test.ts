@@ -1,12 +1,17 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { addDays, later } from "@/lib/engine/basics/days";
+import { addDays, later } from "@/lib/engine/basics/dates";
 import { Refusal } from "@/lib/engine/basics/refusal";
 import { liveExpenses } from "@/lib/engine/entries/expenses";
 import { heldRange, todayIn } from "@/lib/engine/periods/period";
-import { closeInput, expenseInput, MONDAY } from "@/tests/support/budgets";
-import { appOn, contentsOf, readText } from "@/tests/support/stores";
+import {
+  closeInput,
+  expenseInput,
+  MONDAY,
+  repeatOf,
+} from "@/tests/support/budgets";
+import { appOn, contentsOf, readContent } from "@/tests/support/stores";
 
 // The model knows only the calendar: what each occurrence must be, whenever it is made.
 
@@ -78,11 +83,13 @@ async function liveThrough(steps) {
     const chosen = liveExpenses(budget)[pick % liveExpenses(budget).length];
     const actions = {
       async add() {
-        const bill = expenseInput(addDays(today, pick % 70), amount, {
-          repeat,
+        const bill = expenseInput(addDays(today, pick % 70), amount);
+        await app().addEntry({
+          type: "bill",
+          ...bill,
+          repeat: repeatOf(repeat),
         });
-        await app().addEntry({ type: "bill", ...bill });
-        bills.set(bill.id, bill);
+        bills.set(bill.id, { ...bill, repeat });
       },
       async edit() {
         if (!chosen) return;
@@ -90,7 +97,6 @@ async function liveThrough(steps) {
           type: "bill",
           ...chosen,
           amount,
-          repeat: "once",
         });
         touched.set(nameOf(chosen), amount);
       },
@@ -118,7 +124,7 @@ async function liveThrough(steps) {
         await app().refresh();
       },
       backup: async () =>
-        app().replaceAll(await readText(await contentsOf(app().store))),
+        app().replaceAll(await readContent(await contentsOf(app().store))),
       wait() {},
     };
     try {

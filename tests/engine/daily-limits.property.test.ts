@@ -1,11 +1,10 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { addDays, listDays, weekOf } from "@/lib/engine/basics/days";
+import { addDays, listDays, weekOf } from "@/lib/engine/basics/dates";
 import { sumBy, totalOf } from "@/lib/engine/basics/money";
 import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
-import { limitTerms } from "@/lib/engine/limits/limit-terms";
-import { todayFigures } from "@/lib/engine/limits/today";
+import { limitTerms, todayFigures } from "@/lib/engine/limits/today";
 import { plannedRange, remaining } from "@/lib/engine/periods/period";
 import { settle } from "@/lib/engine/periods/settle";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";

@@ -1,6 +1,6 @@
 import { expect, test } from "@jest/globals";
 
-import { addDays, daysBetween } from "@/lib/engine/basics/days";
+import { addDays, daysBetween } from "@/lib/engine/basics/dates";
 import { addExpense, editExpense } from "@/lib/engine/entries/expenses";
 import { entryEffect } from "@/lib/engine/limits/entry-effect";
 import { calendarDays } from "@/lib/engine/summaries/calendar";
@@ -12,16 +12,32 @@ import {
   started,
 } from "@/tests/support/budgets";
 import { problemOf } from "@/tests/support/problems";
-import { isDay } from "@/types/values";
+import { isDay } from "@/types/fields";
 
 test.each([
   [4_000, {}, { kind: "leftToday", left: 6_000 }],
   [10_000, {}, { kind: "leftToday", left: 0 }],
-  [16_000, {}, { kind: "overToday", by: 6_000, weekDrop: 6_000, laterDrop: 0 }],
+  [
+    16_000,
+    {},
+    {
+      kind: "overToday",
+      by: 6_000,
+      wasOver: false,
+      weekDrop: 6_000,
+      laterDrop: 0,
+    },
+  ],
   [
     79_000,
     {},
-    { kind: "overToday", by: 69_000, weekDrop: 60_000, laterDrop: 9_000 },
+    {
+      kind: "overToday",
+      by: 69_000,
+      wasOver: false,
+      weekDrop: 60_000,
+      laterDrop: 9_000,
+    },
   ],
   [
     30_000,

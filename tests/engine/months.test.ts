@@ -1,15 +1,17 @@
 import { expect, test } from "@jest/globals";
 import * as fc from "fast-check";
 
-import { sumBy, sumOfCategories } from "@/lib/engine/basics/money";
-import { listMonths } from "@/lib/engine/basics/months";
+import { listMonths } from "@/lib/engine/basics/dates";
+import { sumBy, totalOf } from "@/lib/engine/basics/money";
+import { costsOf } from "@/lib/engine/entries/costs";
 import { closedWithin, monthsWithData } from "@/lib/engine/periods/history";
-import { remaining } from "@/lib/engine/periods/period";
+import { datedAfter, remaining } from "@/lib/engine/periods/period";
 import {
+  monthTrend,
+  slicesOf,
   summariseMonth,
   summaryRange,
 } from "@/lib/engine/summaries/month-summary";
-import { monthTrend } from "@/lib/engine/summaries/month-trend";
 import { closed, spend, started } from "@/tests/support/budgets";
 import { generateHistory, HISTORY_TODAY } from "@/tests/support/histories";
 import { anyLifetime, live, spentInLife } from "@/tests/support/lifetimes";
@@ -30,20 +32,24 @@ test("the months add up to the periods' spending, to all income, and to the chan
     fc.property(anyLifetime, (events) => {
       const life = live(events);
       const { budget, today } = life;
+      const ahead = totalOf(datedAfter(today, costsOf(budget.open)));
       const { first, last } = monthsWithData(budget, today);
       const months = listMonths(first, 120)
         .filter((month) => month <= last)
         .map((month) => summary(budget, month, today));
 
-      expect(sumBy(months, (m) => m.spent)).toBe(spentInLife(life));
+      expect(sumBy(months, (m) => m.spent)).toBe(spentInLife(life) - ahead);
       expect(sumBy(months, (m) => m.income)).toBe(life.income);
       expect(sumBy(months, (m) => m.saved)).toBe(
         remaining(budget.open) +
           budget.open.period.savingsGoal -
-          life.firstBalance
+          life.firstBalance +
+          ahead
       );
-      for (const { month, income, spent, percents, bills } of months) {
-        expect(sumOfCategories(percents)).toBe(spent > 0 ? 100 : 0);
+      for (const { month, income, spent, perCategory, bills } of months) {
+        expect(sumBy(slicesOf(perCategory), ({ percent }) => percent)).toBe(
+          spent > 0 ? 100 : 0
+        );
         expect(bills).toBeGreaterThanOrEqual(0);
         expect(monthTrend(budget, month, 6, today)).toContainEqual({
           month,
@@ -76,8 +82,8 @@ function twoMonths() {
 test("a month in progress is compared with the same days of the month before", () => {
   expect(summary(twoMonths(), "2027-01", "2027-01-06")).toMatchObject({
     stage: "inProgress",
-    spent: 312_000,
-    bills: 300_000,
+    spent: 12_000,
+    billsToCome: 300_000,
     dailyAverage: 2_000,
     days: { noSpend: 4, withinLimit: 5, withLimit: 5 },
     nextPay: { date: "2027-01-25", amount: 800_000 },

@@ -1,8 +1,10 @@
 import { expect, test } from "@jest/globals";
 
 import { attempt } from "@/lib/engine/basics/refusal";
-import { recommendShares } from "@/lib/engine/categories/coach";
-import { DEFAULT_SHARES } from "@/lib/engine/categories/shares";
+import {
+  DEFAULT_SHARES,
+  recommendShares,
+} from "@/lib/engine/categories/shares";
 import { planDays, planToday } from "@/lib/engine/limits/daily-limits";
 import { postponeIncome } from "@/lib/engine/periods/payday";
 import { remaining } from "@/lib/engine/periods/period";

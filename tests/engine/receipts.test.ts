@@ -1,5 +1,6 @@
 import { expect, test } from "@jest/globals";
 
+import { totalsByMethod } from "@/lib/engine/entries/costs";
 import { deleteExpense, editExpense } from "@/lib/engine/entries/expenses";
 import {
   nothingRecordedSince,
@@ -8,7 +9,6 @@ import {
 import { matchBank } from "@/lib/engine/entries/matching";
 import { remaining, withOpen } from "@/lib/engine/periods/period";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
-import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
 import {
   cardStatements,
   setCardDates,

@@ -36,7 +36,7 @@ test("Back asks before it drops typed input, and a second Back keeps the input",
   await pressBack();
   expect(screen.getByText("Discard what you entered?")).toBeOnTheScreen();
   await pressBack();
-  expect(screen.getByTestId("expense-amount")).toHaveDisplayValue("3000");
+  expect(screen.getByTestId("expense-amount")).toHaveDisplayValue("3,000");
 });
 
 test("Back steps back through setup", async () => {
@@ -44,7 +44,7 @@ test("Back steps back through setup", async () => {
   type("setup-balance", "5000");
   await tap("setup-next");
   await pressBack();
-  expect(screen.getByTestId("setup-balance")).toHaveDisplayValue("5000");
+  expect(screen.getByTestId("setup-balance")).toHaveDisplayValue("5,000");
 });
 
 test("Back on an early payday form asks before it drops the amount", async () => {

@@ -5,6 +5,7 @@ import { shareAsync } from "expo-sharing";
 
 import { MAX_BACKUP_BYTES, writeBackup } from "@/lib/backup/backup-format";
 import { withSettings } from "@/lib/engine/periods/period";
+import { useAppStore } from "@/lib/store";
 import { MONDAY, spend, started } from "@/tests/support/budgets";
 import { phoneFiles, phonePicks } from "@/tests/support/phone/files";
 import { phoneNotifications } from "@/tests/support/phone/notifications";
@@ -25,8 +26,8 @@ async function importText(text) {
 }
 
 /** Android first asks where the file should go. */
-const share = () =>
-  tap("backup-export", ...(isAndroid ? ["confirm-other"] : []));
+const share = (answer = "confirm-yes") =>
+  tap("backup-export", ...(isAndroid ? ["confirm-other"] : []), answer);
 
 test("an export goes to the share sheet, and is swept at the next launch", async () => {
   await launch(MONDAY, "12:00", budget);
@@ -40,6 +41,15 @@ test("an export goes to the share sheet, and is swept at the next launch", async
   screen.unmount();
   await launch(MONDAY, "12:05");
   expect(phoneFiles.has(uri)).toBe(false);
+});
+
+test("Fault, a cancelled share sheet: it is a backup only if the user kept the file", async () => {
+  await launch(MONDAY, "12:00", budget);
+  await tap("open-settings");
+  await share("confirm-no");
+  expect(useAppStore.getState().budget.exportedOn).toBeUndefined();
+  await share();
+  expect(useAppStore.getState().budget.exportedOn).toBe(MONDAY);
 });
 
 test("an import drops a byte-order mark, and asks for its reminder's permission", async () => {
@@ -94,5 +104,7 @@ test("a database that the system wiped leads to recovery, not to setup", async (
   screen.unmount();
   await AsyncStorage.clear();
   await launch(MONDAY, "12:05");
-  expect(screen.getByTestId("recovery")).toHaveTextContent(/no longer there/);
+  expect(screen.getByTestId("recovery")).toHaveTextContent(
+    /new or restored phone needs a backup file/
+  );
 });

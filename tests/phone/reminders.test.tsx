@@ -78,7 +78,7 @@ test("an expense still counts after its period is closed that same day", async (
   await tap("income-arrived", "confirm-yes");
   type("income-amount", "50000");
   await tap("income-confirm");
-  expect(screen.getByText("Savings goal met")).toBeOnTheScreen();
+  expect(screen.getByText("You made it to payday")).toBeOnTheScreen();
   expect(scheduled()[0]).toBe("01-05 21:00");
 });
 

@@ -16,10 +16,11 @@ test("Trap, the share sheet: a backup can be saved to a folder, and cancelling i
   expect(screen.queryByTestId("backup-error")).toBeNull();
   expect(useAppStore.getState().budget.exportedOn).toBeUndefined();
 
-  phonePicks.folder = "content/Download";
+  expect(phonePicks.startedIn).toMatch(/Documents$/);
+  phonePicks.folder = "content/Documents";
   await tap("backup-export", "confirm-yes");
   expect(
-    phoneFiles.get("content/Download/paycheck-cycle-budget-2027-01-04.json")
+    phoneFiles.get("content/Documents/paycheck-cycle-budget-2027-01-04.json")
   ).toBe(writeBackup(budget));
 });
 

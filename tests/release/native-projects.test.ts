@@ -1,4 +1,3 @@
-import { afterAll, beforeAll, expect, test } from "@jest/globals";
 import { execSync } from "node:child_process";
 import {
   cpSync,
@@ -11,7 +10,9 @@ import {
 import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 
-import { catalogues } from "@/constants/copy";
+import { afterAll, beforeAll, expect, test } from "@jest/globals";
+
+import { catalogues } from "@/tests/support/catalogues";
 
 let project;
 const read = (path) => readFileSync(join(project, path), "utf8");
@@ -132,4 +133,13 @@ test("both declare Korean and English, and have the app's Korean name", () => {
   expect(
     read("ios/PaycheckCycleBudget/Supporting/ko.lproj/InfoPlist.strings")
   ).toContain(appName);
+});
+
+test("an Android release is signed with the owner's key or not built, and never with the debug key", () => {
+  const gradle = read("android/app/build.gradle");
+  expect(gradle.match(/signingConfig signingConfigs\.debug/g)).toHaveLength(1);
+  expect(gradle).toMatch(/debug \{\s*signingConfig signingConfigs\.debug/);
+  expect(gradle).toMatch(
+    /ownSetting\("BUDGET_KEYSTORE"\).*GradleException\(".*keytool -genkeypair/s
+  );
 });

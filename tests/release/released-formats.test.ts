@@ -1,6 +1,7 @@
-import { describe, expect, test } from "@jest/globals";
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+
+import { describe, expect, test } from "@jest/globals";
 
 import { writeBackup } from "@/lib/backup/backup-format";
 import { totalOf } from "@/lib/engine/basics/money";
@@ -8,8 +9,17 @@ import { planDays } from "@/lib/engine/limits/daily-limits";
 import { remaining } from "@/lib/engine/periods/period";
 import { goalParts } from "@/lib/engine/periods/savings";
 import { calendarDays } from "@/lib/engine/summaries/calendar";
+import { BudgetStore } from "@/lib/storage/budget-store";
+import { HEAD } from "@/lib/storage/documents";
 import { STORED_FORMAT } from "@/lib/storage/stored-format";
-import { appOn, contentsOf, readText, storeOn } from "@/tests/support/stores";
+import { blankDisk, PLATFORMS } from "@/tests/support/simulated-devices";
+import {
+  appOn,
+  contentsOf,
+  readText,
+  storedFixture,
+  storeOn,
+} from "@/tests/support/stores";
 
 // What each release stored and exported, from one use of the app. Never edit
 // these files: every later release must open them whole.
@@ -24,10 +34,37 @@ describe.each(readdirSync(FIXTURES))("%s", (format) => {
   const backup = JSON.parse(read("backup.json"));
 
   test("its stored state opens whole", async () => {
-    const store = storeOn(
-      new Map(Object.entries(JSON.parse(read("stored.json"))))
-    );
+    const store = storeOn(storedFixture(format));
     expect(JSON.parse(await contentsOf(store))).toMatchObject(backup);
+  });
+
+  test("a crash at any step of its first launch loses nothing, nor does a full store", async () => {
+    for (const [platform, device] of Object.entries(PLATFORMS)) {
+      for (let fatal = 0, isDone = false; !isDone; fatal++) {
+        const disk = blankDisk();
+        await device(disk, () => {}).values.multiSet(
+          Object.entries(JSON.parse(read("stored.json")))
+        );
+        let step = 0;
+        const store = new BudgetStore(
+          device(disk, () => {
+            if (step++ >= fatal) throw new Error(platform);
+          })
+        );
+        await store
+          .update((same) => same)
+          .then(() => store.tidy())
+          .catch(() => {});
+        isDone = step <= fatal;
+        const full = new BudgetStore(
+          device(disk, (kind) => {
+            if (kind === "write") throw new Error("QuotaExceededError");
+          })
+        );
+        await full.update((same) => same).catch(() => {});
+        expect(JSON.parse(await contentsOf(full))).toMatchObject(backup);
+      }
+    }
   });
 
   test("its backup imports whole", async () => {
@@ -37,18 +74,13 @@ describe.each(readdirSync(FIXTURES))("%s", (format) => {
 });
 
 describe("data stored by the first release", () => {
-  const stored = () =>
-    new Map(
-      Object.entries(
-        JSON.parse(readFileSync(join(FIXTURES, "format-1/stored.json"), "utf8"))
-      )
-    );
+  const stored = () => storedFixture("format-1");
   const backup = JSON.parse(
     readFileSync(join(FIXTURES, "format-1/backup.json"), "utf8")
   );
   const { id, startBalance, savingsGoal } = backup.periods.at(-1);
 
-  test("opens with the same money left and reports, and its closed periods are not rewritten", async () => {
+  test("opens with the same money left and reports, in the current format", async () => {
     const items = stored();
     const { app } = appOn(items, "2027-01-10");
     await app().refresh();
@@ -59,16 +91,16 @@ describe("data stored by the first release", () => {
     expect(remaining(app().budget.open)).toBe(
       startBalance - savingsGoal - spent
     );
-    expect(goalParts(app().budget)).toEqual({
+    expect(goalParts(app().budget.open.period)).toEqual({
       savedSoFar: 300_000,
       toSave: 300_000,
     });
     expect(JSON.parse(await contentsOf(storeOn(items))).reports).toEqual(
       backup.reports
     );
-    expect(
-      [...stored()].filter(([key, text]) => items.get(key) === text)
-    ).toHaveLength(2);
+    expect([...stored().keys()].filter((key) => items.has(key))).toEqual([
+      HEAD,
+    ]);
   });
 
   test("can have its last close undone, back to its arrival day", async () => {
@@ -77,7 +109,7 @@ describe("data stored by the first release", () => {
     const { open } = await app().undoClose(app().budget.history[0]);
     expect(open.period).toMatchObject({
       nextIncomeDate: "2026-12-26",
-      status: "open",
+
       savingsGoal: 300_000,
     });
     expect(open.expenses).toHaveLength(backup.expenses.length);
@@ -86,7 +118,7 @@ describe("data stored by the first release", () => {
   test("has payday cells whose colour agrees with their figures", async () => {
     const { archive } = await storeOn(stored()).exportAll();
     const [old] = archive.closed;
-    const date = old.period.nextIncomeDate;
+    const date = old.period.arrivedOn;
     // That release left the arrival day's spending in the old period.
     const withPaydaySpending = {
       ...old,

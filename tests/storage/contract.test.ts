@@ -6,7 +6,7 @@ import { Refusal } from "@/lib/engine/basics/refusal";
 import { deleteExpense } from "@/lib/engine/entries/expenses";
 import { closePeriod } from "@/lib/engine/periods/closing";
 import { BudgetStore } from "@/lib/storage/budget-store";
-import { memoryValues } from "@/lib/storage/memory-values";
+import { memoryValues } from "@/lib/storage/device";
 import {
   closeInput,
   MONDAY,

@@ -1,28 +1,74 @@
+import { readdirSync } from "node:fs";
+
 import { expect, jest, test } from "@jest/globals";
 
-import { closeInput, expenseInput, MONDAY } from "@/tests/support/budgets";
-import { appOn, contentsOf, readText, storeOn } from "@/tests/support/stores";
+import { addExpense, editExpense } from "@/lib/engine/entries/expenses";
+import { closePeriod } from "@/lib/engine/periods/closing";
+import { withOpen, withPeriod } from "@/lib/engine/periods/period";
+import { closeInput, expenseInput } from "@/tests/support/budgets";
+import {
+  appOn,
+  contentsOf,
+  readText,
+  storedFixture,
+  storeOn,
+} from "@/tests/support/stores";
 
-// The one edit: an optional field on the expense schema.
+// The recipe in docs/formats.md, followed on data from each release.
 jest.mock("@/types/records", () => {
   const records = jest.requireActual("@/types/records");
-  const place = jest.requireActual("zod").string().optional();
-  return { ...records, expenseSchema: records.expenseSchema.extend({ place }) };
+  const note = jest.requireActual("zod").string().optional();
+  return {
+    ...records,
+    expenseSchema: records.expenseSchema.extend({ note }),
+    openPeriodSchema: records.openPeriodSchema.extend({ note }),
+    closedPeriodSchema: records.closedPeriodSchema.extend({ note }),
+  };
+});
+jest.mock("@/types/lists", () => {
+  const { z } = jest.requireActual("zod");
+  const lists = jest.requireActual("@/types/lists");
+  const list = () => z.array(z.strictObject({ id: z.string() }));
+  return {
+    ...lists,
+    periodLists: { ...lists.periodLists, photos: list },
+    lastingLists: { ...lists.lastingLists, wishes: list },
+  };
 });
 
-test("a field added to a record's schema survives a save, an edit, a relaunch, a close and a backup", async () => {
-  const items = new Map();
-  const { app } = appOn(items, MONDAY);
-  const input = expenseInput(MONDAY, 5);
-  await app().startBudget({ startBalance: 100, nextIncomeDate: "2027-01-14" });
-  await app().addEntry({ type: "spent", ...input, place: "Mangwon" });
-  await app().editEntry({ type: "spent", ...input, amount: 6 });
+const TODAY = "2027-01-06";
 
-  const relaunched = appOn(items, "2027-01-14").app;
-  await relaunched().refresh();
-  await relaunched().closePeriod(closeInput(relaunched().budget, "2027-01-14"));
-  const restored = await readText(await contentsOf(storeOn(items)));
-  expect(restored.closed[0].expenses).toMatchObject([
-    { amount: 6, place: "Mangwon" },
-  ]);
-});
+test.each(readdirSync("tests/fixtures"))(
+  "on %s, a new field and a new list survive an edit, a relaunch, a close, a backup and a salvage",
+  async (format) => {
+    const items = storedFixture(format);
+    const { app } = appOn(items, TODAY);
+    await app().refresh();
+    const input = expenseInput(TODAY, 5, { id: "new" });
+    await app().commit((b, at) =>
+      addExpense(b, { ...input, note: "Mangwon" }, at)
+    );
+    await app().commit((b, at) => editExpense(b, { ...input, amount: 6 }, at));
+    await app().commit((b) => ({
+      ...withOpen(withPeriod(b, { note: "Lean" }), { photos: [{ id: "p" }] }),
+      wishes: [{ id: "w" }],
+    }));
+
+    const later = appOn(items, "2027-01-25").app;
+    await later().refresh();
+    await later().commit((b, at) =>
+      closePeriod(b, { ...closeInput(b, at.today), newPeriodId: "next" }, at)
+    );
+    const restored = await readText(await contentsOf(storeOn(items)));
+    for (const archive of [restored, (await later().salvage()).archive]) {
+      expect(archive.wishes).toEqual([{ id: "w" }]);
+      expect(archive.closed.at(-1)).toMatchObject({
+        period: { note: "Lean" },
+        photos: [{ id: "p" }],
+      });
+      expect(archive.closed.at(-1).expenses).toContainEqual(
+        expect.objectContaining({ amount: 6, note: "Mangwon" })
+      );
+    }
+  }
+);

@@ -1,12 +1,34 @@
-import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
+import { expect } from "@playwright/test";
+
 import { writeBackup } from "@/lib/backup/backup-format";
+import { HEAD } from "@/lib/storage/documents";
 
 export const inSeoul = (day, time = "12:00") =>
   new Date(`${day}T${time}+09:00`);
 
-const LAST_ON_SCREEN = { today: "open-match", flow: "month-title" };
+/** Runs in the page: writes the items to the app's database, and gives all that it holds. */
+async function inDatabase(items) {
+  const done = (request) =>
+    new Promise(
+      (resolve) => (request.onsuccess = () => resolve(request.result))
+    );
+  const opening = indexedDB.open("paycheck-cycle-budget");
+  opening.onupgradeneeded = () => opening.result.createObjectStore("values");
+  const database = await done(opening);
+  const transaction = database.transaction("values", "readwrite");
+  const store = transaction.objectStore("values");
+  for (const [key, text] of Object.entries(items)) store.put(text, key);
+  const [keys, texts] = [store.getAllKeys(), store.getAll()];
+  await new Promise((resolve) => (transaction.oncomplete = resolve));
+  database.close();
+  return Object.fromEntries(
+    keys.result.map((key, index) => [key, texts.result[index]])
+  );
+}
+
+const LAST_ON_SCREEN = { today: "open-match", flow: "open-card-dates" };
 
 /** Uses the web build as a person would, through its test ids. */
 export class AppDriver {
@@ -67,14 +89,28 @@ export class AppDriver {
     await expect(this.id("period-left")).toBeVisible();
   }
 
-  async setUp({ balance, incomeDate, income = "", goal = "" }) {
+  async setUp({
+    balance,
+    rhythm,
+    incomeDate,
+    income = "",
+    goal = "",
+    staysOnBills,
+  }) {
     await this.fill({ "setup-balance": balance });
     await this.tap("setup-next");
-    await this.fill({ "setup-income-date": incomeDate });
+    if (rhythm) await this.tap(`pay-${rhythm}`);
+    if (incomeDate) await this.fill({ "setup-income-date": incomeDate });
     await this.tap("setup-next");
-    await this.fill({ "setup-expected-income": income });
-    await this.tap("setup-next");
+    if (rhythm !== "varies") {
+      await this.fill({ "setup-expected-income": income });
+      await this.tap("setup-next");
+    }
     await this.fill({ "setup-goal": goal });
+    await this.tap("setup-next");
+    // A replay has no step for bills.
+    await this.id(/^setup-(skip|add-bill)$/).waitFor();
+    if (staysOnBills || (await this.id("setup-skip").count()) > 0) return;
     await this.tap("setup-next");
   }
 
@@ -152,10 +188,12 @@ export class AppDriver {
     const [key, text] = Object.entries(await this.stored()).find(([, each]) =>
       words.every((word) => each.includes(word))
     );
-    await this.page.evaluate(
-      (entry) => localStorage.setItem(...entry),
-      [key, edit(text)]
-    );
+    await this.store({ [key]: edit(text) });
+  }
+
+  async damageRoot(edit) {
+    const stored = await this.stored();
+    await this.store({ [stored[HEAD]]: edit(stored[stored[HEAD]]) });
   }
 
   async changePlan(fields) {
@@ -222,16 +260,21 @@ export class AppDriver {
   /** While true, the browser refuses every write, as it does when full. */
   setStorageFull(isFull) {
     return this.page.evaluate((full) => {
-      window.realSetItem ??= Storage.prototype.setItem;
-      Storage.prototype.setItem = full
+      window.realPut ??= IDBObjectStore.prototype.put;
+      IDBObjectStore.prototype.put = full
         ? () => {
             throw new DOMException("Full", "QuotaExceededError");
           }
-        : window.realSetItem;
+        : window.realPut;
     }, isFull);
   }
 
   stored() {
-    return this.page.evaluate(() => ({ ...localStorage }));
+    return this.page.evaluate(inDatabase, {});
+  }
+
+  /** Writes these keys behind the app's back. */
+  store(items) {
+    return this.page.evaluate(inDatabase, items);
   }
 }

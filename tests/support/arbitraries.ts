@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { CATEGORIES } from "@/constants/categories";
-import { addDays } from "@/lib/engine/basics/days";
+import { addDays } from "@/lib/engine/basics/dates";
 import { settle } from "@/lib/engine/periods/settle";
 
 import { MONDAY, nextId, on, received, spend, started } from "./budgets";

@@ -1,11 +1,10 @@
 import { addBill } from "@/lib/engine/bills/bills";
 import { addExpense } from "@/lib/engine/entries/expenses";
 import { addReceipt } from "@/lib/engine/entries/receipts";
-import { closePeriod } from "@/lib/engine/periods/closing";
+import { closePeriod, undoClose } from "@/lib/engine/periods/closing";
 import { digestOf } from "@/lib/engine/periods/history";
 import { changePlan, startBudget } from "@/lib/engine/periods/plan";
 import { applyChange, settle } from "@/lib/engine/periods/settle";
-import { undoClose } from "@/lib/engine/periods/undo-close";
 
 // Builds test data through the engine, as the app would.
 
@@ -63,6 +62,16 @@ export function spend(budget, date, amount, { today = date, ...rest } = {}) {
   return changed(budget, today, (b, at) => addExpense(b, input, at));
 }
 
+/** From "once", "monthly", "quarterly", "yearly" or a number of instalments. */
+export const repeatOf = (name) =>
+  typeof name === "number"
+    ? { everyMonths: 1, instalments: name }
+    : {
+        monthly: { everyMonths: 1 },
+        quarterly: { everyMonths: 3 },
+        yearly: { everyMonths: 12 },
+      }[name];
+
 export function billed(
   budget,
   date,
@@ -71,7 +80,7 @@ export function billed(
 ) {
   const input = expenseInput(date, amount, {
     category: "living",
-    repeat,
+    repeat: repeatOf(repeat),
     ...rest,
   });
   return changed(budget, today, (b, at) => addBill(b, input, at));
@@ -110,4 +119,4 @@ export const closed = (budget, today, given = {}) =>
   );
 
 export const reopened = (budget, today) =>
-  changed(budget, today, (b) => undoClose(b, budget.closed.at(-1)));
+  changed(budget, today, (b, at) => undoClose(b, budget.closed.at(-1), at));

@@ -29,4 +29,6 @@ export const PHONE = {
   viewport: { width: 390, height: 844 },
   timezoneId: "Asia/Seoul",
   locale: "en-GB",
+  // Or each page would store the whole site first; installing has tests of its own.
+  serviceWorkers: "block",
 };

@@ -1,6 +1,6 @@
 import { CATEGORIES, METHODS } from "@/constants/categories";
-import { addDays, listDays } from "@/lib/engine/basics/days";
-import { addMonths } from "@/lib/engine/basics/months";
+import { addDays, addMonths, listDays } from "@/lib/engine/basics/dates";
+import { standings } from "@/lib/engine/categories/standings";
 import { moveBudget } from "@/lib/engine/categories/transfers";
 import { addExpense } from "@/lib/engine/entries/expenses";
 import { remaining } from "@/lib/engine/periods/period";
@@ -12,6 +12,7 @@ import {
   nextId,
   on,
   received,
+  repeatOf,
   started,
   WEEKEND_HEAVY,
 } from "./budgets";
@@ -48,13 +49,13 @@ export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
       expenseInput(`${addMonths(firstMonth, 1)}-01`, RENT, {
         category: "living",
         memo: "월세",
-        repeat: "monthly",
+        repeat: repeatOf("monthly"),
       }),
       expenseInput(`${addMonths(firstMonth, 1)}-15`, PHONE_BILL, {
         category: "other",
         method: "credit",
         memo: "통신비",
-        repeat: "monthly",
+        repeat: repeatOf("monthly"),
       }),
     ],
     weights: WEEKEND_HEAVY,
@@ -111,7 +112,7 @@ export function generateHistory({ periods, perPeriod = 150, seed = 7 }) {
       toCategory: "culture",
       amount: 10_000,
     };
-    const spare = budget.open.categoryBudgets[1].limit - RENT;
+    const spare = standings(budget.open).living.limit - RENT;
     if (spare >= move.amount)
       budget = moveBudget(budget, move, on(days.at(-1)));
     budget = isOpen

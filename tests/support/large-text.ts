@@ -60,6 +60,7 @@ export function unreachableControls() {
   return [...document.querySelectorAll(controls)]
     .filter(
       (each) =>
+        each.checkVisibility() &&
         !each.closest("[inert], [aria-disabled=true], [data-testid$=backdrop]")
     )
     .filter((each) => !isReachable(each))

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
-import { addDays, daysBetween, listDays } from "@/lib/engine/basics/days";
+import { addDays, daysBetween, listDays } from "@/lib/engine/basics/dates";
 import { sumBy } from "@/lib/engine/basics/money";
 import { attempt } from "@/lib/engine/basics/refusal";
+import { extrasOf } from "@/lib/engine/entries/costs";
 import { deleteExpense, editExpense } from "@/lib/engine/entries/expenses";
 import { matchBank } from "@/lib/engine/entries/matching";
 import { refundable } from "@/lib/engine/entries/receipts";
@@ -117,7 +118,7 @@ const EVENTS = {
     const latest = life.budget.closed.at(-1);
     if (!latest) return;
     life.budget = reopened(life.budget, life.today);
-    life.income -= latest.period.actualIncome;
+    life.income -= latest.period.pay;
   },
 };
 
@@ -155,6 +156,9 @@ export function spentInLife({ budget, amounts, paidBack }) {
   );
 }
 
+const corrections = ({ closed, open }) =>
+  sumBy([...closed, open], ({ receipts }) => extrasOf(receipts).corrections);
+
 /** Lives through the events, of which some are refused, and calls `check` after each. */
 export function live(events, check = () => {}, { opensDaily = false } = {}) {
   const life = {
@@ -177,7 +181,10 @@ export function live(events, check = () => {}, { opensDaily = false } = {}) {
       : [until]) {
       life.budget = settle(life.budget, on(life.today));
     }
+    const before = corrections(life.budget);
     attempt(() => EVENTS[event.kind](life, event));
+    // A match moves with the records that it covers; matches.property.test.ts checks by how much.
+    if (event.kind !== "match") life.other += corrections(life.budget) - before;
     check(life, event);
   }
   return life;

@@ -144,4 +144,13 @@ function ios(disk, step) {
   return { values, marker: markerOn(disk, step) };
 }
 
-export const PLATFORMS = { web, android, ios };
+/** IndexedDB: transactions, and no limit on a row. */
+const indexedDb = (disk, step) => ({
+  isAtomic: true,
+  values: {
+    ...android(disk, step).values,
+    getItem: web(disk, step).values.getItem,
+  },
+});
+
+export const PLATFORMS = { web, indexedDb, android, ios };

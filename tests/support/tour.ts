@@ -1,11 +1,13 @@
 import { expect } from "@playwright/test";
 
+import { HEAD } from "@/lib/storage/documents";
+
 import { HISTORY_TODAY } from "./histories";
 
 /** Walks through setup from a fresh install, stopping at each step. */
 async function tourSetup(app, stop, balance = 1_000_000) {
   await app.fill({ "setup-balance": balance });
-  for (const step of ["balance", "date", "income", "goal", "questions"]) {
+  for (const step of ["balance", "date", "income", "goal"]) {
     await stop(`setup-${step}`);
     await app.tap("setup-next");
   }
@@ -13,6 +15,10 @@ async function tourSetup(app, stop, balance = 1_000_000) {
   await app.fill({ "expense-amount": balance / 10 });
   await stop("setup-bill");
   await app.tap("expense-save");
+  for (const step of ["bills", "questions"]) {
+    await stop(`setup-${step}`);
+    await app.tap("setup-next");
+  }
   await stop("setup-shares");
 }
 
@@ -56,7 +62,7 @@ export async function tourApp(app, stop, amount = 12_000) {
   await visit("edit-form", "bill-row");
   await visit("which-dialog", "expense-delete");
   await app.tap("confirm-no", "back", "back", "open-match");
-  await app.fill({ "match-have": amount });
+  await app.fill({ "match-have": amount, "match-card": amount });
   await stop("match");
   await visit("regular-pay-dialog", "back", "confirm-yes", "income-arrived");
   await visit("early-payday", "confirm-yes");
@@ -77,10 +83,11 @@ export async function tourApp(app, stop, amount = 12_000) {
   await app.hasDrawn("flow");
   await stop("flow");
   await visit("card-dates", "open-card-dates");
-  await visit("flow-last-month", "back", "month-previous", "month-more");
+  await visit("months", "back", "flow-months");
+  await visit("last-month", "month-previous");
   await visit("month-picker", "month-title");
   await visit("month-expenses", "month-category-food");
-  await app.tap("back", "month-next", "month-more", "tab-today");
+  await app.tap("back", "month-next", "flow-balance", "tab-today");
 }
 
 /** The same, after setup and before the due payday and recovery. */
@@ -97,9 +104,7 @@ export async function tourEverything(app, budget, amount, stop) {
   await app.tap("income-confirm");
   await expect(app.id("report-planned")).toBeVisible();
   await stop("fresh-report");
-  await app.page.evaluate(
-    () => (localStorage["paycheck-cycle-budget:head"] = "lost")
-  );
+  await app.store({ [HEAD]: "lost" });
   await app.launch(HISTORY_TODAY);
   await expect(app.id("recovery")).toBeVisible();
   await stop("recovery");

@@ -1,39 +1,27 @@
-import { counted } from "./formats";
-
-export const categoryCopy = {
+export const category = {
   leftAmount: (amount: string) => `${amount} left`,
   overAmount: (amount: string) => `Over by ${amount}`,
   spentOf: (spent: string, limit: string) => `spent ${spent} of ${limit}`,
   movedInAmount: (amount: string) => `${amount} moved in`,
   movedOutAmount: (amount: string) => `${amount} moved out`,
   paceAt: (amount: string) => `an even pace would be ${amount} by tonight`,
-  paceKey: "An even pace, by tonight",
-  periodIsOver:
-    "The period is overspent, so what a category shows as left cannot be spent.",
-
-  remaining: "Left in this category",
-  overLimit: "This category",
-  spentWithBills: "Spent, with fixed bills",
-  perDay: (amount: string, days: number) =>
-    `You can spend ${amount} a day here for the ${counted(days, "day")} until payday.`,
-  tooFast: (amount: string) =>
-    `You have spent ${amount} more than an even pace.`,
-  onPace: "You are within an even pace.",
-
-  howTitle: "How the limit came about",
-  share: (percent: number, of: string) =>
-    `${percent}% of the ${of} left after fixed bills`,
-  ownBills: "This category's fixed bills",
+  remaining: "Left",
+  tooFast: (amount: string) => `${amount} ahead of an even pace`,
+  share: (percent: number, of: string) => `${percent}% of ${of}`,
+  billsApart: "Bills, counted apart",
   movedIn: "Moved in",
   movedOut: "Moved out",
 
   move: "Move budget",
-  cover: "Cover the shortfall",
+  cover: "Cover",
+  coverLabel: (name: string) => `Cover ${name}`,
+  shortfall: "The shortfall",
+  change: "Change",
   allThatIsLeft: "All that is left",
   from: "From",
   to: "To",
   amount: "Amount to move",
-  moveNow: (from: string, to: string) => `Move from ${from} to ${to}`,
+  moveNow: "Move",
   moved: (amount: string, to: string) => `Moved ${amount} to ${to}`,
 
   transfers: "Transfers",

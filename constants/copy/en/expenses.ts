@@ -1,39 +1,46 @@
-export const expenseCopy = {
+import { groupDigits } from "@/lib/format";
+
+const on = (date?: string) => (date ? ` on ${date}` : "");
+
+export const expense = {
   add: "Add expense",
   newEntry: "New entry",
   edit: "Edit entry",
   type: "Type",
-  types: { spent: "Spent", bill: "Fixed bill", received: "Received" },
-  billHint: "A fixed bill comes off the whole period, not off one day's limit.",
-  billAhead: "Anything dated after today is saved as a fixed bill.",
+  types: { spent: "Spent", bill: "Bill", received: "Received" },
+  billAhead: "Anything dated after today is a bill.",
   amount: "Amount",
   category: "Category",
   method: "Payment method",
   details: "Details",
-  sorting: "Category and payment",
   date: "Date",
   memo: "Memo (optional)",
-  spread: "Spread it over the period",
-
+  spread: "Spread it over all days",
   effect: {
-    isBill: "This is a fixed bill.",
-    waits: (date: string) =>
-      `It is due on ${date}, so it waits for its period and changes nothing yet.`,
+    waits: (date: string) => `It is due on ${date}, and changes nothing yet.`,
+    matched: (date: string) =>
+      `Your bank match of ${date} already holds this, so the money left stays the same.`,
     leftToday: (left: string) => `Leaves ${left} for today.`,
     overToday: (by: string) => `Over today's limit by ${by}.`,
+    furtherOver: (by: string) => `Another ${by} over today's limit.`,
     weekDrop: (drop: string) => `The rest of the week drops by ${drop}.`,
     laterDrop: (drop: string) => `Later weeks drop by ${drop}.`,
     newLimit: (from: string, to: string) =>
       `Today's limit goes from ${from} to ${to}.`,
     periodLeft: (left: string) => `Leaves ${left} for this period.`,
-    overdrawn: (by: string) => `Leaves this period over by ${by}.`,
+    overdrawn: (by: string) => `That is ${by} more than you have left.`,
   },
 
   recorded: {
-    spent: (amount: string) => `Recorded ${amount} spent.`,
-    bill: (amount: string) => `Recorded a fixed bill of ${amount}.`,
-    received: (amount: string) => `Recorded ${amount} received.`,
+    spent: (amount: string, date?: string) =>
+      `Recorded ${amount} spent${on(date)}.`,
+    bill: (amount: string, date?: string) =>
+      `Recorded a bill of ${amount}${on(date)}.`,
+    received: (amount: string, date?: string) =>
+      `Recorded ${amount} received${on(date)}.`,
   },
+  changed: (amount: string, date?: string) =>
+    `Changed the entry of ${amount}${on(date)}.`,
   categoryOver: (category: string, by: string) =>
     `${category} is over by ${by}.`,
   delete: "Delete",
@@ -43,7 +50,7 @@ export const expenseCopy = {
     `${amount} on ${date} will be removed.`,
 
   listTitle: "Expenses",
-  search: "Search by memo or amount",
+  search: "Search",
   clearSearch: "Clear the search",
   notFound: "Nothing found, in any period",
   allCategories: "All",
@@ -52,21 +59,20 @@ export const expenseCopy = {
     `${isSearch ? "Spent in these results" : "Total spent"}${filters && `: ${filters}`}`,
   empty: "No expenses yet",
   noMatch: "No expenses match these filters",
+  hidden: (count: number) => `The filters hide ${groupDigits(count)} more.`,
   clearFilters: "Clear filters",
   closed: "Closed period",
 };
 
-export const receivedCopy = {
+export const received = {
   kind: "What kind of money?",
   hints: {
-    income:
-      "A gift, a side job or a second payment. It does not end the period.",
-    refund: "A return, or friends paying their share. It is not income.",
+    income: "A gift or a side job.",
+    refund: "A return, or friends paying their share.",
   },
   forWhat: "What was it for?",
   earlier: "Something earlier",
   toCard: "It went back to the credit card",
-  toCardHint: "Only then does it lower the card bill.",
   toCardShort: "To the card",
   forExpense: (name: string) => `For ${name}`,
   origins: {

@@ -1,5 +1,10 @@
-import { monthNumber, partsOf, yearOf } from "@/lib/format/dates";
-import { groupDigits, shortDigits } from "@/lib/format/digits";
+import {
+  groupDigits,
+  monthNumber,
+  partsOf,
+  shortDigits,
+  yearOf,
+} from "@/lib/format";
 import type { Day, DayRange, Month } from "@/types";
 
 const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
@@ -17,6 +22,7 @@ const MONTHS = [
   "November",
   "December",
 ];
+
 const SHORT_UNITS = [
   [1e9, "B"],
   [1e6, "M"],
@@ -28,9 +34,10 @@ export const counted = (count: number, noun: string): string =>
 export const won = (amount: number): string =>
   `${amount < 0 ? "-" : ""}₩${groupDigits(Math.abs(amount))}`;
 
-export const amountCopy = {
+export const amounts = {
   won,
-  short: (amount: number) => shortDigits(amount, SHORT_UNITS),
+  short: (amount: number, scale?: number) =>
+    shortDigits(amount, SHORT_UNITS, scale),
   hidden: "₩••••",
   overBy: (amount: string) => `Over by ${amount}`,
 };
@@ -41,7 +48,7 @@ const weekday = (day: Day) => WEEKDAYS[partsOf(day).weekday] ?? "";
 const short = (day: Day) => `${partsOf(day).date} ${shortMonth(day)}`;
 const full = (day: Day) => `${short(day)} ${yearOf(day)}`;
 
-export const dateCopy = {
+export const dates = {
   weekdays: WEEKDAYS,
   weekday,
   short,

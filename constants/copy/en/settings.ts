@@ -1,15 +1,14 @@
-export const settingsCopy = {
+export const settings = {
   title: "Settings",
 
   plan: "Plan",
   weekdayWeight: "Weekday weight",
   weekendWeight: "Weekend weight",
   weights: "Weekdays and weekends",
-  weightsHint:
-    "With 1 and 1.5, a weekend day gets one and a half times a weekday's money. With 0, those days get none.",
+  weightsHint: "With 1 and 1.5, a weekend day gets half as much again.",
+  holidaysAsWeekend: "Count public holidays as weekends",
   changePlan: "Change the plan",
   replayCoach: "Replay coach",
-  replayHint: "The coach also corrects the starting balance and the shares.",
   planSaved: "Plan saved",
   samples: {
     today: "Today's limit",
@@ -19,15 +18,14 @@ export const settingsCopy = {
   limitNow: (limit: string) => `Without this change, today's is ${limit}.`,
   limitsOfZero:
     "This leaves nothing to spend: every limit until payday will be ₩0.",
-  pastStays: "Past days keep their limits.",
-
   language: "Language",
-  languages: { phone: "Automatic", ko: "한국어", en: "English" },
-
+  languages: { phone: "As the phone", ko: "한국어", en: "English" },
+  look: "Display",
+  theme: "Theme",
+  themes: { dark: "Dark", light: "Light", phone: "As the phone" },
   reminder: "Reminder",
   remindMe: "Remind me to record spending",
-  reminderHint:
-    "Skipped on a day when you have entered an expense for that same day. Money received and repeating bills don't count.",
+  reminderHint: "Skipped on a day when you have recorded spending.",
   reminderTime: "Time",
   reminderTrouble: {
     noPermission:
@@ -46,6 +44,9 @@ export const settingsCopy = {
   privacy: "Your data",
   privacyBody:
     "No account, no ads and no network. Nothing leaves this phone unless you export it.",
+  dataSafe: "The browser will keep your data through its clean-ups.",
+  dataAtRisk:
+    "The browser may clear your data to free space, or after a week away. Install the app, and export backups.",
   deleteAll: "Delete all data",
   deleteQuestion: {
     title: "Delete all data?",

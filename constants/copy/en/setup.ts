@@ -1,4 +1,4 @@
-export const setupCopy = {
+export const setup = {
   replayTitle: "Coach",
   step: (number: number, count: number) => `Step ${number} of ${count}`,
   next: "Next",
@@ -9,27 +9,41 @@ export const setupCopy = {
   welcome: "Know what you can spend today",
   welcomeBody:
     "One number a day that gets you to payday with your savings intact. No account and no ads; nothing leaves this phone.",
-
+  install: {
+    first:
+      "Install the app before you start: on an iPhone, what you enter in the browser does not move to it.",
+    how: "In the browser's Share or ⋮ menu, choose Add to Home Screen.",
+    now: "Install",
+  },
   balanceTitle: "What do you have now?",
   balance: "Current balance",
-  balanceHint:
-    "All the money that has to last until payday, savings included. If a card bill for earlier purchases is still due, enter it afterwards as a fixed bill paid by check card.",
+  balanceHint: "In accounts and cash, savings included.",
+  billsTitle: "What do you have to pay?",
+  otherBill: "Another",
+  usualBills: {
+    rent: "Rent",
+    utilities: "Utilities",
+    phone: "Phone",
+    insurance: "Insurance",
+    subscriptions: "Subscriptions",
+  },
+  billsExceed: (by: string) =>
+    `Your bills before payday are ${by} more than you have to spend.`,
+  cardTitle: "Do you owe on a credit card?",
+  cardAmount: "Next card bill (optional)",
+  cardDate: "It is paid on",
+  cardSince: "Spent on the card since that bill (optional)",
   replayBalanceTitle: "What did this period start with?",
   balanceOn: (date: string) => `Balance on ${date}`,
   replayBalanceHint:
-    "Not today's balance: the expenses you have recorded are taken off this one. It can be lowered only as far as leaves something to spend.",
-
-  dateTitle: "When is your next income?",
-  dateHint: "Your budget runs from today to the day before it.",
-
+    "Not today's balance: what you have recorded comes off this one.",
+  dateTitle: "When is your next pay?",
   incomeTitle: "How much do you expect?",
-  income: "Expected income (optional)",
-  incomeHint:
-    "This only fills in the form on payday. It is never counted before it arrives.",
-
-  goalTitle: "How much do you want to keep?",
-  goalHint:
-    "Savings are set aside first, and no daily limit touches them. Both can stay empty.",
+  income: "Usual pay (optional)",
+  usualPay: "Usual pay",
+  incomeHint: "It plans for bills after payday, and fills in the payday form.",
+  goalTitle: "How much do you want to save?",
+  goalHint: "No daily limit touches your savings.",
   toSpend: "To spend until payday",
 
   questionsTitle: "How do you live?",

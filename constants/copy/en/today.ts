@@ -1,39 +1,45 @@
 import { counted } from "./formats";
 
-export const todayCopy = {
+export const today = {
   leftToday: "Left to spend today",
   limit: "Today's limit",
-  spent: "Spent today",
   hide: "Hide amounts",
   show: "Show amounts",
   why: "Why this number",
-  overToday: "Today's spending",
   tomorrow: (limit: string) => `Tomorrow's limit is ${limit}.`,
   tomorrowRises: (limit: string) =>
-    `If you stop here, tomorrow's limit rises to ${limit}.`,
-  lastDay: "This is the last day before your income.",
-  overdrawn: (amount: string) =>
-    `Over by ${amount} for this period, so nothing is left to spend.`,
-  savingsLeft: (left: string, goal: string) =>
-    `${left} of your ${goal} savings is left.`,
+    `Stop here, and tomorrow's rises to ${limit}.`,
+  overdrawn: "Spending and bills are more than you have.",
+  fromSavings: (left: string) =>
+    `This comes out of your savings, which are down to ${left}.`,
   clockTitle: "Check the phone's date",
   clockBody: (clock: string, start: string) =>
     `The phone says that it is ${clock}, but this period starts on ${start}. Until then, that day is shown as today.`,
-  barLabel: (spent: string, limit: string) => `Spent ${spent} of ${limit}`,
-
-  untilIncome: "Until income",
-  thisPeriod: "This period",
-  periodLeft: "Left this period",
-  afterGoal: (goal: string) => `Besides ${goal} saved`,
-  savingsDownTo: (left: string) => `Savings down to ${left}`,
-  noGoal: "No savings goal",
-  incomeArrived: "Income arrived",
-
-  week: "Daily limits this week",
-  projectedKey: "If each day's limit is spent in full",
-  cutKey: "Cut",
-  weekCut: (amount: string) =>
-    `Overspending took ${amount} off this week's remaining limits.`,
+  periodLeft: "Money left",
+  leftBesidesSavings: "Left, besides savings",
+  untilPayday: (date: string) => `To payday, ${date}`,
+  lastsUntil: (date: string) => `To last until ${date}`,
+  questions: {
+    limitFell: "Your limit is lower than before",
+    why: "Why?",
+    nothingLeft: "Nothing is left",
+    gotMoney: "Add money",
+    useSavings: "Use savings",
+    endsSoon: "Your money's last day is near",
+    thenBills: (name: string, date: string, others: number, total: string) =>
+      `Then ${total} is due: ${name}, ${date}${others > 0 ? ` and ${others} more` : ""}`,
+    lastLonger: "Make it last",
+    quietSince: (date: string) => `No entry since ${date}`,
+    catchUp: "Catch up",
+    spentNothing: "Spent none",
+    spare: (amount: string) => `${amount} to spare`,
+    saveIt: "Save it",
+    billsRepeat: "Do any bills repeat?",
+    yes: "Yes",
+    no: "No",
+  },
+  incomeArrived: "Pay arrived",
+  week: "This week",
   weekDayOutside: (day: string) => `${day}: outside this period`,
   weekDayAhead: (day: string, limit: string) =>
     `${day}: projected limit ${limit}`,
@@ -49,22 +55,21 @@ export const todayCopy = {
 
   terms: {
     startBalance: "Starting balance",
-    bills: "Fixed bills set aside",
+    bills: "Bills",
     spentBefore: "Spent before today",
     moneyLeft: "Money left this morning",
-    debt: "This week's overspend, taken off below",
+    debt: "Overspent this week",
     toShare: "To divide between the days",
     evenShare: (days: number, amount: string) =>
       days === 1
         ? `Today is the last day, so it gets all of the ${amount}.`
         : `${amount} is divided evenly between the ${days} days left.`,
-    share: (days: number, weight: number, total: number, amount: string) =>
-      `${amount} has to last ${counted(days, "day")}. Weekdays and weekends get different shares, which makes ${total} shares in all, and today gets ${weight}.`,
+    share: (days: number, amount: string, weekday: number, weekend: number) =>
+      `${amount} is divided between ${counted(days, "day")}, a weekday counting ${weekday} and a weekend day ${weekend}.`,
     weekLeft: "Left for this week",
     nothingToShare: "There is no money left to share out.",
     base: "Today's share",
-    cut: "Cut for this week's overspend",
-    shortfall: "Not left in the period",
-    steady: "What you spend today does not change today's limit.",
+    cut: "Today's part of that overspend",
+    shortfall: "More than is left",
   },
 };

@@ -1,7 +1,12 @@
-import type { amountCopy, dateCopy } from "@/constants/copy/en/formats";
-import { monthNumber, partsOf, yearOf } from "@/lib/format/dates";
-import { groupDigits, shortDigits } from "@/lib/format/digits";
-import type { Day, Month } from "@/types";
+import type { Copy } from "@/constants/copy";
+import {
+  groupDigits,
+  monthNumber,
+  partsOf,
+  shortDigits,
+  yearOf,
+} from "@/lib/format";
+import type { Day, Month, Rhythm } from "@/types";
 
 // Sentences are phrased so that no particle depends on a word that varies:
 // an amount always ends in 원, and dates and names take 에, 부터 or a colon.
@@ -12,11 +17,11 @@ const SHORT_UNITS = [
   [1e4, "만"],
 ] as const;
 
-export const amounts: typeof amountCopy = {
+export const amounts: Copy["amounts"] = {
   won: (amount) => `${groupDigits(amount)}원`,
-  short: (amount) => shortDigits(amount, SHORT_UNITS),
+  short: (amount, scale) => shortDigits(amount, SHORT_UNITS, scale),
   hidden: "••••원",
-  overBy: (amount) => `-${amount}`,
+  overBy: (amount) => `${amount} 초과`,
 };
 
 const shortMonth = (date: Day | Month) => `${monthNumber(date)}월`;
@@ -24,7 +29,7 @@ const weekday = (day: Day) => WEEKDAYS[partsOf(day).weekday] ?? "";
 const short = (day: Day) => `${shortMonth(day)} ${partsOf(day).date}일`;
 const full = (day: Day) => `${yearOf(day)}년 ${short(day)}`;
 
-export const dates: typeof dateCopy = {
+export const dates: Copy["dates"] = {
   weekdays: WEEKDAYS,
   weekday,
   short,
@@ -41,4 +46,19 @@ export const dates: typeof dateCopy = {
       : `${shortMonth(first)} ${partsOf(first).date}~${partsOf(last).date}일`,
   range: ({ first, last }) =>
     `${full(first)} ~ ${yearOf(first) === yearOf(last) ? short(last) : full(last)}`,
+};
+
+/** Korean names pay by how often it comes. Each of these ends in a consonant, so takes the same particles. */
+export interface PayWords {
+  pay: string;
+  payday: string;
+}
+
+const ANY_PAY = { pay: "수입", payday: "수입일" };
+
+export const PAY_WORDS: Record<Rhythm, PayWords> = {
+  monthly: { pay: "월급", payday: "월급날" },
+  weekly: { pay: "주급", payday: "주급날" },
+  fortnightly: ANY_PAY,
+  varies: ANY_PAY,
 };

@@ -1,30 +1,30 @@
-import type { settingsCopy } from "@/constants/copy/en/settings";
+import type { Copy } from "@/constants/copy";
 
-export const settings: typeof settingsCopy = {
+import type { PayWords } from "./formats";
+
+export const settings = ({ payday }: PayWords): Copy["settings"] => ({
   title: "설정",
 
   plan: "계획",
-  weekdayWeight: "평일 비중",
-  weekendWeight: "주말 비중",
+  weekdayWeight: "평일 배수",
+  weekendWeight: "주말 배수",
   weights: "평일과 주말",
-  weightsHint:
-    "평일 1, 주말 1.5면 주말 하루 한도가 평일의 1.5배예요. 0이면 그날 한도는 0원이에요.",
+  weightsHint: "1과 1.5로 두면 주말 한도가 평일의 1.5배예요.",
+  holidaysAsWeekend: "공휴일도 주말처럼 계산",
   changePlan: "계획 바꾸기",
   replayCoach: "예산 코치 다시 하기",
-  replayHint: "시작 잔액과 카테고리 비율도 여기서 고쳐요.",
   planSaved: "계획을 저장했어요",
   samples: { today: "오늘 한도", weekday: "다음 평일", weekend: "다음 주말" },
   limitNow: (limit) => `바꾸기 전 오늘 한도는 ${limit}이에요.`,
-  limitsOfZero: "쓸 돈이 남지 않아서 월급날까지 한도가 0원이 돼요.",
-  pastStays: "지난 날의 한도는 바뀌지 않아요.",
-
+  limitsOfZero: `쓸 돈이 남지 않아서 ${payday}까지 한도가 0원이 돼요.`,
   language: "언어",
-  languages: { phone: "휴대폰 설정", ko: "한국어", en: "영어" },
-
+  languages: { phone: "휴대폰 설정", ko: "한국어", en: "English" },
+  look: "화면",
+  theme: "테마",
+  themes: { dark: "어둡게", light: "밝게", phone: "휴대폰 설정" },
   reminder: "알림",
   remindMe: "지출 기록 알림 받기",
-  reminderHint:
-    "그날 지출을 그날 기록했다면 알리지 않아요. 받은 돈과 반복되는 고정지출은 치지 않아요.",
+  reminderHint: "지출을 기록한 날에는 알리지 않아요.",
   reminderTime: "알림 시각",
   reminderTrouble: {
     noPermission: "이 앱의 알림이 꺼져 있어요. 휴대폰 설정에서 켜 주세요.",
@@ -41,6 +41,9 @@ export const settings: typeof settingsCopy = {
   privacy: "내 데이터",
   privacyBody:
     "가입도, 광고도, 인터넷 연결도 없어요. 직접 내보내지 않는 한 기록은 휴대폰 밖으로 나가지 않아요.",
+  dataSafe: "브라우저가 저장 공간을 정리해도 기록은 지워지지 않아요.",
+  dataAtRisk:
+    "공간이 부족하거나 일주일 넘게 열지 않으면 브라우저가 기록을 지울 수 있어요. 홈 화면에 설치하고 가끔 백업해 주세요.",
   deleteAll: "모든 데이터 삭제",
   deleteQuestion: {
     title: "모든 데이터를 삭제할까요?",
@@ -49,4 +52,4 @@ export const settings: typeof settingsCopy = {
     isDestructive: true,
     typed: "삭제",
   },
-};
+});

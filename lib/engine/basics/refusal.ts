@@ -1,7 +1,7 @@
 import type { Day, DayRange } from "@/types";
-import { fitsMemo, isDay } from "@/types/values";
+import { fitsMemo, isDay } from "@/types/fields";
 
-import { isWithin } from "./days";
+import { isWithin } from "./dates";
 
 /** The input that a refusal is shown beside; "form" is none in particular. */
 export type Field =
@@ -9,18 +9,22 @@ export type Field =
   | "amount"
   | "date"
   | "memo"
-  | "target"
+  | "toCategory"
   | "startBalance"
   | "nextIncomeDate"
   | "expectedIncome"
   | "savedSoFar"
   | "toSave"
+  | "skippedPay"
   | "payday"
   | "instalments"
   | "refundFor"
   | "have"
   | "elsewhere"
   | "unpaid"
+  | "cardAmount"
+  | "cardDate"
+  | "cardSince"
   | "closingDay"
   | "paymentDay"
   | "mealsOut"
@@ -44,6 +48,8 @@ export type Problem =
         | "amountMissing"
         | "amountHasDecimal"
         | "amountHasSign"
+        | "amountIsSum"
+        | "amountSplitByZero"
         | "amountHasLetters"
         | "amountBadlyGrouped"
         | "amountAmbiguous"
@@ -52,6 +58,7 @@ export type Problem =
         | "tooManySeries"
         | "noBalance"
         | "refundTargetMissing"
+        | "unpaidMissing"
         | "instalmentsAreFixed"
         | "incomeIsDue"
         | "nothingToUndo"

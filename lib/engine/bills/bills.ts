@@ -1,12 +1,15 @@
 import {
-  MAX_BILL_SERIES,
   MAX_EXPENSE,
   MAX_INSTALMENTS,
   MIN_INSTALMENTS,
 } from "@/constants/bounds";
-import { dayOfMonth } from "@/lib/engine/basics/days";
-import { totalOf } from "@/lib/engine/basics/money";
-import { addMonths, monthOf } from "@/lib/engine/basics/months";
+import {
+  addMonths,
+  dayOfMonth,
+  monthOf,
+  monthsBetween,
+} from "@/lib/engine/basics/dates";
+import { sumBy, totalOf } from "@/lib/engine/basics/money";
 import {
   Refusal,
   requireAmount,
@@ -15,34 +18,137 @@ import {
 import {
   addExpense,
   editExpense,
+  type ExpenseInput,
   liveExpenses,
   requireExpense,
   reviseExpenses,
-  type ExpenseInput,
 } from "@/lib/engine/entries/expenses";
+import { oldestFirst } from "@/lib/engine/entries/lists";
+import { datedAfter, isBill, withPeriod } from "@/lib/engine/periods/period";
 import type { BillSeries, Budget, Day, Expense, Moment } from "@/types";
 
 import {
   amountOfOccurrence,
   dateOfOccurrence,
   EDITABLE,
+  hasOccurrence,
+  makeOccurrence,
+  nextWaiting,
   seriesOf,
 } from "./series";
 
-/** Once, every month, or a number of instalments of which the amount is the total. */
-export type Repeat = "once" | "monthly" | number;
+export type Repeat = Pick<BillSeries, "everyMonths" | "instalments">;
 
 export interface BillInput extends ExpenseInput {
-  repeat: Repeat;
+  /** Missing for a one-off. With instalments, the amount is their total. */
+  repeat?: Repeat;
 }
 
-/** What a change of series sets. A missing key is left as is. */
-type SeriesChange = Partial<
-  Pick<
-    BillSeries,
-    "amount" | "category" | "method" | "memo" | "firstMonth" | "dayOfMonth"
-  >
->;
+/** Whether a bill is `from`, or a later payment of its series, whether or not its day has passed. */
+const isFrom = (from: Expense, bill: Expense): boolean =>
+  bill.id === from.id ||
+  (from.seriesId !== undefined &&
+    bill.seriesId === from.seriesId &&
+    (bill.occurrence ?? 0) > (from.occurrence ?? 0));
+
+const differences = (a: Expense, b: Expense) =>
+  EDITABLE.filter((name) => a[name] !== b[name]);
+
+/** What a payment has that its series would not give it. An instalment's amount is its own. */
+export function ownFields(
+  budget: Budget,
+  bill: Expense
+): (typeof EDITABLE)[number][] {
+  const series = seriesOf(budget, bill);
+  const own = series
+    ? differences(bill, makeOccurrence(series, bill.occurrence ?? 1))
+    : [];
+  return own.filter((name) => name !== "amount" || !bill.instalments);
+}
+
+/** Edits a payment, and gives its later ones what was changed: now or, failing that, before. */
+export function editThisAndLater(
+  budget: Budget,
+  input: ExpenseInput,
+  moment: Moment
+): Budget {
+  const edited = editExpense(budget, input, moment);
+  const bill = requireExpense(edited, input.id);
+  const changed = differences(bill, requireExpense(budget, input.id));
+  if (bill.instalments && changed.includes("amount"))
+    throw new Refusal("amount", { kind: "instalmentsAreFixed" });
+  const names = changed.length > 0 ? changed : ownFields(edited, bill);
+  const { date, ...fields }: Partial<Pick<Expense, (typeof EDITABLE)[number]>> =
+    Object.fromEntries(names.map((name) => [name, bill[name]]));
+  const { occurrence = 1, everyMonths = 1 } = bill;
+  const moved = date
+    ? {
+        firstMonth: addMonths(monthOf(date), (1 - occurrence) * everyMonths),
+        dayOfMonth: dayOfMonth(date),
+        everyMonths,
+      }
+    : undefined;
+  return {
+    ...reviseExpenses(edited, (each) =>
+      each === bill || !isFrom(bill, each)
+        ? each
+        : {
+            ...each,
+            ...fields,
+            date: moved
+              ? dateOfOccurrence(moved, each.occurrence ?? 1)
+              : each.date,
+            updatedAt: moment.now,
+          }
+    ),
+    billSeries: budget.billSeries.map((each) =>
+      each.id === bill.seriesId ? { ...each, ...fields, ...moved } : each
+    ),
+  };
+}
+
+export interface StopInput {
+  /** The first payment to go. */
+  fromId: string;
+  /** For instalments that were paid off: those dated after today become one bill with this id, today. */
+  payOffId?: string;
+}
+
+export function stopSeries(
+  budget: Budget,
+  { fromId, payOffId }: StopInput,
+  moment: Moment
+): Budget {
+  const from = requireExpense(budget, fromId);
+  const series = seriesOf(budget, from);
+  const goes = (each: Expense) =>
+    isFrom(from, each) && (!payOffId || each.date > moment.today);
+  const stopped = {
+    ...reviseExpenses(budget, (each) => (goes(each) ? undefined : each)),
+    billSeries: budget.billSeries.filter((each) => each !== series),
+  };
+  const unmade = series?.instalments
+    ? (series.instalments - series.made) *
+      amountOfOccurrence(series, series.instalments)
+    : 0;
+  const amount = totalOf(liveExpenses(budget).filter(goes)) + unmade;
+  const { category, method, memo } = from;
+  return payOffId && amount > 0
+    ? addExpense(
+        stopped,
+        {
+          id: payOffId,
+          date: moment.today,
+          amount,
+          category,
+          method,
+          memo,
+          fixed: true,
+        },
+        moment
+      )
+    : stopped;
+}
 
 export function addBill(
   budget: Budget,
@@ -50,35 +156,32 @@ export function addBill(
   moment: Moment
 ): Budget {
   const added = addExpense(budget, { ...input, fixed: true }, moment);
-  return repeat === "once"
-    ? added
-    : repeatBill(added, input.id, repeat, moment);
+  return repeat ? repeatBill(added, input.id, repeat, moment) : added;
 }
 
 /** Makes an expense the first of a series, which takes its id. */
 export function repeatBill(
   budget: Budget,
   id: string,
-  repeat: Exclude<Repeat, "once">,
-  { now }: Moment
+  { everyMonths, instalments }: Repeat,
+  { today, now }: Moment
 ): Budget {
   const first = requireExpense(budget, id);
   const { date, amount, category, method, memo } = first;
-  const instalments = repeat === "monthly" ? undefined : repeat;
+
   if (instalments !== undefined) {
     requireCount("instalments", instalments, MIN_INSTALMENTS, MAX_INSTALMENTS);
     requireAmount("amount", amount, instalments, MAX_EXPENSE);
   }
   const known = seriesOf(budget, first);
-  if (!known && budget.billSeries.length >= MAX_BILL_SERIES) {
-    throw new Refusal("form", { kind: "tooManySeries" });
-  }
+
   const series: BillSeries = known ?? {
     // Told apart from any series that this bill has led before.
     id: first.seriesId ? `${id}-${Date.parse(now)}` : id,
     firstMonth: monthOf(date),
     dayOfMonth: dayOfMonth(date),
     amount,
+    everyMonths,
     instalments,
     category,
     method,
@@ -86,134 +189,76 @@ export function repeatBill(
     made: 1,
     createdAt: now,
   };
-  const marked = {
-    ...first,
-    amount: amountOfOccurrence(series, 1),
-    fixed: true,
-    seriesId: series.id,
-    occurrence: 1,
-    instalments,
-  };
+  // Later payments that a stopped series has left behind take their places in this one, or they would be made twice.
+  const placeOf = (bill: Expense) =>
+    1 + monthsBetween(series.firstMonth, monthOf(bill.date)) / everyMonths;
+  const members = known
+    ? [first]
+    : liveExpenses(budget).filter(
+        (each) =>
+          each === first ||
+          (isFrom(first, each) &&
+            Number.isInteger(placeOf(each)) &&
+            placeOf(each) > 1 &&
+            hasOccurrence(series, placeOf(each)))
+      );
+  const revised = reviseExpenses(budget, (each) =>
+    members.includes(each)
+      ? {
+          ...each,
+          amount: instalments
+            ? amountOfOccurrence(series, placeOf(each))
+            : each.amount,
+          fixed: true,
+          byDate: undefined,
+          seriesId: series.id,
+          occurrence: placeOf(each),
+          instalments,
+          everyMonths,
+        }
+      : each
+  );
   return {
-    ...reviseExpenses(budget, (each) => (each === first ? marked : each)),
-    billSeries: known ? budget.billSeries : [...budget.billSeries, series],
+    ...withPeriod(revised, { plannedOn: today }),
+    billSeries: known
+      ? budget.billSeries
+      : [
+          ...budget.billSeries,
+          { ...series, made: Math.max(...members.map(placeOf)) },
+        ],
   };
 }
 
-function requireSeries(
-  { billSeries }: Budget,
-  id: string | undefined
-): BillSeries {
-  const series = billSeries.find((each) => each.id === id);
-  if (!series) throw new Refusal("form", { kind: "notInOpenPeriod" });
-  return series;
+export interface BillsOverview {
+  /** Each oldest first. */
+  paid: Expense[];
+  toCome: Expense[];
+  waiting: Expense[];
+  next?: Expense;
+  /** What the bills that still repeat take in a month. */
+  monthlyTotal: number;
 }
 
-/** Those that a change of series reaches: dated after today, from a number on. */
-const laterOnes =
-  (series: BillSeries, today: Day, from: number) =>
-  ({ seriesId, date, occurrence = 0 }: Expense): boolean =>
-    seriesId === series.id && date > today && occurrence >= from;
+export function billsOverview(budget: Budget, today: Day): BillsOverview {
+  const bills = oldestFirst(
+    budget.open.expenses.filter((each) => isBill(each, today))
+  );
+  const toCome = datedAfter(today, bills);
+  const waiting = nextWaiting(budget);
+  const ahead = new Set(
+    [...toCome, ...waiting].map(({ seriesId }) => seriesId)
+  );
 
-function changeSeries(
-  budget: Budget,
-  id: string,
-  change: SeriesChange,
-  { today, now }: Moment,
-  from: number
-): Budget {
-  const before = requireSeries(budget, id);
-  const { firstMonth, dayOfMonth: day, ...fields } = change;
-  if (change.amount !== undefined) {
-    if (before.instalments)
-      throw new Refusal("amount", { kind: "instalmentsAreFixed" });
-    requireAmount("amount", change.amount, 1, MAX_EXPENSE);
-  }
-  const series = { ...before, ...change };
-  const isLater = laterOnes(series, today, from);
-  const revised = reviseExpenses(budget, (each) => {
-    if (!isLater(each)) return each;
-    const date = day
-      ? dateOfOccurrence(series, each.occurrence ?? 1)
-      : each.date;
-    return { ...each, ...fields, date, updatedAt: now };
-  });
   return {
-    ...revised,
-    billSeries: budget.billSeries.map((each) =>
-      each === before ? series : each
+    paid: bills.filter(({ date }) => date <= today),
+    toCome,
+    waiting,
+    next: toCome[0] ?? waiting[0],
+    monthlyTotal: sumBy(
+      budget.billSeries.filter(
+        ({ id, everyMonths }) => ahead.has(id) && everyMonths === 1
+      ),
+      (series) => amountOfOccurrence(series, 2)
     ),
   };
-}
-
-/** Edits an occurrence, and gives its later ones whatever was changed. */
-export function editThisAndLater(
-  budget: Budget,
-  input: ExpenseInput,
-  moment: Moment
-): Budget {
-  const before = requireExpense(budget, input.id);
-  const edited = editExpense(budget, input, moment);
-  const {
-    seriesId = "",
-    occurrence = 1,
-    ...after
-  } = requireExpense(edited, input.id);
-  const { date, ...fields }: Partial<Pick<Expense, (typeof EDITABLE)[number]>> =
-    Object.fromEntries(
-      EDITABLE.filter((name) => after[name] !== before[name]).map((name) => [
-        name,
-        after[name],
-      ])
-    );
-  const moved = date && {
-    firstMonth: addMonths(monthOf(date), 1 - occurrence),
-    dayOfMonth: dayOfMonth(date),
-  };
-  return changeSeries(
-    edited,
-    seriesId,
-    { ...fields, ...moved },
-    moment,
-    occurrence + 1
-  );
-}
-
-export interface StopInput {
-  seriesId: string;
-  /** The occurrence to delete with the later ones. Without it, today's and earlier stay. */
-  fromId?: string;
-  /** For instalments: what is removed becomes one bill with this id, today. */
-  payOffId?: string;
-}
-
-export function stopSeries(
-  budget: Budget,
-  { seriesId, fromId, payOffId }: StopInput,
-  moment: Moment
-): Budget {
-  const series = requireSeries(budget, seriesId);
-  const from =
-    fromId === undefined ? undefined : requireExpense(budget, fromId);
-  const isLater = laterOnes(series, moment.today, from?.occurrence ?? 1);
-  const goes = (each: Expense) => each === from || isLater(each);
-  const stopped = {
-    ...reviseExpenses(budget, (each) => (goes(each) ? undefined : each)),
-    billSeries: budget.billSeries.filter((each) => each !== series),
-  };
-
-  const { category, method, memo, instalments, made } = series;
-  if (!payOffId || !instalments) return stopped;
-  const unmade = (instalments - made) * amountOfOccurrence(series, instalments);
-  const amount = totalOf(liveExpenses(budget).filter(goes)) + unmade;
-  const rest = {
-    id: payOffId,
-    date: moment.today,
-    amount,
-    category,
-    method,
-    memo,
-    fixed: true,
-  };
-  return amount > 0 ? addExpense(stopped, rest, moment) : stopped;
 }

@@ -1,24 +1,17 @@
-import { CATEGORIES } from "@/constants/categories";
-import { daysBetween } from "@/lib/engine/basics/days";
+import { daysBetween } from "@/lib/engine/basics/dates";
 import {
   perCategory,
   portion,
-  sumBy,
   sumOfCategories,
   totalOf,
   totalsByCategory,
 } from "@/lib/engine/basics/money";
 import { costsOf } from "@/lib/engine/entries/costs";
-import { evenWeights, weighDays } from "@/lib/engine/limits/weights";
-import {
-  daysUntilIncome,
-  plannedRange,
-  spendable,
-  withOpen,
-} from "@/lib/engine/periods/period";
+import { evenWeights, weighDays } from "@/lib/engine/limits/daily-limits";
+import { keptBy, plannedRange, spendable } from "@/lib/engine/periods/period";
 import type { Budget, Category, Day, Ledger, PerCategory } from "@/types";
 
-import { allot, sharesOf } from "./shares";
+import { allot } from "./shares";
 
 export interface Outcome {
   category: Category;
@@ -26,35 +19,36 @@ export interface Outcome {
   spent: number;
   /** Negative when over. */
   left: number;
+  bills: number;
+  /** The limit and the spending without the bills, which cancel in both. */
+  dayToDay: { limit: number; spent: number };
 }
 
 export interface Standing extends Outcome {
   percent: number;
   /** allotted + bills + movedIn − movedOut = limit */
   allotted: number;
-  bills: number;
   movedIn: number;
   movedOut: number;
   /** What the bills leave of S, which the shares divide. */
   shared: number;
-  /** The limit and the spending without the bills, which cancel in both. */
-  dayToDay: { limit: number; spent: number };
 }
 
 export interface PacedStanding extends Standing {
   /** Where day-to-day spending would be tonight at the period's weighted pace. */
   pace: number;
   overPace: number;
-  /** Never more than the whole period has left. */
-  perDay: number;
 }
 
 export function standings(ledger: Ledger): PerCategory<Standing> {
   const costs = costsOf(ledger);
   const spending = totalsByCategory(costs);
   const bills = totalsByCategory(costs.filter(({ fixed }) => fixed));
-  const shared = Math.max(0, spendable(ledger) - sumOfCategories(bills));
-  const shares = sharesOf(ledger);
+  const shared = Math.max(
+    0,
+    spendable(ledger) - keptBy(ledger) - sumOfCategories(bills)
+  );
+  const { shares } = ledger.period;
   const allotments = allot(shared, shares);
   return perCategory((category) => {
     const moved = (side: "fromCategory" | "toCategory") =>
@@ -86,9 +80,7 @@ export function pacedStandings(
   today: Day
 ): PerCategory<PacedStanding> {
   const plain = standings(open);
-  const periodLeft =
-    spendable(open) - sumBy(CATEGORIES, (name) => plain[name].spent);
-  const daysLeft = daysUntilIncome(open.period, today);
+
   const range = plannedRange(open.period);
   const end = daysBetween(range.first, range.last);
   const tonight = Math.min(end, daysBetween(range.first, today));
@@ -103,11 +95,6 @@ export function pacedStandings(
       ...standing,
       pace,
       overPace: Math.max(0, spent - pace),
-      perDay: portion(
-        Math.max(0, Math.min(standing.left, periodLeft)),
-        1,
-        daysLeft
-      ),
     };
   });
 }
@@ -122,18 +109,10 @@ export function newOverrun(
   return left < Math.min(0, standings(before)[category].left) ? -left : 0;
 }
 
-/** Returns the same budget if its stored category limits are already right. */
-export function storeCategoryLimits<Changed extends { open: Ledger }>(
-  budget: Changed
-): Changed {
-  const current = standings(budget.open);
-  const { categoryBudgets } = budget.open;
-  if (categoryBudgets.every((b) => b.limit === current[b.category].limit))
-    return budget;
-  return withOpen(budget, {
-    categoryBudgets: categoryBudgets.map((record) => ({
-      ...record,
-      limit: current[record.category].limit,
-    })),
-  });
+/** The category that a change has just put over, by most. A bill can do that to any of them. */
+export function newlyOver(before: Ledger, after: Ledger): Standing | undefined {
+  const was = standings(before);
+  return Object.values(standings(after))
+    .filter(({ category, left }) => left < 0 && was[category].left >= 0)
+    .sort((a, b) => a.left - b.left)[0];
 }

@@ -1,4 +1,3 @@
-import { MAX_TRANSFERS_PER_PERIOD } from "@/constants/bounds";
 import { CATEGORIES } from "@/constants/categories";
 import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
 import { withOpen } from "@/lib/engine/periods/period";
@@ -6,7 +5,7 @@ import type { Budget, Category, Ledger, Moment, Transfer } from "@/types";
 
 import { newOverrun, standings } from "./standings";
 
-export type TransferInput = Omit<Transfer, "periodId" | "createdAt">;
+export type TransferInput = Omit<Transfer, "createdAt">;
 export type Route = Pick<Transfer, "fromCategory" | "toCategory">;
 
 export interface MoveShortcuts {
@@ -49,18 +48,16 @@ export function moveBudget(
 ): Budget {
   const { id, fromCategory, toCategory, amount } = input;
   const ledger = withoutTransfer(budget.open, id);
-  if (ledger.transfers.length >= MAX_TRANSFERS_PER_PERIOD) {
-    throw new Refusal("form", { kind: "tooManyTransfers" });
-  }
+
   if (fromCategory === toCategory) {
-    throw new Refusal("target", { kind: "sameCategory" });
+    throw new Refusal("toCategory", { kind: "sameCategory" });
   }
   const max = moveShortcuts(ledger, input).allThatIsLeft;
   if (amount > max) {
     throw new Refusal("amount", { kind: "moreThanSourceHas", max });
   }
   requireAmount("amount", amount, 1, max);
-  const transfer = { ...input, periodId: ledger.period.id, createdAt: now };
+  const transfer = { ...input, createdAt: now };
   return withOpen(budget, { transfers: [...ledger.transfers, transfer] });
 }
 

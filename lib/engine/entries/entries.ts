@@ -1,8 +1,7 @@
 import {
-  addBill,
+  type BillInput,
   editThisAndLater,
   repeatBill,
-  type BillInput,
 } from "@/lib/engine/bills/bills";
 import type { Budget, Moment } from "@/types";
 
@@ -15,41 +14,23 @@ export type EntryInput =
   | ({ type: "bill"; andLater?: boolean } & BillInput)
   | ({ type: "received" } & ReceiptInput);
 
-export function addEntry(
+export function saveEntry(
   budget: Budget,
   entry: EntryInput,
-  moment: Moment
+  moment: Moment,
+  isEdit = false
 ): Budget {
   if (entry.type === "received") {
     const { type, ...receipt } = entry;
-    return addReceipt(budget, receipt, moment);
+    return (isEdit ? editReceipt : addReceipt)(budget, receipt, moment);
   }
-  if (entry.type === "bill") {
-    const { type, andLater, ...bill } = entry;
-    return addBill(budget, bill, moment);
-  }
-  const { type, ...expense } = entry;
-  return addExpense(budget, expense, moment);
-}
-
-export function editEntry(
-  budget: Budget,
-  entry: EntryInput,
-  moment: Moment
-): Budget {
-  if (entry.type === "received") {
-    const { type, ...receipt } = entry;
-    return editReceipt(budget, receipt, moment);
-  }
-  if (entry.type === "spent") {
-    const { type, ...expense } = entry;
-    return editExpense(budget, { ...expense, fixed: false }, moment);
-  }
-  const { type, andLater, repeat, ...fields } = entry;
-  const bill = { ...fields, fixed: true };
-  if (andLater) return editThisAndLater(budget, bill, moment);
-  const edited = editExpense(budget, bill, moment);
-  return repeat === "once"
-    ? edited
-    : repeatBill(edited, bill.id, repeat, moment);
+  const { type, andLater, repeat, ...fields } = {
+    andLater: false,
+    repeat: undefined,
+    ...entry,
+  };
+  const expense = { ...fields, fixed: type === "bill" };
+  if (andLater) return editThisAndLater(budget, expense, moment);
+  const saved = (isEdit ? editExpense : addExpense)(budget, expense, moment);
+  return repeat ? repeatBill(saved, expense.id, repeat, moment) : saved;
 }

@@ -1,7 +1,11 @@
-import { MAX_EXPENSE, MAX_EXPENSES_PER_PERIOD } from "@/constants/bounds";
-import { dayOfMonth } from "@/lib/engine/basics/days";
+import { MAX_EXPENSE } from "@/constants/bounds";
+import {
+  addMonths,
+  dayInMonth,
+  dayOfMonth,
+  monthOf,
+} from "@/lib/engine/basics/dates";
 import { totalOf } from "@/lib/engine/basics/money";
-import { addMonths, dayInMonth, monthOf } from "@/lib/engine/basics/months";
 import {
   checkedMemo,
   Refusal,
@@ -12,6 +16,7 @@ import {
   heldRange,
   isBill,
   withOpen,
+  withPeriod,
   withSettings,
 } from "@/lib/engine/periods/period";
 import type {
@@ -24,10 +29,9 @@ import type {
   Period,
 } from "@/types";
 
-export type ExpenseInput = Omit<
-  Expense,
-  "periodId" | "createdAt" | "updatedAt"
->;
+import { paidForId } from "./costs";
+
+export type ExpenseInput = Omit<Expense, "createdAt" | "updatedAt">;
 
 /** From the period's start to a year after today. A later day makes a bill. */
 export const expenseDateRange = (period: Period, today: Day): DayRange => ({
@@ -40,6 +44,15 @@ export const liveExpenses = ({ open, waitingBills }: Budget): Expense[] => [
   ...open.expenses,
   ...waitingBills,
 ];
+
+/** The open period with the bills that wait beside it, for lists of both. */
+export const withWaiting = (budget: Budget): Ledger => ({
+  ...budget.open,
+  expenses: liveExpenses(budget),
+});
+
+export const isCapped = ({ seriesId, fixed }: Expense): boolean =>
+  !(seriesId && fixed);
 
 export function requireExpense(budget: Budget, id: string): Expense {
   const expense = liveExpenses(budget).find((each) => each.id === id);
@@ -65,7 +78,7 @@ export function reviseExpenses(
     revised(budget.waitingBills),
   ];
   const receipts = budget.open.receipts.filter(
-    ({ expenseId }) => !gone.has(expenseId)
+    (each) => !gone.has(paidForId(each))
   );
   return { ...withOpen(budget, { expenses, receipts }), waitingBills };
 }
@@ -74,7 +87,7 @@ function requireRefundsFit(
   { receipts }: Ledger,
   { id, amount, date }: Expense
 ): void {
-  const refunds = receipts.filter(({ expenseId }) => expenseId === id);
+  const refunds = receipts.filter((each) => paidForId(each) === id);
   const min = totalOf(refunds);
   if (amount < min)
     throw new Refusal("amount", { kind: "lessThanPaidBack", min });
@@ -96,7 +109,6 @@ function toRecord(
     createdAt: now,
     ...existing,
     ...input,
-    periodId: period.id,
     memo: checkedMemo(input.memo),
     fixed: isBill(input, today) || undefined,
     updatedAt: now,
@@ -110,21 +122,22 @@ export function addExpense(
   moment: Moment
 ): Budget {
   const { period, expenses } = budget.open;
-  const isRepeat = ({ id }: Expense) => id === input.id;
-  if (expenses.some(isRepeat) || budget.waitingBills.some(isRepeat)) {
+  if (liveExpenses(budget).some(({ id }) => id === input.id)) {
     return editExpense(budget, input, moment);
   }
   const expense = toRecord(period, input, moment);
   const waits = expense.date > heldRange(period, moment.today).last;
-  if (
-    (waits ? budget.waitingBills : expenses).length >= MAX_EXPENSES_PER_PERIOD
-  ) {
-    throw new Refusal("form", { kind: "tooManyExpenses" });
-  }
+
   const added = waits
     ? { ...budget, waitingBills: [...budget.waitingBills, expense] }
     : withOpen(budget, { expenses: [...expenses, expense] });
-  return withSettings(added, { lastMethod: expense.method });
+  const isLater = expense.fixed && expense.date >= period.nextIncomeDate;
+  const planned = isLater
+    ? withPeriod(added, { plannedOn: moment.today })
+    : added;
+  return expense.fixed
+    ? planned
+    : withSettings(planned, { lastMethod: expense.method });
 }
 
 export function editExpense(

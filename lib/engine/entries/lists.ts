@@ -1,4 +1,4 @@
-import { compareDates, isWithin } from "@/lib/engine/basics/days";
+import { compareDates, isWithin } from "@/lib/engine/basics/dates";
 import { sumBy } from "@/lib/engine/basics/money";
 import type {
   Category,
@@ -18,16 +18,17 @@ interface Dated {
 }
 
 /** A row of a list. */
-export type Entry =
+export type Entry = { isClosed: boolean } & (
   | { type: "expense"; record: Expense; cost: number }
-  | { type: "receipt"; record: Receipt; paidFor?: Expense };
+  | { type: "receipt"; record: Receipt; paidFor?: Expense }
+);
 
 export interface EntryFilter {
   category?: Category;
   method?: Method;
   range?: DayRange;
-  /** Finds a memo that holds the words, or that very amount. */
-  search?: { words: string; amount?: number };
+  /** Decides on each row that the rest lets through. */
+  isWanted?(entry: Entry): boolean;
 }
 
 export interface DayGroup {
@@ -45,17 +46,16 @@ export const oldestFirst = <Item extends Dated>(
   records: readonly Item[]
 ): Item[] => [...records].sort(compareRecords);
 
-const comparable = (text: string): string => text.normalize().toLowerCase();
-
 /** Rows for some of a ledger's expenses, or for bills that wait beside it. */
 export function expenseEntries(
-  { receipts }: Ledger,
+  ledger: Ledger,
   expenses: readonly Expense[]
 ): Entry[] {
-  const paidBack = paidBackFor(receipts);
+  const paidBack = paidBackFor(ledger.receipts);
   return expenses.map((record) => ({
     type: "expense",
     record,
+    isClosed: "report" in ledger,
     cost: record.amount - (paidBack.get(record.id) ?? 0),
   }));
 }
@@ -63,36 +63,37 @@ export function expenseEntries(
 /** Newest first. Money received has no category or method, so those filters leave it out. */
 export function findEntries(
   ledgers: readonly Ledger[],
-  { category, method, range, search }: EntryFilter
+  { category, method, range, isWanted }: EntryFilter
 ): Entry[] {
-  const words = comparable(search?.words ?? "");
-  const isWanted = ({ date, amount, memo }: Expense | Receipt) =>
-    (!range || isWithin(date, range)) &&
-    (!search ||
-      Math.abs(amount) === search.amount ||
-      (memo !== undefined && comparable(memo).includes(words)));
+  const isInRange = ({ date }: Expense | Receipt) =>
+    !range || isWithin(date, range);
 
   const entries = ledgers.flatMap((ledger): Entry[] => {
     const expenses = ledger.expenses.filter(
       (each) =>
         (!category || each.category === category) &&
         (!method || each.method === method) &&
-        isWanted(each)
+        isInRange(each)
     );
-    const receipts = category || method ? [] : ledger.receipts.filter(isWanted);
+    const receipts =
+      category || method ? [] : ledger.receipts.filter(isInRange);
     return [
       ...expenseEntries(ledger, expenses),
       ...receipts.map((record) => ({
         type: "receipt" as const,
         record,
-        paidFor: record.expenseId
-          ? ledger.expenses.find(({ id }) => id === record.expenseId)
-          : undefined,
+        isClosed: "report" in ledger,
+        paidFor:
+          record.kind === "refund"
+            ? ledger.expenses.find(({ id }) => id === record.expenseId)
+            : undefined,
       })),
     ];
   });
   // Reversed last, so that the later of two made at one instant leads.
-  return entries.sort((a, b) => compareRecords(a.record, b.record)).reverse();
+  return (isWanted ? entries.filter(isWanted) : entries)
+    .sort((a, b) => compareRecords(a.record, b.record))
+    .reverse();
 }
 
 export const entriesOn = (ledgers: readonly Ledger[], day: Day): Entry[] =>

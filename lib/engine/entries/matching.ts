@@ -1,12 +1,16 @@
 import { MAX_BALANCE } from "@/constants/bounds";
+import { daysBetween } from "@/lib/engine/basics/dates";
 import { Refusal, requireAmount } from "@/lib/engine/basics/refusal";
+import { placeBills } from "@/lib/engine/bills/series";
+import { payVaries, usualPay } from "@/lib/engine/periods/payday";
 import {
   balanceNow,
   isIncomeDue,
   withSettings,
 } from "@/lib/engine/periods/period";
-import type { Budget, Day, Ledger, Moment } from "@/types";
+import type { Budget, Day, Moment, Period, Receipt } from "@/types";
 
+import { reviseExpenses } from "./expenses";
 import { addReceipt } from "./receipts";
 
 interface BankAnswers {
@@ -16,6 +20,8 @@ interface BankAnswers {
   elsewhere: number;
   /** Card purchases, and bills whose day has come, that have not left the account. */
   unpaid: number;
+  /** Bills dated ahead that have left the account already. */
+  paidEarly?: string[];
 }
 
 export type MatchInput = { id: string } & (
@@ -23,7 +29,7 @@ export type MatchInput = { id: string } & (
 );
 
 /** What the bank has beyond what the app expects; negative where it has less. */
-export function correctionFor(
+function correctionFor(
   { open }: Budget,
   input: MatchInput,
   today: Day
@@ -47,12 +53,21 @@ export function matchBank(
   moment: Moment
 ): Budget {
   const { today } = moment;
-  const amount = correctionFor(budget, input, today);
-  const answered = withSettings(budget, {
+  const early = new Set("have" in input ? input.paidEarly : []);
+  const dated = placeBills(
+    reviseExpenses(budget, (each) =>
+      early.has(each.id)
+        ? { ...each, date: today, updatedAt: moment.now }
+        : each
+    ),
+    today
+  );
+  const amount = correctionFor(dated, input, today);
+  const answered = withSettings(dated, {
     caughtUpOn: today,
     ...("elsewhere" in input && { savedElsewhere: input.elsewhere }),
   });
-  if (amount === 0) return answered;
+
   return addReceipt(
     answered,
     { id: input.id, kind: "correction", date: today, amount },
@@ -60,6 +75,24 @@ export function matchBank(
   );
 }
 
-/** Whether a later match with the bank may already account for a record of this day. */
-export const mayBeCovered = ({ receipts }: Ledger, day: Day): boolean =>
-  receipts.some(({ kind, date }) => kind === "correction" && date > day);
+/** With no usual pay known, money of this size may be one. */
+const LIKELY_PAY = 100_000;
+const DAYS_PAY_MAY_BE_EARLY = 7;
+
+/** Whether money that a match has found may be the pay. */
+export const mayBePay = (period: Period, amount: number): boolean =>
+  2 * amount >= (usualPay(period) ?? 2 * LIKELY_PAY);
+
+/** The same, of income that is entered shortly before a regular pay. */
+export function mayBeEarlyPay(
+  period: Period,
+  { date, amount }: Pick<Receipt, "date" | "amount">
+): boolean {
+  const daysEarly = daysBetween(date, period.nextIncomeDate);
+  return (
+    !payVaries(period) &&
+    daysEarly > 0 &&
+    daysEarly <= DAYS_PAY_MAY_BE_EARLY &&
+    mayBePay(period, amount)
+  );
+}

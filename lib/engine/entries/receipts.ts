@@ -1,9 +1,5 @@
-import {
-  MAX_BALANCE,
-  MAX_EXPENSE,
-  MAX_RECEIPTS_PER_PERIOD,
-} from "@/constants/bounds";
-import { daysBetween, later } from "@/lib/engine/basics/days";
+import { MAX_BALANCE, MAX_EXPENSE } from "@/constants/bounds";
+import { later } from "@/lib/engine/basics/dates";
 import {
   checkedMemo,
   Refusal,
@@ -20,18 +16,19 @@ import type {
   Moment,
   Period,
   Receipt,
+  Refund,
 } from "@/types";
 
 import { costsOf, paidBackFor } from "./costs";
 import { requireExpense } from "./expenses";
+import { oldestFirst } from "./lists";
 
-export type ReceiptInput = Omit<
-  Receipt,
-  "periodId" | "createdAt" | "updatedAt"
->;
-
-/** A purchase weighs half as much in the list of candidates after this many days. */
-const DAYS_TO_HALVE = 3;
+export interface ReceiptInput extends Omit<
+  Refund,
+  "kind" | "createdAt" | "updatedAt"
+> {
+  kind: Receipt["kind"];
+}
 
 export const receiptDateRange = (
   period: Period,
@@ -49,19 +46,17 @@ export const canGoToCard = (paidFor: Expense | undefined): boolean =>
 const otherThan = (id: string, receipts: Receipt[]) =>
   receipts.filter((each) => each.id !== id);
 
-/** What can still be paid back, each at that amount: recent and large ones first, repeating bills last. */
+/** What can still be paid back, each at that amount: newest first. */
 export function refundable(
   open: Ledger,
   today: Day,
   receiptId: string
 ): Expense[] {
-  const rank = ({ amount, date, seriesId }: Expense) =>
-    seriesId ? 0 : amount / (DAYS_TO_HALVE + daysBetween(date, today));
-  return costsOf({ ...open, receipts: otherThan(receiptId, open.receipts) })
+  return oldestFirst(
+    costsOf({ ...open, receipts: otherThan(receiptId, open.receipts) })
+  )
     .filter(({ date, amount }) => date <= today && amount > 0)
-    .map((expense) => ({ expense, rank: rank(expense) }))
-    .sort((a, b) => b.rank - a.rank)
-    .map(({ expense }) => expense);
+    .reverse();
 }
 
 function requireAmountOf(
@@ -92,9 +87,7 @@ export function addReceipt(
 ): Budget {
   const { open } = budget;
   const existing = open.receipts.find(({ id }) => id === input.id);
-  if (!existing && open.receipts.length >= MAX_RECEIPTS_PER_PERIOD) {
-    throw new Refusal("form", { kind: "tooManyReceipts" });
-  }
+
   const isRefund = input.kind === "refund";
   const paidFor =
     isRefund && input.expenseId
@@ -108,13 +101,14 @@ export function addReceipt(
     receiptDateRange(open.period, lastDay, paidFor)
   );
 
+  const { expenseId, toCard, ...fields } = input;
   const receipt: Receipt = {
-    createdAt: now,
-    ...existing,
-    ...input,
-    periodId: open.period.id,
-    expenseId: paidFor?.id,
-    toCard: (isRefund && input.toCard && canGoToCard(paidFor)) || undefined,
+    createdAt: existing?.createdAt ?? now,
+    ...fields,
+    ...(isRefund && {
+      expenseId,
+      toCard: (toCard && canGoToCard(paidFor)) || undefined,
+    }),
     memo: checkedMemo(input.memo),
     updatedAt: now,
   };

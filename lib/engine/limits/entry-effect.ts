@@ -1,17 +1,29 @@
-import { weekOf } from "@/lib/engine/basics/days";
+import { weekOf } from "@/lib/engine/basics/dates";
 import { sumBy } from "@/lib/engine/basics/money";
-import { datedAfter, remaining } from "@/lib/engine/periods/period";
+import { movedMatch } from "@/lib/engine/entries/covering";
+import {
+  datedAfter,
+  keptBy,
+  leftToSpend,
+  remaining,
+} from "@/lib/engine/periods/period";
 import type { Budget, Day, Expense } from "@/types";
 
 import { planDays, type PlannedDay } from "./daily-limits";
 
 export type EntryEffect =
-  | { kind: "waits"; date: Day }
+  | { kind: "waits" | "matched"; date: Day }
   | { kind: "overdrawn"; by: number }
   | { kind: "periodLeft"; left: number }
   | { kind: "newLimit"; from: number; to: number; overBy: number }
   | { kind: "leftToday"; left: number }
-  | { kind: "overToday"; by: number; weekDrop: number; laterDrop: number };
+  | {
+      kind: "overToday";
+      by: number;
+      wasOver: boolean;
+      weekDrop: number;
+      laterDrop: number;
+    };
 
 /** The limits from today on, and their totals for this week and for later. */
 function outlook(budget: Budget, today: Day) {
@@ -31,30 +43,40 @@ export function entryEffect(
   today: Day,
   id: string
 ): EntryEffect {
+  const match = movedMatch(before, after);
+  if (match && remaining(before.open) === remaining(after.open))
+    return { kind: "matched", date: match.date };
   const isIt = (each: Expense) => each.id === id;
   const waiting = after.waitingBills.find(isIt);
-  if (waiting && !before.open.expenses.some(isIt))
+  const isKept = keptBy(after.open) !== keptBy(before.open);
+  if (waiting && !isKept && !before.open.expenses.some(isIt))
     return { kind: "waits", date: waiting.date };
-  const periodLeft = remaining(after.open);
-  if (periodLeft < 0) return { kind: "overdrawn", by: -periodLeft };
+  const periodLeft = leftToSpend(after.open);
+  const fall = remaining(before.open) - remaining(after.open);
+  if (remaining(after.open) < 0 && fall > 0)
+    return { kind: "overdrawn", by: Math.min(-remaining(after.open), fall) };
 
   const [was, now] = [outlook(before, today), outlook(after, today)];
   if (!was.day || !now.day) return { kind: "periodLeft", left: periodLeft };
   const { limit, spent } = now.day;
-  const overBy = Math.max(0, spent - limit);
+  const wasOverBy = Math.max(0, was.day.spent - was.day.limit);
+  // This entry's part of it alone.
+  const overBy = Math.max(0, spent - limit - wasOverBy);
   if (was.day.limit !== limit)
     return { kind: "newLimit", from: was.day.limit, to: limit, overBy };
-  if (overBy === 0) return { kind: "leftToday", left: limit - spent };
+  if (spent <= limit) return { kind: "leftToday", left: limit - spent };
+  if (overBy === 0) return { kind: "periodLeft", left: periodLeft };
   return {
     kind: "overToday",
     by: overBy,
+    wasOver: wasOverBy > 0,
     weekDrop: was.week - now.week,
     laterDrop: was.later - now.later,
   };
 }
 
 /** Whether a change takes half of the week's later days, while later weeks could help. */
-export function gutsTheWeek(
+export function halvesRestOfWeek(
   before: Budget,
   after: Budget,
   today: Day

@@ -1,10 +1,17 @@
-import { addDays, isWithin } from "@/lib/engine/basics/days";
-import { monthOf } from "@/lib/engine/basics/months";
-import { costsOf } from "@/lib/engine/entries/costs";
-import { totalsByMethod } from "@/lib/engine/summaries/method-totals";
+import {
+  addDays,
+  ANY_DAY,
+  daysBetween,
+  earlier,
+  monthOf,
+} from "@/lib/engine/basics/dates";
+import { nextWaiting } from "@/lib/engine/bills/series";
+import { costsOf, totalsByMethod } from "@/lib/engine/entries/costs";
+import { commonEntriesOf } from "@/lib/engine/entries/habits";
 import type {
   Budget,
   BudgetWithHistory,
+  ClosedLedger,
   Day,
   DayRange,
   Ledger,
@@ -12,10 +19,12 @@ import type {
   PeriodDigest,
 } from "@/types";
 
-import { heldRange, lastDayOf, remaining } from "./period";
+import { heldRange, lastDayOf } from "./period";
+import { goalMargin } from "./report";
 
 /** A close report offers an export when there has been none for this long. */
 const DAYS_BETWEEN_EXPORTS = 30;
+const DAYS_ON_CARD = 62;
 
 export interface MonthSpan {
   first: Month;
@@ -33,18 +42,60 @@ function totalsByMonth(
   return totals;
 }
 
-export function digestOf(ledger: Ledger): PeriodDigest {
-  const { id, startDate, nextIncomeDate, savingsGoal, actualIncome } =
+export const monthTotalsOf = (
+  ledger: Ledger,
+  through: Day = ANY_DAY.last
+): Pick<PeriodDigest, "spentByMonth" | "extraIncomeByMonth"> => ({
+  spentByMonth: totalsByMonth(
+    costsOf(ledger).filter(({ date }) => date <= through)
+  ),
+  extraIncomeByMonth: totalsByMonth(
+    ledger.receipts.filter(({ kind }) => kind === "income")
+  ),
+});
+
+const lastCreditIn = ({ expenses }: Ledger, through: Day): Day | undefined =>
+  expenses
+    .filter(
+      ({ method, isCardBill, date }) =>
+        (method === "credit" || isCardBill) && date <= through
+    )
+    .map(({ date }) => date)
+    .sort()
+    .at(-1);
+
+/** Whether anything has gone on credit so lately that it may still be unpaid. */
+export const mayOweOnCard = (
+  { open, history }: BudgetWithHistory,
+  today: Day
+): boolean =>
+  [
+    lastCreditIn(open, today),
+    ...closedWithin(history, {
+      first: addDays(today, -DAYS_ON_CARD),
+      last: today,
+    }).map((each) => each.lastCreditOn),
+  ].some((day) => day && daysBetween(day, today) <= DAYS_ON_CARD);
+
+export function digestOf(ledger: ClosedLedger): PeriodDigest {
+  const { id, startDate, arrivedOn, savingsGoal, pay, closedAt } =
     ledger.period;
-  const incomes = ledger.receipts.filter(({ kind }) => kind === "income");
+
   return {
-    period: { id, startDate, nextIncomeDate, savingsGoal, actualIncome },
-    savedVsPlan: remaining(ledger),
+    period: { id, startDate, arrivedOn, savingsGoal, pay, closedAt },
+    goalMet: ledger.report.goalMet,
+    margin: goalMargin(ledger),
+    commonEntries: commonEntriesOf(ledger),
     creditTotal: totalsByMethod(ledger).credit,
-    spentByMonth: totalsByMonth(costsOf(ledger)),
-    extraIncomeByMonth: incomes.length > 0 ? totalsByMonth(incomes) : undefined,
+    lastCreditOn: lastCreditIn(ledger, ledger.period.arrivedOn),
+    ...monthTotalsOf(ledger),
   };
 }
+
+export const gapsWithin = (
+  { gaps }: Budget,
+  { first, last }: DayRange
+): DayRange[] => gaps.filter((gap) => gap.first <= last && gap.last >= first);
 
 /** A closed period reaches through its arrival day, which may hold expenses. */
 export const closedWithin = <Digest extends PeriodDigest>(
@@ -52,11 +103,18 @@ export const closedWithin = <Digest extends PeriodDigest>(
   { first, last }: DayRange
 ): Digest[] =>
   history.filter(
-    ({ period }) => period.startDate <= last && period.nextIncomeDate >= first
+    ({ period }) => period.startDate <= last && period.arrivedOn >= first
   );
 
-export const firstTrackedDay = ({ history, open }: BudgetWithHistory): Day =>
-  (history[0] ?? open).period.startDate;
+export const firstTrackedDay = ({
+  history,
+  open,
+  gaps,
+}: BudgetWithHistory): Day =>
+  gaps.reduce(
+    (day, { first }) => earlier(day, first),
+    (history[0] ?? open).period.startDate
+  );
 
 /** From the first period to today, or to the last record dated ahead. */
 export const monthsWithData = (
@@ -69,16 +127,17 @@ export const monthsWithData = (
   ),
 });
 
-/** The same, and on to the last day that has a projected limit. */
+/** The same, and on to the last day that has a projected limit, or a bill that is next. */
 export const monthsWithPlans = (
   budget: BudgetWithHistory,
   today: Day
 ): MonthSpan =>
-  monthsWithData(budget, heldRange(budget.open.period, today).last);
+  monthsWithData(
+    budget,
+    lastDayOf(nextWaiting(budget), heldRange(budget.open.period, today).last)
+  );
 
-export const isExportDue = ({ exportedOn }: Budget, today: Day): boolean =>
-  !exportedOn ||
-  !isWithin(exportedOn, {
-    first: addDays(today, 1 - DAYS_BETWEEN_EXPORTS),
-    last: today,
-  });
+export function isExportDue(budget: BudgetWithHistory, today: Day): boolean {
+  const days = daysBetween(budget.exportedOn ?? firstTrackedDay(budget), today);
+  return days < 0 || days >= DAYS_BETWEEN_EXPORTS;
+}

@@ -8,12 +8,10 @@ import {
   dayOfMonth,
   daysBetween,
   earlier,
-  FRIDAY,
-  isWeekend,
   later,
-  weekdayOf,
-} from "@/lib/engine/basics/days";
-import { nextDayInMonth } from "@/lib/engine/basics/months";
+  nextDayInMonth,
+} from "@/lib/engine/basics/dates";
+import { businessDayFrom } from "@/lib/engine/basics/holidays";
 import { Refusal } from "@/lib/engine/basics/refusal";
 import type {
   Budget,
@@ -21,24 +19,28 @@ import type {
   DayRange,
   Ledger,
   Moment,
+  PaySchedule,
   Period,
   Rhythm,
 } from "@/types";
 
-import { daysUntilIncome, isIncomeDue, withOpen } from "./period";
+import { daysUntilIncome, isIncomeDue, withPeriod } from "./period";
 
 /** The commonest payday in Korea; offered at setup. */
 const COMMON_PAYDAY = 25;
-const DAYS_TO_LAST_IF_PAY_VARIES = 30;
-/** A usual payday sooner than this after an arrival is that same pay. */
+/** A usual payday sooner than this after a pay is that same pay. */
 const SHORTEST_GAP = { monthly: 14, fortnightly: 7, weekly: 4 };
 const CYCLE = { fortnightly: 14, weekly: 7 };
 /** Pay is seldom more days early than this. */
 const MOST_DAYS_EARLY = 5;
+const PAYS_REMEMBERED = 3;
 
-export type PaySchedule = Required<
-  Pick<Period, "rhythm" | "payday" | "usualPayDate" | "fridayBefore">
->;
+export const payVaries = ({ schedule }: Period): boolean =>
+  schedule.rhythm === "varies";
+
+/** Where pay varies, the day until which money lasts for that many months. */
+export const lastingUntil = (today: Day, months = 2): Day =>
+  addDays(today, 30 * months);
 
 export const usualOn = (
   day: Day
@@ -47,13 +49,16 @@ export const usualOn = (
   usualPayDate: day,
 });
 
-/** Data without a schedule is monthly, on the day of its income date. */
-export const scheduleOf = (period: Period): PaySchedule => ({
-  rhythm: period.rhythm ?? "monthly",
-  payday: period.payday ?? dayOfMonth(period.nextIncomeDate),
-  usualPayDate: period.usualPayDate ?? period.nextIncomeDate,
-  fridayBefore: period.fridayBefore ?? false,
-});
+export const lastPays = (pays: (number | undefined)[]): number[] =>
+  pays.filter((pay): pay is number => Boolean(pay)).slice(-PAYS_REMEMBERED);
+
+/** The pay that can be counted on, if any can. */
+export function usualPay(period: Period): number | undefined {
+  const { recentPays } = period;
+  return recentPays.length === 0 || payVaries(period)
+    ? undefined
+    : Math.min(...recentPays);
+}
 
 export const incomeDateRange = (
   after: Day,
@@ -70,52 +75,82 @@ export const incomeDateRange = (
 export function suggestFirstIncomeDate(today: Day, rhythm: Rhythm): Day {
   if (rhythm === "monthly")
     return nextDayInMonth(addDays(today, 1), COMMON_PAYDAY);
+  return rhythm === "varies"
+    ? lastingUntil(today)
+    : addDays(today, CYCLE[rhythm]);
+}
+
+function usualPaydayFrom(
+  { rhythm, payday, usualPayDate }: PaySchedule,
+  from: Day
+): Day {
+  if (rhythm === "monthly" || rhythm === "varies")
+    return nextDayInMonth(from, payday);
+  const cycle = CYCLE[rhythm];
   return addDays(
-    today,
-    rhythm === "varies" ? DAYS_TO_LAST_IF_PAY_VARIES : CYCLE[rhythm]
+    from,
+    ((daysBetween(from, usualPayDate) % cycle) + cycle) % cycle
   );
 }
 
-function nextInCycle(from: Day, usual: Day, cycle: number): Day {
-  return addDays(from, ((daysBetween(from, usual) % cycle) + cycle) % cycle);
+/** Whether they bring pay on different days, holidays aside. */
+export const paydaysDiffer = (a: PaySchedule, b: PaySchedule): boolean =>
+  a.rhythm !== b.rhythm ||
+  (a.rhythm === "monthly"
+    ? a.payday !== b.payday
+    : usualPaydayFrom(a, b.usualPayDate) !== b.usualPayDate);
+
+type Paid = Pick<Period, "schedule" | "dueOn" | "nextIncomeDate">;
+
+/** The days on which the later pays come, without end. Early or late, this one skips none. */
+function* paydaysAfter(
+  { schedule, dueOn, nextIncomeDate }: Paid,
+  arrivedOn: Day
+): Generator<Day> {
+  if (schedule.rhythm === "varies") return;
+  const from = addDays(
+    [dueOn, nextIncomeDate].reduce(earlier, arrivedOn),
+    SHORTEST_GAP[schedule.rhythm]
+  );
+  for (
+    let usual = usualPaydayFrom(schedule, from);
+    ;
+    usual = usualPaydayFrom(schedule, addDays(usual, 1))
+  )
+    yield schedule.businessDayBefore ? businessDayFrom(usual, -1) : usual;
 }
 
 /** May be today or earlier, so that each missed pay is asked for in turn. */
 export function suggestNextIncomeDate(
-  schedule: PaySchedule,
+  period: Paid,
   arrivedOn: Day,
   today: Day
 ): Day {
-  const { rhythm } = schedule;
-  if (rhythm === "varies") return addDays(today, DAYS_TO_LAST_IF_PAY_VARIES);
-  const from = addDays(arrivedOn, SHORTEST_GAP[rhythm]);
-  const usual =
-    rhythm === "monthly"
-      ? nextDayInMonth(from, schedule.payday)
-      : nextInCycle(from, schedule.usualPayDate, CYCLE[rhythm]);
-  const weekday = weekdayOf(usual);
-  return schedule.fridayBefore && isWeekend(weekday)
-    ? addDays(usual, FRIDAY - weekday)
-    : usual;
+  for (const day of paydaysAfter(period, arrivedOn))
+    if (day > arrivedOn) return day;
+  return lastingUntil(today);
 }
 
 /** The paydays that will never be asked for if `picked` is the next income date. */
 export function skippedPaydays(
-  schedule: PaySchedule,
+  period: Paid,
   arrivedOn: Day,
   picked: Day,
   today: Day
 ): Day[] {
-  if (schedule.rhythm === "varies") return [];
+  const { rhythm } = period.schedule;
+  if (rhythm === "varies") return [];
   // One that is still to come and near the picked day is that same pay, late.
   const last = later(
     earlier(today, addDays(picked, -1)),
-    addDays(picked, -SHORTEST_GAP[schedule.rhythm])
+    addDays(picked, -SHORTEST_GAP[rhythm])
   );
+  const suggested = suggestNextIncomeDate(period, arrivedOn, today);
   const skipped: Day[] = [];
-  let day = suggestNextIncomeDate(schedule, arrivedOn, today);
-  for (; day <= last; day = suggestNextIncomeDate(schedule, day, today))
+  for (const day of paydaysAfter(period, arrivedOn)) {
+    if (day > last || (picked === suggested && day >= picked)) break;
     skipped.push(day);
+  }
   return skipped;
 }
 
@@ -126,7 +161,7 @@ export function isUnusualDayForPay({ period }: Ledger, today: Day): boolean {
 }
 
 export const postponementsLeft = (period: Period): number =>
-  MAX_POSTPONEMENTS - (period.postponements ?? 0);
+  MAX_POSTPONEMENTS - period.postponements;
 
 /** "Not yet": the income is now expected tomorrow, and the payday stays. */
 export function postponeIncome(budget: Budget, { today }: Moment): Budget {
@@ -134,13 +169,9 @@ export function postponeIncome(budget: Budget, { today }: Moment): Budget {
   if (!isIncomeDue(period, today)) return budget;
   if (postponementsLeft(period) === 0)
     throw new Refusal("form", { kind: "noPostponementsLeft" });
-  return withOpen(budget, {
-    period: {
-      ...period,
-      ...scheduleOf(period),
-      nextIncomeDate: addDays(today, 1),
-      firstDueDate: period.firstDueDate ?? period.nextIncomeDate,
-      postponements: (period.postponements ?? 0) + 1,
-    },
+  return withPeriod(budget, {
+    nextIncomeDate: addDays(today, 1),
+    postponements: period.postponements + 1,
+    undone: undefined,
   });
 }

@@ -1,4 +1,9 @@
-import { addDays, daysBetween, later } from "@/lib/engine/basics/days";
+import {
+  addDays,
+  daysBetween,
+  earlier,
+  later,
+} from "@/lib/engine/basics/dates";
 import { totalOf } from "@/lib/engine/basics/money";
 import { costsOf, extrasOf } from "@/lib/engine/entries/costs";
 import type {
@@ -8,7 +13,7 @@ import type {
   Expense,
   Ledger,
   Period,
-  PeriodOutline,
+  PeriodDigest,
   Settings,
 } from "@/types";
 
@@ -20,11 +25,24 @@ export const spendable = ({ period, receipts }: Ledger): number =>
 export const remaining = (ledger: Ledger): number =>
   spendable(ledger) - totalOf(costsOf(ledger));
 
+/** K: what it keeps for later bills. It may be more than R. */
+export const keptBy = ({ period }: Ledger): number => period.kept ?? 0;
+
+/** R − K: what may still be spent. */
+export const leftToSpend = (ledger: Ledger): number =>
+  remaining(ledger) - keptBy(ledger);
+
+/** The day that its pay is due on: moving the income date later is late pay. */
+export const dueDayOf = ({ dueOn, nextIncomeDate }: Period): Day =>
+  earlier(dueOn, nextIncomeDate);
+
+/** All the money that a period hands on: what is left, and what it held back as savings. */
+export const carryOver = (ledger: Ledger): number =>
+  remaining(ledger) + ledger.period.savingsGoal;
+
 /** The money that the user should have now, savings included. */
 export const balanceNow = (ledger: Ledger, today: Day): number =>
-  remaining(ledger) +
-  ledger.period.savingsGoal +
-  totalOf(datedAfter(today, costsOf(ledger)));
+  carryOver(ledger) + totalOf(datedAfter(today, costsOf(ledger)));
 
 /** The days that have a limit: the start to the day before the income. */
 export const plannedRange = (period: Period): DayRange => ({
@@ -80,8 +98,16 @@ export const withSettings = <Changed extends Budget>(
   settings: { ...budget.settings, ...settings },
 });
 
-/** From a period's start to its income date, as it is named on screen. */
-export const periodSpan = (period: PeriodOutline): DayRange => ({
+/** From a period's start to its pay, as it is named on screen. */
+export const periodSpan = (
+  period: Period | PeriodDigest["period"]
+): DayRange => ({
   first: period.startDate,
-  last: period.nextIncomeDate,
+  last: "arrivedOn" in period ? period.arrivedOn : period.nextIncomeDate,
 });
+
+export const withPeriod = <Changed extends { open: Ledger }>(
+  budget: Changed,
+  fields: Partial<Period>
+): Changed =>
+  withOpen(budget, { period: { ...budget.open.period, ...fields } });

@@ -1,5 +1,5 @@
 import { LAST_DAY_OF_MONTH, MAX_BALANCE } from "@/constants/bounds";
-import { ANY_DAY, isWeekend, weekdayOf } from "@/lib/engine/basics/days";
+import { addDays, ANY_DAY } from "@/lib/engine/basics/dates";
 import {
   Refusal,
   requireAmount,
@@ -7,35 +7,35 @@ import {
   requireDay,
 } from "@/lib/engine/basics/refusal";
 import { addBill, type BillInput } from "@/lib/engine/bills/bills";
-import { requireAnswers, type Answers } from "@/lib/engine/categories/coach";
 import {
+  type Answers,
   DEFAULT_SHARES,
-  newCategoryBudgets,
+  requireAnswers,
   requireShares,
   type Shares,
 } from "@/lib/engine/categories/shares";
-import { planDays } from "@/lib/engine/limits/daily-limits";
-import { DEFAULT_WEIGHTS, requireWeights } from "@/lib/engine/limits/weights";
+import {
+  DEFAULT_WEIGHTS,
+  isDayOff,
+  planDays,
+  requireWeights,
+} from "@/lib/engine/limits/daily-limits";
 import type {
   Budget,
   BudgetWithHistory,
   Day,
   Ledger,
   Moment,
+  PaySchedule,
   Period,
   Settings,
   Weights,
 } from "@/types";
-import { emptyLists } from "@/types/budget";
+import { emptyLists, lastingLists, periodLists } from "@/types/lists";
 
-import {
-  incomeDateRange,
-  scheduleOf,
-  usualOn,
-  type PaySchedule,
-} from "./payday";
-import { remaining, spendable } from "./period";
-import { goalFields, goalParts, type GoalParts } from "./savings";
+import { incomeDateRange, lastPays, paydaysDiffer, usualOn } from "./payday";
+import { leftToSpend, spendable, withOpen } from "./period";
+import { goalFields, type GoalParts, goalParts } from "./savings";
 
 /** What setup, the coach and Settings can set. A missing key is left as is. */
 export interface PlanChange extends Partial<GoalParts> {
@@ -66,6 +66,41 @@ export const DEFAULT_SETTINGS: Settings = {
   billsAsked: true,
 };
 
+export const newPeriod = (
+  id: string,
+  startDate: Day,
+  nextIncomeDate: Day,
+  startBalance: number
+): Period => ({
+  id,
+  startDate,
+  nextIncomeDate,
+  dueOn: nextIncomeDate,
+  postponements: 0,
+  plannedOn: startDate,
+  recentPays: [],
+  startBalance,
+  savingsGoal: 0,
+  savedSoFar: 0,
+  schedule: {
+    rhythm: "monthly",
+    businessDayBefore: false,
+    ...usualOn(nextIncomeDate),
+  },
+  shares: DEFAULT_SHARES,
+});
+
+/** What setup starts from. */
+export const blankBudget = (today: Day): BudgetWithHistory => ({
+  settings: DEFAULT_SETTINGS,
+  ...emptyLists(lastingLists),
+  history: [],
+  open: {
+    ...emptyLists(periodLists),
+    period: newPeriod("", today, addDays(today, 1), 0),
+  },
+});
+
 /** The first period, from today. Its income date sets the usual payday. */
 export function startBudget(
   periodId: string,
@@ -78,30 +113,15 @@ export function startBudget(
   if (startBalance === 0)
     throw new Refusal("startBalance", { kind: "noBalance" });
   requireDay("nextIncomeDate", nextIncomeDate, incomeDateRange(today, today));
-  const bare: BudgetWithHistory = {
-    settings: DEFAULT_SETTINGS,
-    billSeries: [],
-    waitingBills: [],
-    history: [],
-    open: {
-      ...emptyLists(),
-      period: {
-        id: periodId,
-        startDate: today,
-        nextIncomeDate,
-        startBalance,
-        savingsGoal: 0,
-        status: "open",
-      },
-      categoryBudgets: newCategoryBudgets(periodId, DEFAULT_SHARES),
-    },
-  };
+  const bare = withOpen(blankBudget(today), {
+    period: newPeriod(periodId, today, nextIncomeDate, startBalance),
+  });
   const planned = changePlan(bare, plan, moment);
   return bills.reduce((budget, bill) => addBill(budget, bill, moment), planned);
 }
 
 export function changePlan(
-  budget: BudgetWithHistory,
+  budget: Budget,
   change: PlanChange,
   { today, now }: Moment
 ): Budget {
@@ -113,20 +133,41 @@ export function changePlan(
     ...open.period,
     ...changedAmounts(open.period, change),
     ...changedPayday(open.period, change, today),
-    ...goalFields(goalParts(budget), change),
+    ...goalFields(goalParts(open.period), change),
+    shares: shares ?? open.period.shares,
   };
   requireSomethingToSpend(open, { ...open, period });
   if (shares) requireShares(shares);
-  const categoryBudgets = open.categoryBudgets.map((record) =>
-    shares ? { ...record, share: shares[record.category] / 100 } : record
-  );
+  const settings = { ...budget.settings, ...weights };
+  const isReplanned =
+    planOf(settings, period) !== planOf(budget.settings, open.period);
+
   return {
     ...budget,
     ...(answers && { coachAnswers: { ...answers, answeredAt: now } }),
-    settings: { ...budget.settings, ...weights },
-    open: { ...open, period, categoryBudgets },
+    settings,
+    open: {
+      ...open,
+      period: isReplanned ? { ...period, plannedOn: today } : period,
+    },
   };
 }
+
+/** The parts of a plan whose change moves the planning day. */
+const planOf = (
+  { weekdayWeight, weekendWeight, holidaysAsWeekend }: Weights,
+  period: Period
+): string =>
+  [
+    weekdayWeight,
+    weekendWeight,
+    !holidaysAsWeekend,
+    period.savingsGoal,
+    period.savedSoFar,
+    period.nextIncomeDate,
+    period.expectedIncome,
+    ...Object.values(period.schedule),
+  ].join();
 
 /** An amount that is kept is not checked: carry-over may pass the maximum. */
 function changedAmounts(period: Period, change: PlanChange): Partial<Period> {
@@ -140,7 +181,14 @@ function changedAmounts(period: Period, change: PlanChange): Partial<Period> {
   if (expectedIncome && expectedIncome !== period.expectedIncome) {
     requireAmount("expectedIncome", expectedIncome, 0, MAX_BALANCE);
   }
-  return { startBalance, expectedIncome: expectedIncome ?? undefined };
+  const expected = expectedIncome ?? undefined;
+  return {
+    startBalance,
+    expectedIncome: expected,
+    ...(expected !== period.expectedIncome && {
+      recentPays: lastPays([expected]),
+    }),
+  };
 }
 
 function changedPayday(
@@ -149,7 +197,7 @@ function changedPayday(
   today: Day
 ): Partial<Period> {
   const { nextIncomeDate = period.nextIncomeDate, makesUsual } = change;
-  const schedule = { ...scheduleOf(period), ...change.schedule };
+  const schedule = { ...period.schedule, ...change.schedule };
   const isMoved = nextIncomeDate !== period.nextIncomeDate;
   if (isMoved)
     requireDay(
@@ -160,11 +208,15 @@ function changedPayday(
   if (makesUsual) Object.assign(schedule, usualOn(nextIncomeDate));
   requireCount("payday", schedule.payday, 1, LAST_DAY_OF_MONTH);
   requireDay("payday", schedule.usualPayDate, ANY_DAY);
-  // A new date is planned for, so the bills before it are not late.
+  // Otherwise a later date is late pay.
+  const isNewPlan =
+    paydaysDiffer(period.schedule, schedule) ||
+    (isMoved && schedule.rhythm === "varies");
   return {
-    ...schedule,
+    schedule,
     nextIncomeDate,
-    firstDueDate: isMoved ? undefined : period.firstDueDate,
+    dueOn: isNewPlan ? nextIncomeDate : period.dueOn,
+    undone: isMoved ? undefined : period.undone,
   };
 }
 
@@ -191,12 +243,24 @@ export function sampleLimits(budget: Budget, today: Day): SampleLimits {
   const days = planDays(budget, today);
   const next = (weekend: boolean) =>
     days.find(
-      ({ date }) => date > today && isWeekend(weekdayOf(date)) === weekend
+      ({ date }) => date > today && isDayOff(date, budget.settings) === weekend
     )?.limit;
   return {
     today: days.find(({ date }) => date === today)?.limit,
     weekday: next(false),
     weekend: next(true),
-    isEmpty: remaining(budget.open) <= 0,
+    isEmpty: leftToSpend(budget.open) <= 0,
   };
 }
+
+/** Puts money that is left into savings, for this period alone. */
+export const saveSurplus = (
+  budget: Budget,
+  amount: number,
+  moment: Moment
+): Budget =>
+  changePlan(
+    budget,
+    { savedSoFar: budget.open.period.savedSoFar + amount },
+    moment
+  );

@@ -2,9 +2,9 @@ import { MAX_BALANCE } from "@/constants/bounds";
 import { totalOf } from "@/lib/engine/basics/money";
 import { requireAmount } from "@/lib/engine/basics/refusal";
 import { costsOf } from "@/lib/engine/entries/costs";
-import type { Budget, BudgetWithHistory, Ledger } from "@/types";
+import type { Ledger, Period } from "@/types";
 
-import { remaining, withOpen } from "./period";
+import { dueDayOf, remaining } from "./period";
 
 /** The two parts of a savings goal. */
 export interface GoalParts {
@@ -16,16 +16,10 @@ export interface GoalParts {
 export const savingsLeft = (goal: number, left: number): number =>
   Math.max(0, Math.min(goal, left + goal));
 
-/** Where the split was not stored, it is what the period before kept. */
-export function goalParts({ open, history }: BudgetWithHistory): GoalParts {
-  const { savingsGoal, savedSoFar: stored } = open.period;
-  const before = history.at(-1);
-  const kept = before
-    ? savingsLeft(before.period.savingsGoal, before.savedVsPlan)
-    : 0;
-  const savedSoFar = Math.min(savingsGoal, stored ?? kept);
-  return { savedSoFar, toSave: savingsGoal - savedSoFar };
-}
+export const goalParts = ({ savingsGoal, savedSoFar }: Period): GoalParts => ({
+  savedSoFar,
+  toSave: savingsGoal - savedSoFar,
+});
 
 /** The period's fields for a goal. A part that is kept may be past the maximum. */
 export function goalFields(
@@ -42,30 +36,21 @@ export function goalFields(
 }
 
 /** Bills that fell due while the pay was late: they are not savings spent. */
-export function lateBills(closed: Ledger): number {
-  const due = closed.period.firstDueDate ?? closed.period.plannedIncomeDate;
-  return due
-    ? totalOf(costsOf(closed).filter(({ fixed, date }) => fixed && date >= due))
-    : 0;
-}
+export const lateBills = (closed: Ledger): number =>
+  totalOf(
+    costsOf(closed).filter(
+      ({ fixed, date }) => fixed && date >= dueDayOf(closed.period)
+    )
+  );
 
 /** What a closed period hands on as saved so far. */
 export const savingsKept = (closed: Ledger): number =>
   savingsLeft(closed.period.savingsGoal, remaining(closed) + lateBills(closed));
 
 /** Set once the open period has spent more than S. */
-export function overdraft(
-  open: Ledger
-): { by: number; goal: number; savingsLeft: number } | undefined {
-  const left = remaining(open);
-  const goal = open.period.savingsGoal;
+export function overdraft(open: Ledger): { savingsLeft: number } | undefined {
+  const left = remaining(open) + lateBills(open);
   return left < 0
-    ? { by: -left, goal, savingsLeft: savingsLeft(goal, left) }
+    ? { savingsLeft: savingsLeft(open.period.savingsGoal, left) }
     : undefined;
 }
-
-/** Keeps the split where the periods it was worked out from are to go. */
-export const withGoalSplit = (budget: BudgetWithHistory): Budget =>
-  withOpen(budget, {
-    period: { ...budget.open.period, savedSoFar: goalParts(budget).savedSoFar },
-  });

@@ -3,7 +3,8 @@ import {
   daysBetween,
   later,
   listDays,
-} from "@/lib/engine/basics/days";
+} from "@/lib/engine/basics/dates";
+import { paidForId } from "@/lib/engine/entries/costs";
 import { planDays } from "@/lib/engine/limits/daily-limits";
 import { balanceNow } from "@/lib/engine/periods/period";
 import type { Budget, Day } from "@/types";
@@ -31,8 +32,9 @@ export function balanceFlow(budget: Budget, today: Day): BalanceFlow {
     moves.set(date, (moves.get(date) ?? 0) + amount);
   const own = new Set(expenses.map(({ id }) => id));
   for (const { date, amount } of expenses) move(date, -amount);
-  for (const { date, amount, expenseId } of receipts) {
-    if (!expenseId || own.has(expenseId)) move(date, amount);
+  for (const receipt of receipts) {
+    const id = paidForId(receipt);
+    if (!id || own.has(id)) move(receipt.date, receipt.amount);
   }
   for (const { date, used, spent } of planDays(budget, today))
     move(date, spent - used);

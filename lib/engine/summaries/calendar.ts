@@ -1,12 +1,14 @@
-import { isWithin, listDays } from "@/lib/engine/basics/days";
+import { addDays, isWithin, listDays } from "@/lib/engine/basics/dates";
 import { costsWithin } from "@/lib/engine/entries/costs";
-import { isOver, planDays } from "@/lib/engine/limits/daily-limits";
+import { withWaiting } from "@/lib/engine/entries/expenses";
 import {
-  EMPTY_DAY,
-  totalsByDay,
   type DayTotals,
-} from "@/lib/engine/limits/day-totals";
-import { heldRange, plannedRange } from "@/lib/engine/periods/period";
+  EMPTY_DAY,
+  isOver,
+  planDays,
+  totalsByDay,
+} from "@/lib/engine/limits/daily-limits";
+import { heldRange } from "@/lib/engine/periods/period";
 import type { Budget, ClosedLedger, Day, DayRange, Ledger } from "@/types";
 
 export interface CalendarDay extends DayTotals {
@@ -40,8 +42,11 @@ const holding = (
 });
 
 /** The arrival day belongs to the next period, so limits from it on do not show. */
-const closedHolding = ({ period, dayLimits }: Ledger): Holding =>
-  holding(plannedRange(period), dayLimits);
+const closedHolding = ({ period, dayLimits }: ClosedLedger): Holding =>
+  holding(
+    { first: period.startDate, last: addDays(period.arrivedOn, -1) },
+    dayLimits
+  );
 
 /** A day has the limit of the latest period that holds it, and all its spending. */
 function describeDays(
@@ -87,7 +92,17 @@ export function calendarDays(
   const held = heldRange(budget.open.period, today);
   if (held.first <= range.last)
     holdings.push(holding(held, planDays(budget, today)));
-  return describeDays([...closed, budget.open], holdings, range, today);
+  // A day whose records were lost may not have been a no-spend day.
+  return describeDays(
+    [...closed, withWaiting(budget)],
+    holdings,
+    range,
+    today
+  ).map((day) =>
+    day.isNoSpend && budget.gaps.some((gap) => isWithin(day.date, gap))
+      ? { ...day, isNoSpend: false }
+      : day
+  );
 }
 
 /** Counts finished days only: today can still go either way. */
@@ -104,7 +119,7 @@ export function countDays(days: readonly CalendarDay[], today: Day): DayCounts {
 
 /** The day counts of a close report, from that period's own expenses. */
 export function countClosedDays(ledger: ClosedLedger): DayCounts {
-  const arrival = ledger.period.nextIncomeDate;
+  const arrival = ledger.period.arrivedOn;
   const own = closedHolding(ledger);
   return countDays(describeDays([ledger], [own], own.range, arrival), arrival);
 }

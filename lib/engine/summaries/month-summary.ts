@@ -1,4 +1,17 @@
-import { compareDates, dayOfMonth, isWithin } from "@/lib/engine/basics/days";
+import { CATEGORIES } from "@/constants/categories";
+import {
+  addDays,
+  addMonths,
+  compareDates,
+  dayInMonth,
+  dayOfMonth,
+  earlier,
+  isWithin,
+  later,
+  listMonths,
+  monthOf,
+  monthRange,
+} from "@/lib/engine/basics/dates";
 import {
   perCategory,
   portion,
@@ -8,18 +21,19 @@ import {
   totalOf,
   totalsByCategory,
 } from "@/lib/engine/basics/money";
-import {
-  addMonths,
-  dayInMonth,
-  monthOf,
-  monthRange,
-} from "@/lib/engine/basics/months";
+import { billsBefore } from "@/lib/engine/bills/series";
 import { costsWithin, extrasOf } from "@/lib/engine/entries/costs";
-import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
-import { scheduleOf } from "@/lib/engine/periods/payday";
-import { heldRange } from "@/lib/engine/periods/period";
+import { liveExpenses } from "@/lib/engine/entries/expenses";
+import {
+  closedWithin,
+  firstTrackedDay,
+  monthsWithData,
+  monthTotalsOf,
+} from "@/lib/engine/periods/history";
+import { datedAfter, dueDayOf, heldRange } from "@/lib/engine/periods/period";
 import type {
   BudgetWithHistory,
+  Category,
   ClosedLedger,
   Day,
   DayRange,
@@ -32,13 +46,14 @@ import type {
 
 import { calendarDays, countDays, type DayCounts } from "./calendar";
 
-export interface Income {
+interface Income {
   date: Day;
   amount: number;
   /** Missing for the regular pay. */
   receipt?: Receipt;
 }
 
+/** Of day-to-day spending. */
 export interface MonthChange {
   /** The days compared: the same ones of each month while it is in progress. */
   current: DayRange;
@@ -60,7 +75,7 @@ export interface MonthSummary {
   unusualPays: Day[];
   hasPay: boolean;
   /** The next income, in a month that is not over. */
-  nextPay?: { date: Day; amount?: number };
+  nextPay?: { date: Day; amount?: number; isOverdue?: boolean };
   income: number;
   spent: number;
   corrections: number;
@@ -70,8 +85,10 @@ export interface MonthSummary {
   /** Set where something was saved. */
   savedPercent?: number;
   perCategory: PerCategory<number>;
-  percents: PerCategory<number>;
+  dayToDayPerCategory: PerCategory<number>;
   bills: number;
+  /** Dated after today, and in no other figure. */
+  billsToCome: number;
   dayToDay: number;
   /** Day-to-day spending for each tracked day so far. */
   dailyAverage: number;
@@ -95,13 +112,10 @@ export const summaryRange = (month: Month): DayRange => ({
 });
 
 /** Only money that arrived is income; balances and expectations are not. */
-export const paysIn = (
-  history: readonly PeriodDigest[],
-  month: Month
-): Income[] =>
-  history.flatMap(({ period: { nextIncomeDate, actualIncome } }) =>
-    actualIncome && nextIncomeDate.startsWith(month)
-      ? [{ date: nextIncomeDate, amount: actualIncome }]
+const paysIn = (history: readonly PeriodDigest[], month: Month): Income[] =>
+  history.flatMap(({ period: { arrivedOn, pay } }) =>
+    pay > 0 && arrivedOn.startsWith(month)
+      ? [{ date: arrivedOn, amount: pay }]
       : []
   );
 
@@ -117,10 +131,14 @@ export function summariseMonth(
   const tracked = firstTrackedDay(budget);
   const { period } = budget.open;
   const ledgers = [...closed, budget.open];
-  const spentIn = (days: DayRange) =>
-    totalsByCategory(ledgers.flatMap((ledger) => costsWithin(ledger, days)));
+  const costsIn = (days: DayRange) =>
+    ledgers.flatMap((ledger) =>
+      costsWithin(ledger, { ...days, last: earlier(days.last, today) })
+    );
+  const dayToDayIn = (days: DayRange) =>
+    totalsByCategory(costsIn(days).filter(({ fixed }) => !fixed));
 
-  const totals = spentIn(range);
+  const totals = totalsByCategory(costsIn(range));
   const spent = sumOfCategories(totals);
   const receipts = ledgers
     .flatMap((ledger) => ledger.receipts)
@@ -139,8 +157,7 @@ export function summariseMonth(
   ].sort((a, b) => compareDates(a.date, b.date));
   const income = totalOf(incomes);
   const saved = income - spent + corrections + earlierRefunds;
-  const isUnusual =
-    pays.length > USUAL_PAYS_IN_MONTH[scheduleOf(period).rhythm];
+  const isUnusual = pays.length > USUAL_PAYS_IN_MONTH[period.schedule.rhythm];
   const days = calendarDays(budget, closed, range, today);
   const dayToDay = sumBy(days, (day) => day.spent);
   const daysSoFar = days.filter((d) => d.isTracked && d.date <= today);
@@ -158,7 +175,14 @@ export function summariseMonth(
     nextPay:
       stage === "over"
         ? undefined
-        : { date: period.nextIncomeDate, amount: period.expectedIncome },
+        : {
+            date:
+              dueDayOf(period) < today
+                ? dueDayOf(period)
+                : period.nextIncomeDate,
+            amount: period.expectedIncome,
+            isOverdue: dueDayOf(period) < today,
+          },
     income,
     spent,
     corrections,
@@ -167,12 +191,22 @@ export function summariseMonth(
     savedPercent:
       saved > 0 && saved <= income ? portion(saved, 100, income) : undefined,
     perCategory: totals,
-    percents: toPercents(totals),
+    dayToDayPerCategory: dayToDayIn(range),
     bills: spent - dayToDay,
+    billsToCome: totalOf(
+      datedAfter(
+        today,
+        billsBefore(
+          liveExpenses(budget),
+          budget.billSeries,
+          addDays(range.last, 1)
+        )
+      ).filter(({ date }) => isWithin(date, range))
+    ),
     dayToDay,
     dailyAverage: portion(dayToDay, 1, daysSoFar.length),
     days: countDays(days, today),
-    change: changeFromMonthBefore(month, today, tracked, spentIn),
+    change: changeFromMonthBefore(month, today, tracked, dayToDayIn),
     closedPeriods: closedWithin(budget.history, range),
     openPeriod: openOverlaps ? period : undefined,
   };
@@ -208,4 +242,56 @@ function changeFromMonthBefore(
     total: sumOfCategories(change),
     perCategory: change,
   };
+}
+
+export interface TrendMonth {
+  month: Month;
+  income: number;
+  spent: number;
+}
+
+/**
+ * Up to `length` months around the selected one, from the digests alone.
+ * Windows are counted back from the last month, so that selecting a month
+ * that is on show does not move the others.
+ */
+export function monthTrend(
+  budget: BudgetWithHistory,
+  selected: Month,
+  length: number,
+  today: Day
+): TrendMonth[] {
+  const span = monthsWithData(budget, today);
+  let start = addMonths(span.last, 1 - length);
+  while (start > selected) start = addMonths(start, -length);
+  const last = earlier(span.last, addMonths(start, length - 1));
+  const first = later(span.first, start);
+
+  const digests = [...budget.history, monthTotalsOf(budget.open, today)];
+  return listMonths(first, length)
+    .filter((month) => month <= last)
+    .map((month) => ({
+      month,
+      income:
+        totalOf(paysIn(budget.history, month)) +
+        sumBy(
+          digests,
+          ({ extraIncomeByMonth }) => extraIncomeByMonth[month] ?? 0
+        ),
+      spent: sumBy(digests, ({ spentByMonth }) => spentByMonth[month] ?? 0),
+    }));
+}
+
+/** The categories that have any spending, largest first. */
+export function slicesOf(
+  amounts: PerCategory<number>
+): { category: Category; amount: number; percent: number }[] {
+  const percents = toPercents(amounts);
+  return CATEGORIES.map((category) => ({
+    category,
+    amount: amounts[category],
+    percent: percents[category],
+  }))
+    .filter(({ amount }) => amount > 0)
+    .sort((a, b) => b.amount - a.amount);
 }

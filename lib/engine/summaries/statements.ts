@@ -1,14 +1,29 @@
-import { LAST_DAY_OF_MONTH } from "@/constants/bounds";
-import { addDays, isWithin } from "@/lib/engine/basics/days";
-import { totalOf } from "@/lib/engine/basics/money";
 import {
+  LAST_DAY_OF_MONTH,
+  MAX_DAYS_AHEAD,
+  MAX_EXPENSE,
+} from "@/constants/bounds";
+import {
+  addDays,
   addMonths,
   dayInMonth,
+  dayOfMonth,
+  isWithin,
   listMonths,
   monthOf,
   nextDayInMonth,
-} from "@/lib/engine/basics/months";
-import { requireCount } from "@/lib/engine/basics/refusal";
+} from "@/lib/engine/basics/dates";
+import { businessDayFrom } from "@/lib/engine/basics/holidays";
+import { totalOf } from "@/lib/engine/basics/money";
+import {
+  requireAmount,
+  requireCount,
+  requireDay,
+} from "@/lib/engine/basics/refusal";
+import type { BillInput } from "@/lib/engine/bills/bills";
+import { refundsIn, totalsByMethod } from "@/lib/engine/entries/costs";
+import { liveExpenses } from "@/lib/engine/entries/expenses";
+import { oldestFirst } from "@/lib/engine/entries/lists";
 import { closedWithin, firstTrackedDay } from "@/lib/engine/periods/history";
 import { withSettings } from "@/lib/engine/periods/period";
 import type {
@@ -17,11 +32,12 @@ import type {
   ClosedLedger,
   Day,
   DayRange,
+  Expense,
+  Ledger,
+  Month,
   PeriodDigest,
   Settings,
 } from "@/types";
-
-import { cardCharges } from "./method-totals";
 
 export interface CardDates {
   closingDay: number;
@@ -64,29 +80,91 @@ export function setCardDates(
   });
 }
 
-/** Those that have begun and are due today or later, oldest first. */
-export function statementDates(
-  { closingDay, paymentDay }: CardDates,
-  today: Day
-): StatementDates[] {
-  // None is due later than the second month after it closes.
-  return listMonths(addMonths(monthOf(today), -2), 4)
-    .map((month) => {
-      const last = dayInMonth(month, closingDay);
-      const first = addDays(dayInMonth(addMonths(month, -1), closingDay), 1);
-      return { first, last, due: nextDayInMonth(addDays(last, 1), paymentDay) };
-    })
-    .filter(({ first, due }) => first <= today && due >= today);
+function statementClosingIn(
+  month: Month,
+  { closingDay, paymentDay }: CardDates
+): StatementDates {
+  const last = dayInMonth(month, closingDay);
+  const first = addDays(dayInMonth(addMonths(month, -1), closingDay), 1);
+  return {
+    first,
+    last,
+    due: businessDayFrom(nextDayInMonth(addDays(last, 1), paymentDay), 1),
+  };
 }
 
-/** The closed periods that the statements on show reach into. */
+/** Those that have begun and are due today or later, oldest first. */
+export const statementDates = (
+  dates: CardDates,
+  today: Day
+): StatementDates[] =>
+  // None is due later than the third month after it closes.
+  listMonths(addMonths(monthOf(today), -3), 5)
+    .map((month) => statementClosingIn(month, dates))
+    .filter(({ first, due }) => first <= today && due >= today);
+
+/** What went on the card through today and, negative, back to it, each dated within its statement. */
+function cardCharges(
+  budget: Budget,
+  ledgers: Ledger[],
+  dates: CardDates,
+  today: Day
+): { date: Day; amount: number }[] {
+  const series = new Map(
+    [
+      ...budget.billSeries,
+      ...ledgers.flatMap((each) => each.finishedSeries),
+    ].map((each) => [each.id as string | undefined, each])
+  );
+  function dayOf({ date, seriesId, instalments }: Expense): Day {
+    // A short month must not pull an instalment onto the statement of the one before.
+    const day = (instalments && series.get(seriesId)?.dayOfMonth) || 0;
+    return day > dates.closingDay &&
+      date === dayInMonth(monthOf(date), day) &&
+      dayOfMonth(date) <= dates.closingDay
+      ? addDays(date, 1)
+      : date;
+  }
+  return ledgers.flatMap(({ expenses, receipts }) => {
+    const purchases = expenses.filter(
+      ({ method, isCardBill, date }) =>
+        method === "credit" && !isCardBill && date <= today
+    );
+    const refunds = refundsIn(receipts).flatMap(
+      ({ toCard, expenseId, date, amount }) => {
+        const purchase = purchases.find(({ id }) => id === expenseId);
+        if (!toCard || date > today || (expenseId && !purchase)) return [];
+        const bought = purchase && dayOf(purchase);
+        const isInTime =
+          bought &&
+          date <
+            statementClosingIn(
+              monthOf(nextDayInMonth(bought, dates.closingDay)),
+              dates
+            ).due;
+        return { date: isInTime ? bought : date, amount: -amount };
+      }
+    );
+    return [
+      ...purchases.map((each) => ({ date: dayOf(each), amount: each.amount })),
+      ...refunds,
+    ];
+  });
+}
+
+/** The closed periods that the statements on show reach into, or whose money back may be on one. */
 export function periodsOnStatements<Digest extends PeriodDigest>(
   { settings, history }: { settings: Settings; history: Digest[] },
   today: Day
 ): Digest[] {
   const dates = cardDatesOf(settings);
   const first = dates && statementDates(dates, today)[0]?.first;
-  return first ? closedWithin(history, { first, last: today }) : [];
+  return first
+    ? closedWithin(history, {
+        first: addDays(first, -MAX_DAYS_AHEAD),
+        last: today,
+      })
+    : [];
 }
 
 /** Empty until the user has given the card's dates. */
@@ -98,9 +176,7 @@ export function cardStatements(
   const dates = cardDatesOf(budget.settings);
   if (!dates) return [];
   const tracked = firstTrackedDay(budget);
-  const charges = [...closed, budget.open]
-    .flatMap(cardCharges)
-    .filter(({ date }) => date <= today);
+  const charges = cardCharges(budget, [...closed, budget.open], dates, today);
   return statementDates(dates, today)
     .filter(({ last }) => last >= tracked)
     .map((statement) => ({
@@ -110,14 +186,70 @@ export function cardStatements(
     }));
 }
 
-/** The card purchases that, by the app's records, have not been paid for yet. */
-export function estimateUnpaidCard(
+/** The bills for purchases made before setup that are still to be paid, earliest first. */
+export const cardBillsAhead = (budget: Budget, today: Day): Expense[] =>
+  oldestFirst(
+    liveExpenses(budget).filter(
+      ({ isCardBill, date }) => isCardBill && date >= today
+    )
+  );
+
+/** For someone who uses credit. Without the card's dates it is the period's credit total, and has no day. */
+export function nextCardBill(
   budget: BudgetWithHistory,
   closed: readonly ClosedLedger[],
   today: Day
-): number {
-  const unpaid = cardDatesOf(budget.settings)
-    ? cardStatements(budget, closed, today)
-    : cardCharges(budget.open).filter(({ date }) => date <= today);
-  return Math.max(0, totalOf(unpaid));
+): { date?: Day; amount: number } | undefined {
+  const bills = [
+    ...cardBillsAhead(budget, today),
+    ...cardStatements(budget, closed, today).map(({ due, amount }) => ({
+      date: due,
+      amount,
+    })),
+  ].filter(({ amount }) => amount > 0);
+  const [date] = bills.map((each) => each.date).sort();
+  if (date)
+    return {
+      date,
+      amount: totalOf(bills.filter((each) => each.date === date)),
+    };
+  const amount = totalsByMethod(budget.open).credit;
+  return amount > 0 && !cardDatesOf(budget.settings) ? { amount } : undefined;
+}
+
+export interface CardDebt {
+  /** The next bill, its day, and what has gone on the card since its statement closed. */
+  amount: number;
+  date: Day;
+  since: number;
+}
+
+/** Each part becomes a one-off bill on the day that it will be paid. */
+export function cardDebtBills(
+  id: string,
+  { amount, date, since }: CardDebt,
+  today: Day
+): BillInput[] {
+  if (amount + since === 0) return [];
+  requireAmount("cardAmount", amount, 0, MAX_EXPENSE);
+  requireAmount("cardSince", since, 0, MAX_EXPENSE);
+  requireDay("cardDate", date, {
+    first: today,
+    last: addDays(today, MAX_DAYS_AHEAD),
+  });
+  const following = businessDayFrom(
+    dayInMonth(addMonths(monthOf(date), 1), dayOfMonth(date)),
+    1
+  );
+  return [
+    { id: `${id}-card`, date, amount },
+    { id: `${id}-since`, date: following, amount: since },
+  ]
+    .filter((each) => each.amount > 0)
+    .map((each) => ({
+      ...each,
+      category: "other",
+      method: "check",
+      isCardBill: true,
+    }));
 }

@@ -24,9 +24,11 @@ class File extends Entry {
   create({ overwrite } = {}) {
     if (this.exists && !overwrite)
       throw new Error(`Already exists: ${this.uri}`);
-    this.write("");
+    phoneFiles.set(this.uri, "");
   }
-  write(text) {
+  // Asynchronous, as from SDK 58.
+  async write(text) {
+    await Promise.resolve();
     phoneFiles.set(this.uri, text);
   }
   get size() {
@@ -41,7 +43,8 @@ class File extends Entry {
 export const phonePicks = {};
 
 class Directory extends Entry {
-  static async pickDirectoryAsync() {
+  static async pickDirectoryAsync(initialUri) {
+    phonePicks.startedIn = initialUri;
     if (phonePicks.folder) return new Directory(phonePicks.folder);
     throw Object.assign(
       new Error("The file picker was cancelled by the user"),

@@ -7,22 +7,26 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")
 );
 jest.mock("react-native-safe-area-context", () => {
-  const insets = { top: 47, bottom: 34, left: 0, right: 0 };
   const mock = require("react-native-safe-area-context/jest/mock").default;
   const { createElement } = require("react");
+  const { usePhoneInsets } = require("./insets");
   const SafeAreaProvider = ({ children }) =>
-    createElement(mock.SafeAreaInsetsContext, { value: insets }, children);
-  return { ...mock, SafeAreaProvider, useSafeAreaInsets: () => insets };
+    createElement(
+      mock.SafeAreaInsetsContext,
+      { value: usePhoneInsets() },
+      children
+    );
+  return {
+    ...mock,
+    SafeAreaProvider,
+    useSafeAreaInsets: () => usePhoneInsets(),
+  };
 });
 jest.mock("@gorhom/bottom-sheet", () => {
-  const { useImperativeHandle } = require("react");
   return {
     ...require("@gorhom/bottom-sheet/mock"),
     __esModule: true,
-    default: function BottomSheet({ ref, onClose, children }) {
-      useImperativeHandle(ref, () => ({ close: onClose }));
-      return children;
-    },
+    default: ({ children }) => children,
   };
 });
 // FlashList itself runs; only the native measuring is replaced.
@@ -39,10 +43,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 // Drawings are checked pixel by pixel in the browser tests.
 jest.mock("@shopify/react-native-skia", () => ({ Canvas: () => null }));
-jest.mock("victory-native", () => ({
-  PolarChart: () => null,
-  Pie: { Chart: () => null },
-}));
 
 jest.mock(
   "expo-notifications",
@@ -54,7 +54,12 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(async (uri) => {
+    if (!require("./files").phoneFiles.get(uri))
+      throw new Error("An empty file was shared");
+  }),
+}));
 jest.mock("expo-document-picker", () => require("./files").pickerModule);
 jest.mock("expo-localization", () => require("./region").localizationModule);
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }));

@@ -1,16 +1,19 @@
-import { afterEach, beforeEach, jest } from "@jest/globals";
+import { afterEach, beforeAll, beforeEach, jest } from "@jest/globals";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter, Platform } from "react-native";
 
+import { screens } from "@/app/navigation/screens";
 import { App } from "@/app/root";
 import { localInstant, readClock } from "@/lib/clock";
 import { useReminderTrouble } from "@/lib/reminders/reminders";
 import { BudgetStore } from "@/lib/storage/budget-store";
 import { thisDevice } from "@/lib/storage/this-device";
 import { useAppStore } from "@/lib/store";
+import { MONDAY, started } from "@/tests/support/budgets";
 
 import { phoneFiles, phonePicks } from "./files";
+import { usePhoneInsets } from "./insets";
 import { phoneNotifications } from "./notifications";
 import { phoneRegion } from "./region";
 
@@ -18,7 +21,22 @@ import { phoneRegion } from "./region";
 
 let appStateListeners;
 
-beforeEach(async () => {
+// Compiling the app on a cold, busy machine takes minutes, which no test's own time should have to cover.
+beforeAll(async () => {
+  await resetPhone();
+  await launch(MONDAY, "12:00", started());
+  await tap("add-expense", "back", "today-limit");
+  for (const load of Object.values(screens)) load();
+  screen.unmount();
+  jest.clearAllMocks();
+}, 900_000);
+
+beforeEach(resetPhone);
+afterEach(() => jest.clearAllMocks());
+
+async function resetPhone() {
+  usePhoneInsets.setState({ bottom: 34 });
+  await showKeyboard(0);
   jest.useFakeTimers();
   await AsyncStorage.clear();
   phoneFiles.clear();
@@ -34,10 +52,23 @@ beforeEach(async () => {
       appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
     });
-});
-afterEach(() => jest.clearAllMocks());
+}
 
-export const settled = () => act(() => jest.advanceTimersByTimeAsync(50));
+/** Until the store has done all that it was asked, and what follows has been drawn. The clock is not the real one. */
+export const settled = () =>
+  act(async () => {
+    await jest.advanceTimersByTimeAsync(50);
+    await useAppStore.getState().store.dump();
+  });
+
+/** The topmost element with this id, once it is there. */
+async function shown(testId) {
+  for (let turn = 0; turn < 40; turn++) {
+    if (screen.queryAllByTestId(testId).length > 0) break;
+    await settled();
+  }
+  return screen.getAllByTestId(testId).at(-1);
+}
 
 /** With a budget, that is stored first; without one, what is stored is opened. */
 export async function launch(day, time, budget) {
@@ -48,9 +79,7 @@ export async function launch(day, time, budget) {
     true
   );
   render(<App />);
-  // The first figure, then the rest of the app.
-  await settled();
-  await settled();
+  await shown(/^(add-expense|expense-save|setup-next|recovery)$/);
   await settled();
 }
 
@@ -62,8 +91,7 @@ export async function returnToApp(day, time) {
 
 export async function tap(...testIds) {
   for (const testId of testIds) {
-    fireEvent.press(screen.getAllByTestId(testId).at(-1));
-    await settled();
+    fireEvent.press(await shown(testId));
     await settled();
   }
 }
@@ -79,13 +107,22 @@ export async function addExpense(amount) {
 
 export const isAndroid = Platform.OS === "android";
 
+/** `height` is all that it covers. Android reports that less its navigation bar. */
 export async function showKeyboard(height) {
-  const endCoordinates = { screenY: 667 - height, height };
-  act(() =>
-    DeviceEventEmitter.emit(
-      isAndroid ? "keyboardDidShow" : "keyboardWillShow",
-      { endCoordinates }
+  const reported =
+    isAndroid && height > 0
+      ? height - usePhoneInsets.getState().bottom
+      : height;
+  const event =
+    height > 0
+      ? ["keyboardWillShow", "keyboardDidShow"]
+      : ["keyboardWillHide", "keyboardDidHide"];
+  await act(async () =>
+    event.slice(isAndroid ? 1 : 0).forEach((name) =>
+      DeviceEventEmitter.emit(name, {
+        endCoordinates: { screenY: 667 - height, height: reported },
+      })
     )
   );
-  await settled();
+  return reported;
 }
