@@ -6,6 +6,7 @@ import {
   nothingRecordedSince,
   usualCategory,
 } from "@/lib/engine/entries/habits";
+import { oldestFirst } from "@/lib/engine/entries/lists";
 import { matchBank } from "@/lib/engine/entries/matching";
 import { remaining, withOpen } from "@/lib/engine/periods/period";
 import { balanceFlow } from "@/lib/engine/summaries/balance-flow";
@@ -156,6 +157,30 @@ test("catching up is offered after three quiet days, which a bill does not break
     )
   ).toEqual([undefined, "2027-01-08"]);
 });
+
+test.each([
+  "2027-01-04T02:00:00.000Z",
+  "2027-01-04T11:00:00+09:00",
+  "2027-01-04T03:00Z",
+])(
+  "records that follow one stamped %s keep their order of entry",
+  (createdAt) => {
+    const imported = withOpen(dinner, {
+      expenses: [{ ...dinner.open.expenses[0], createdAt }],
+    });
+    const withTaxi = spend(imported, MONDAY, 8_000, { id: "taxi" });
+    expect(oldestFirst(withTaxi.open.expenses).map(({ id }) => id)).toEqual([
+      "dinner",
+      "taxi",
+    ]);
+
+    const matched = match(withTaxi, MONDAY, { have: 50_000 });
+    const withoutTaxi = changed(matched, MONDAY, (b) =>
+      deleteExpense(b, "taxi")
+    );
+    expect(remaining(withoutTaxi.open)).toBe(50_000);
+  }
+);
 
 test("a new expense starts in the category used most lately, through a close too", () => {
   let budget = started();

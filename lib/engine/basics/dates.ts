@@ -52,9 +52,13 @@ export const isWithin = (day: Day, { first, last }: DayRange): boolean =>
 export const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
 export const later = (a: Day, b: Day): Day => (a > b ? a : b);
 
-/** Days, months and ISO instants all sort as plain text. */
+/** Days and months sort as plain text. */
 export const compareDates = (a: string, b: string): number =>
   Number(a > b) - Number(a < b);
+
+/** Not as text, since a backup's instants may have any offset or precision. */
+export const compareInstants = (a: string, b: string): number =>
+  Date.parse(a) - Date.parse(b);
 
 export const ANY_DAY: DayRange = {
   first: `${FIRST_YEAR}-01-01`,

@@ -1,4 +1,4 @@
-import { addDays } from "@/lib/engine/basics/dates";
+import { addDays, compareInstants } from "@/lib/engine/basics/dates";
 import { withOpen } from "@/lib/engine/periods/period";
 import type { Budget, BudgetWithHistory, Day, Ledger, Match } from "@/types";
 
@@ -21,8 +21,7 @@ export const matchesIn = ({ receipts }: Ledger): Match[] =>
 const covers = (match: Match, { date, createdAt, heldBy }: Movement): boolean =>
   date < match.date ||
   (date === match.date &&
-    (heldBy === match.id ||
-      Date.parse(createdAt) < Date.parse(match.createdAt)));
+    (heldBy === match.id || compareInstants(createdAt, match.createdAt) < 0));
 
 /** The earliest of them that covers it. */
 export const matchCovering = (
@@ -100,18 +99,15 @@ export const movedMatch = (before: Budget, after: Budget): Match | undefined =>
 
 /** A stamp later than any of today's, so that the order of entry holds where the clock stands still or slips back. */
 export function nextStamp(budget: BudgetWithHistory, now: string): string {
-  const tooLate = addDays(now.slice(0, 10), 2);
-  const { closedAt = "" } = budget.history.at(-1)?.period ?? {};
-  let last = closedAt < tooLate ? closedAt : "";
-  for (const records of [
-    budget.open.receipts,
-    budget.open.expenses,
-    budget.waitingBills,
-  ]) {
-    for (const { createdAt } of records)
-      if (createdAt > last && createdAt < tooLate) last = createdAt;
-  }
-  return Date.parse(last) >= Date.parse(now)
-    ? new Date(Date.parse(last) + 1).toISOString()
-    : now;
+  const tooLate = Date.parse(addDays(now.slice(0, 10), 2));
+  let next = Date.parse(now);
+  const follow = (stamp = "") => {
+    const time = Date.parse(stamp);
+    if (time >= next && time < tooLate) next = time + 1;
+  };
+  const { open, waitingBills, history } = budget;
+  follow(history.at(-1)?.period.closedAt);
+  for (const records of [open.receipts, open.expenses, waitingBills])
+    for (const { createdAt } of records) follow(createdAt);
+  return new Date(next).toISOString();
 }

@@ -1,4 +1,8 @@
-import { compareDates, isWithin } from "@/lib/engine/basics/dates";
+import {
+  compareDates,
+  compareInstants,
+  isWithin,
+} from "@/lib/engine/basics/dates";
 import { sumBy } from "@/lib/engine/basics/money";
 import type {
   Category,
@@ -40,7 +44,7 @@ export interface DayGroup {
 }
 
 const compareRecords = (a: Dated, b: Dated): number =>
-  compareDates(a.date, b.date) || compareDates(a.createdAt, b.createdAt);
+  compareDates(a.date, b.date) || compareInstants(a.createdAt, b.createdAt);
 
 export const oldestFirst = <Item extends Dated>(
   records: readonly Item[]
