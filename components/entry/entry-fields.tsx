@@ -143,7 +143,7 @@ function AmountCard({
         onSubmitEditing={onSubmit}
         testID="expense-amount"
       />
-      <BelowTheFold>{children}</BelowTheFold>
+      {children}
     </TitledCard>
   );
 }
